@@ -1,0 +1,29 @@
+import { RADIANS_PER_DEGREE, wrap360 } from './angles';
+import { METRES_PER_MILE } from './units';
+
+export interface Position {
+    lat: number;
+    lon: number;
+}
+
+export interface Leg {
+    metres: number;
+    /** Degrees true. */
+    bearing: number;
+}
+
+export const METRES_PER_DEGREE = 60 * METRES_PER_MILE;
+
+/** The great-circle range, and the bearing to set off on. */
+export function legBetween(from: Position, to: Position): Leg {
+    const fromLat = from.lat * RADIANS_PER_DEGREE;
+    const toLat = to.lat * RADIANS_PER_DEGREE;
+    const across = (to.lon - from.lon) * RADIANS_PER_DEGREE;
+    const east = Math.cos(toLat) * Math.sin(across);
+    const north = Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(across);
+    const up = Math.sin(fromLat) * Math.sin(toLat) + Math.cos(fromLat) * Math.cos(toLat) * Math.cos(across);
+    return {
+        metres: Math.atan2(Math.hypot(east, north), up) / RADIANS_PER_DEGREE * METRES_PER_DEGREE,
+        bearing: wrap360(Math.atan2(east, north) / RADIANS_PER_DEGREE),
+    };
+}

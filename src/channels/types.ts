@@ -1,0 +1,53 @@
+export type North = 'magnetic' | 'true';
+
+/** What a channel measures. That fixes the unit its values are held in, whichever source sent them. */
+export type ChannelKind =
+    | 'speed' // knots
+    | 'bearing' // degrees from north, 0 up to 360
+    | 'windAngle' // degrees from the bow, -180 to 180, negative to port; goes round the circle
+    | 'angle' // signed degrees that do not go round the circle: heel, rudder, differences
+    | 'range' // metres, shown in nautical miles
+    | 'length' // metres, shown in metres: distances to the start line, heights
+    | 'depth' // metres, shown in the chosen depth unit
+    | 'duration' // seconds
+    | 'date' // seconds since midnight UTC
+    | 'lat' // degrees, south negative
+    | 'lon' // degrees, west negative
+    | 'text' // a sail's name
+    | 'plain'; // as sent
+
+export interface Channel {
+    id: number;
+    /** What a tile shows: "TWS". */
+    label: string;
+    /** What search also finds: "True wind speed". */
+    name: string;
+    /** As shown by default: "kn", "nm", "°C", or empty. */
+    unit: string;
+    kind: ChannelKind;
+    /** Decimal places on a new tile. */
+    decimals: number;
+    /** How many digits usually stand before the decimal point, which sets the size of the figure. */
+    digits: number;
+}
+
+/** A channel's latest value. */
+export interface Reading {
+    /** Always finite, in the unit of the channel's kind. */
+    readonly value: number;
+    /** On the timeline of `ClockService.now`. A derived value is as old as its oldest input. */
+    readonly at: number;
+    /** What a bearing is measured from; null for other kinds. */
+    readonly north: North | null;
+    /** Set on channels of the text kind only. */
+    readonly text?: string;
+}
+
+export type SpeedUnit = 'kn' | 'm/s' | 'km/h' | 'mph';
+export type DepthUnit = 'm' | 'ft' | 'fm';
+
+export interface UnitChoices {
+    speedUnit: SpeedUnit;
+    depthUnit: DepthUnit;
+    north: North;
+}

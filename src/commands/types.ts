@@ -1,0 +1,41 @@
+import type { Endpoint } from '@/services';
+
+export const COMMAND_TYPES = [
+    'pingPort', 'pingStbd', 'timerSet', 'timerSync', 'timerKill', 'markPing', 'markNext', 'markPrev', 'mob',
+] as const;
+export type CommandType = typeof COMMAND_TYPES[number];
+
+export interface Command {
+    type: CommandType;
+    /** Seconds to the gun for `timerSet`, otherwise null. */
+    argSec: number | null;
+}
+
+/** `sent`: with ACK off, or in Demo. `unacked`: with ACK on, and not answered yet. */
+export const COMMAND_STATES = ['sent', 'acked', 'failed', 'unacked'] as const;
+export type CommandState = typeof COMMAND_STATES[number];
+
+/**
+ * What the sailor must know besides the state. `demo`: nothing was sent. `late`: it needed its retry, so it may have
+ * landed late. `interrupted`: the app was paused or closed while it waited. The rest are why it failed.
+ */
+export const COMMAND_NOTES = ['demo', 'late', 'interrupted', 'noReply', 'noTarget', 'sendError'] as const;
+export type CommandNote = typeof COMMAND_NOTES[number];
+
+export interface Outcome {
+    state: CommandState;
+    /** Of this send alone: 1, or 2 after its retry. */
+    attempts: number;
+    note: CommandNote | null;
+    /** The system's own words for a send error. */
+    cause: string | null;
+}
+
+export interface CommandSettings {
+    target: Endpoint | null;
+    ackEnabled: boolean;
+    ackTimeoutMs: number;
+    demo: boolean;
+    /** Whether names and the active mark may be asked for in the background. */
+    queriesEnabled: boolean;
+}

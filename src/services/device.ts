@@ -1,0 +1,44 @@
+import type { Unsubscribe } from '@/utility/Emitter';
+
+export interface WifiService {
+    isConnected(): Promise<boolean>;
+}
+
+export interface StorageService {
+    getItem(key: string): Promise<string | null>;
+    setItem(key: string, value: string): Promise<void>;
+    removeItem(key: string): Promise<void>;
+}
+
+export interface ClockService {
+    /** Milliseconds from an arbitrary start. Counts through sleep, and ignores changes to the phone's clock. */
+    now(): number;
+    /** Milliseconds since 1970, for times that are shown or saved. */
+    wall(): number;
+}
+
+export interface SystemBars {
+    hidden: boolean;
+    icons: 'light' | 'dark';
+}
+
+export interface ScreenService {
+    setKeepAwake(on: boolean): void;
+    /** Applies to both the status bar and the navigation bar. */
+    setSystemBars(bars: SystemBars): void;
+}
+
+export interface HapticsService {
+    /** One strong buzz, in silent mode too. */
+    confirm(): void;
+}
+
+export interface SystemService {
+    share(text: string): Promise<void>;
+    /** Opens the system screen that holds app pinning. Rejects if the phone has none. */
+    openPinningSettings(): Promise<void>;
+    /** Android's Back. The newest handler goes first, and returns true if it dealt with the press. */
+    onBack(handler: () => boolean): Unsubscribe;
+    /** False when the app is paused, true when it returns to the foreground. */
+    onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
+}

@@ -1,0 +1,19 @@
+import type { ClockService, HapticsService, ScreenService, StorageService, SystemService, WifiService } from './device';
+import type { EntitlementService } from './entitlement';
+import type { SocketService } from './socket';
+
+export * from './device';
+export * from './entitlement';
+export * from './socket';
+
+/** Everything the app needs from the device. The entry point hands it in. */
+export interface Services {
+    socket: SocketService;
+    wifi: WifiService;
+    entitlement: EntitlementService;
+    storage: StorageService;
+    clock: ClockService;
+    screen: ScreenService;
+    haptics: HapticsService;
+    system: SystemService;
+}
