@@ -1,0 +1,61 @@
+import { ErrorCode, type Purchase, purchaseErrorListener, purchaseUpdatedListener, requestPurchase } from 'react-native-iap';
+import { StoreError } from '@/services';
+import type { Unsubscribe } from '@/utility/Emitter';
+import system from '../system';
+import { getOffer } from './play';
+
+/** Runs only while the app is in front: the sailor may take any time on Play's sheet. */
+const OUTCOME_TIMEOUT_MS = 30000;
+
+const UNREACHABLE: readonly (ErrorCode | undefined)[] = [
+    ErrorCode.ConnectionClosed, ErrorCode.InitConnection, ErrorCode.NetworkError, ErrorCode.NotPrepared,
+    ErrorCode.RemoteError, ErrorCode.ServiceDisconnected, ErrorCode.ServiceError, ErrorCode.ServiceTimeout,
+];
+
+/** `unknown`: only the account's list of purchases can tell. */
+export type CheckoutResult = Purchase | 'cancelled' | 'pending' | 'unknown';
+
+const RESULTS = new Map<ErrorCode | undefined, CheckoutResult>([
+    [ErrorCode.UserCancelled, 'cancelled'],
+    [ErrorCode.DeferredPayment, 'pending'],
+    [ErrorCode.Pending, 'pending'],
+    [ErrorCode.AlreadyOwned, 'unknown'],
+]);
+
+/** Shows Play's payment sheet and waits for its outcome, which the library gives to listeners. */
+export default async function checkout(sku: string): Promise<CheckoutResult> {
+    const { token } = await getOffer(sku);
+    const subscriptions: Unsubscribe[] = [];
+    let timer: ReturnType<typeof setTimeout>;
+
+    return new Promise<CheckoutResult>((resolve, reject) => {
+        const handleError = ({ code, message }: { code?: ErrorCode; message: string }): void => {
+            const result = RESULTS.get(code);
+            if (result) {
+                resolve(result);
+            } else {
+                reject(new StoreError(UNREACHABLE.includes(code) ? 'unreachable' : 'refused', message));
+            }
+        };
+        const handleForegroundChange = (inForeground: boolean): void => {
+            clearTimeout(timer);
+            if (inForeground) {
+                timer = setTimeout(() => resolve('unknown'), OUTCOME_TIMEOUT_MS);
+            }
+        };
+
+        subscriptions.push(
+            purchaseUpdatedListener(resolve).remove,
+            purchaseErrorListener(handleError).remove,
+            system.onForegroundChange(handleForegroundChange),
+        );
+        handleForegroundChange(true);
+        requestPurchase({
+            type: 'subs',
+            request: { google: { skus: [sku], subscriptionOffers: [{ sku, offerToken: token }] } },
+        }).catch(handleError);
+    }).finally(() => {
+        clearTimeout(timer);
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+    });
+}

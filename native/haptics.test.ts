@@ -1,0 +1,8 @@
+import { vibrator } from '../test/doubles/vibrator';
+import haptics from './haptics';
+
+it('buzzes once at full strength, in silent mode too', () => {
+    vibrator.silentMode = true;
+    haptics.confirm();
+    expect(vibrator.buzzes).toMatchObject([{ intensity: 1, duration: 400 }]);
+});

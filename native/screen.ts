@@ -1,0 +1,16 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { NavigationBar } from '@zoontek/react-native-navigation-bar';
+import { StatusBar } from 'react-native';
+import type { ScreenService } from '@/services';
+
+const screen: ScreenService = {
+    setKeepAwake: (on) => (on ? activateKeepAwake() : deactivateKeepAwake()),
+    setSystemBars({ hidden, icons }) {
+        for (const bar of [StatusBar, NavigationBar]) {
+            bar.setBarStyle(`${icons}-content`);
+            bar.setHidden(hidden);
+        }
+    },
+};
+
+export default screen;

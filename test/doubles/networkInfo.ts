@@ -1,0 +1,6 @@
+import { NativeModules } from 'react-native';
+
+/** The Java side of react-native-network-info: MHz on Wi-Fi, -1 off it, and null when Android throws. */
+export const radio = { frequency: -1 as number | null };
+
+NativeModules.RNNetworkInfo = { getFrequency: async () => radio.frequency };
