@@ -43,6 +43,16 @@ it.each<[string, () => unknown]>([
     expect(await launches(0, 200, 200, 200)).toEqual([null, null, null, null]);
 });
 
+it.each([true, false])('does not count a check during which online turns to %p', async (online) => {
+    await launches(0);
+    phone.sleep(48 * 3600000);
+    phone.online = !online;
+    const checking = new PlayEntitlement().getEntitlement();
+    phone.online = online;
+    await checking;
+    expect(await launches(0, 0)).toEqual([null, false]);
+});
+
 it('starts over when the subscription is seen again, even once a lapse is confirmed', async () => {
     await launches(0, 24);
     play.purchases = [purchase()];
