@@ -50,6 +50,7 @@ it.each([true, false])('does not count a check during which online turns to %p',
     const checking = new PlayEntitlement().getEntitlement();
     phone.online = online;
     await checking;
+    phone.online = true;
     expect(await launches(0, 0)).toEqual([null, false]);
 });
 
