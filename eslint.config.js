@@ -24,7 +24,7 @@ module.exports = [
         rules: {
             '@stylistic/comma-dangle': ['error', 'always-multiline'],
             '@stylistic/indent': ['error', 4, { SwitchCase: 1 }],
-            '@stylistic/max-len': ['error', { code: 130, ignoreStrings: true, ignoreTemplateLiterals: true }],
+            '@stylistic/max-len': ['error', { code: 140, ignoreStrings: true, ignoreTemplateLiterals: true }],
             '@stylistic/quotes': ['error', 'single', { avoidEscape: true }],
             '@stylistic/semi': 'error',
             'import-x/no-cycle': ['error', { ignoreExternal: true }],

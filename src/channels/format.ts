@@ -1,12 +1,10 @@
 import { wrap180, wrap360 } from './angles';
 import type { Channel, UnitChoices } from './types';
-import { unitFactor } from './units';
+import { SECONDS_PER_DAY, unitFactor } from './units';
 
 export const NO_VALUE = '—';
 
 export type Side = 'port' | 'starboard';
-
-const SECONDS_PER_DAY = 86_400;
 
 function pad(whole: number, length = 2): string {
     return String(whole).padStart(length, '0');

@@ -1,4 +1,5 @@
-export type North = 'magnetic' | 'true';
+export const NORTHS = ['magnetic', 'true'] as const;
+export type North = typeof NORTHS[number];
 
 /** What a channel measures. That fixes the unit its values are held in, whichever source sent them. */
 export type ChannelKind =
@@ -29,6 +30,8 @@ export interface Channel {
     decimals: number;
     /** How many digits usually stand before the decimal point, which sets the size of the figure. */
     digits: number;
+    /** Expedition's unit, where it is not the one the value is held in. */
+    sentIn?: 'nm' | 'days';
 }
 
 /** A channel's latest value. */
@@ -37,14 +40,19 @@ export interface Reading {
     readonly value: number;
     /** On the timeline of `ClockService.now`. A derived value is as old as its oldest input. */
     readonly at: number;
+    /** When the packet that gave this value came. Later than `at` for a derived value. */
+    readonly arrivedAt: number;
     /** What a bearing is measured from; null for other kinds. */
     readonly north: North | null;
-    /** Set on channels of the text kind only. */
-    readonly text?: string;
+    /** A sail's name; null for numbers. */
+    readonly text: string | null;
 }
 
-export type SpeedUnit = 'kn' | 'm/s' | 'km/h' | 'mph';
-export type DepthUnit = 'm' | 'ft' | 'fm';
+export const SPEED_UNITS = ['kn', 'm/s', 'km/h', 'mph'] as const;
+export type SpeedUnit = typeof SPEED_UNITS[number];
+
+export const DEPTH_UNITS = ['m', 'ft', 'fm'] as const;
+export type DepthUnit = typeof DEPTH_UNITS[number];
 
 export interface UnitChoices {
     speedUnit: SpeedUnit;

@@ -1,6 +1,7 @@
 import type { Channel, DepthUnit, North, SpeedUnit, UnitChoices } from './types';
 
 export const METRES_PER_MILE = 1852;
+export const SECONDS_PER_DAY = 86_400;
 
 export const KNOTS_PER: Record<SpeedUnit, number> = {
     'kn': 1,

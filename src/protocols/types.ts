@@ -1,4 +1,17 @@
-/** `navigation` is Expedition's format, whoever sends it. */
-export type SourceType = 'navigation' | 'nmea';
+import type Batch from './Batch';
 
-export type DropCause = 'noChecksum' | 'badChecksum' | 'malformed' | 'otherFormat' | 'overLimit';
+/** `navigation` is Expedition's format, whoever sends it. */
+export const SOURCE_TYPES = ['navigation', 'nmea'] as const;
+export type SourceType = typeof SOURCE_TYPES[number];
+
+export const DEFAULT_PORTS: Record<SourceType, number> = { navigation: 5001, nmea: 10110 };
+
+export const DROP_CAUSES = ['noChecksum', 'badChecksum', 'malformed', 'otherFormat', 'overLimit'] as const;
+export type DropCause = typeof DROP_CAUSES[number];
+
+/** `data` and `message` leave their content in the batch. `ignored` is a good line of a kind we don't use. */
+export type Verdict = 'data' | 'message' | 'ignored' | DropCause;
+
+export interface LineDecoder {
+    decode(line: string, out: Batch): Verdict;
+}

@@ -9,10 +9,12 @@ export interface Observable<Value> {
 /** Holds one value and tells its listeners when it is replaced by another. */
 export default class Cell<Value> implements Observable<Value> {
     private readonly changes = new Emitter();
+    private readonly isSame: (first: Value, second: Value) => boolean;
     private value: Value;
 
-    constructor(value: Value) {
+    constructor(value: Value, isSame: (first: Value, second: Value) => boolean = Object.is) {
         this.value = value;
+        this.isSame = isSame;
     }
 
     get = (): Value => this.value;
@@ -20,7 +22,7 @@ export default class Cell<Value> implements Observable<Value> {
     subscribe = this.changes.subscribe;
 
     set(value: Value): void {
-        if (value === this.value) return;
+        if (this.isSame(value, this.value)) return;
         this.value = value;
         this.changes.emit();
     }

@@ -1,5 +1,10 @@
 export type Unsubscribe = () => void;
 
+/** One call that ends them all. */
+export function combine(subscriptions: Unsubscribe[]): Unsubscribe {
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
 /** Hands each event to every listener. Listeners may come and go while an event is being handed out. */
 export default class Emitter<Event = void> {
     private listeners: readonly ((event: Event) => void)[] = [];

@@ -1,0 +1,9 @@
+import ExpeditionDecoder from './expedition';
+import NmeaDecoder from './nmea';
+import type { LineDecoder, SourceType } from './types';
+
+export const OTHER_SOURCE: Record<SourceType, SourceType> = { navigation: 'nmea', nmea: 'navigation' };
+
+export function createDecoder(sourceType: SourceType): LineDecoder {
+    return sourceType === 'nmea' ? new NmeaDecoder() : new ExpeditionDecoder();
+}
