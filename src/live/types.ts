@@ -1,10 +1,22 @@
-import type { North, Reading } from '@/channels/types';
-import type { DropCause, SourceType } from '@/protocols/types';
-import type { Endpoint, SocketFault } from '@/services';
-import type { Unsubscribe } from '@/utility/Emitter';
+import type { North } from '@/channels/types';
+import type { Message } from '@/protocols/expedition/messages';
+import type { SourceType } from '@/protocols/types';
+import type { SocketFault } from '@/services';
+import type History from './history';
+import type Countdown from './race/Countdown';
+import type Readings from './Readings';
 
-/** A value older than this is shown grey. */
+/** A value older than this is shown grey, and a link this silent is lost. */
 export const STALE_AFTER_MS = 10_000;
+
+/** A source silent for longer gives way to another, is no input for a derived value, and breaks a graph's line. */
+export const SILENT_AFTER_MS = 5000;
+
+/** A link or a countdown this silent is shown as late. */
+export const LATE_AFTER_MS = 2000;
+
+/** Demo's updates a second. */
+export const DEMO_RATE = 2;
 
 export interface LiveSettings {
     sourceType: SourceType;
@@ -13,59 +25,44 @@ export interface LiveSettings {
     north: North;
 }
 
-/** The latest value of every channel. */
-export interface Readings {
-    /** Bearings come in the chosen north where the variation is known. Read the result at once: it may be reused. */
-    get(channelId: number): Reading | undefined;
-    /** Called for every new value of the channel, and when it is cleared or its north changes. */
-    subscribe(channelId: number, listener: () => void): Unsubscribe;
-    /** Called with channels that have a value for the first time since values were last cleared. */
-    onSighting(listener: (channelIds: number[]) => void): Unsubscribe;
-    /** Every channel that has a value. */
-    channelIds(): number[];
-    /** Degrees east, or null while unknown. */
-    variation(): number | null;
-    forget(channelId: number): void;
+export interface LiveData {
+    readings: Readings;
+    history: History;
+    countdown: Countdown;
+}
+
+/** Something to show that follows from some channels and the time. */
+export interface Watch<View> {
+    channelIds: readonly number[];
+    read(live: LiveData, now: number): View;
+}
+
+export interface PortProblem {
+    kind: 'port';
+    port: number;
+    fault: SocketFault;
+    message: string;
+    suggestedPort: number;
 }
 
 export type LinkProblem =
+    | PortProblem
     | { kind: 'noData' }
-    | { kind: 'port'; fault: SocketFault; message: string; suggestedPort: number }
     /** Packets arrive, but none can be used. */
     | { kind: 'unusable'; looksLike: SourceType | null }
     /** A real boat is heard during Demo. */
     | { kind: 'boatHeard'; sourceType: SourceType };
 
+/** Green, amber and red. */
+export type LinkHealth = 'live' | 'late' | 'lost';
+
 export interface LinkStatus {
-    /** Green, amber and red. */
-    health: 'live' | 'late' | 'lost';
+    health: LinkHealth;
     onWifi: boolean;
     packetsPerSecond: number;
     /** The error counter. */
     dropped: number;
-    problem: LinkProblem | null;
 }
 
-/** A checked Expedition line that is not data: an ACK, a mark, a channel name. */
-export interface Message {
-    /** Without the `#` and the checksum: `['ACK', '53']`. */
-    fields: string[];
-    from: Endpoint;
-}
-
-export interface TestReport {
-    packets: number;
-    senders: string[];
-    channelIds: number[];
-    dropped: Partial<Record<DropCause, number>>;
-    sampleLines: string[];
-    looksLike: SourceType | null;
-}
-
-/** A source that the search for a boat heard. */
-export interface Finding {
-    port: number;
-    sourceType: SourceType;
-    address: string;
-    channels: number;
-}
+/** A message, and the address it came from. */
+export type HeardMessage = Message & { address: string };

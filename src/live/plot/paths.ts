@@ -1,0 +1,64 @@
+import type { Range } from './axis';
+import type { Column } from './Columns';
+
+export interface Paths {
+    line: string;
+    trend: string;
+    /** The shading where the data is above its trend, and below it. */
+    above: string;
+    below: string;
+}
+
+export interface Canvas {
+    /** Pixels along the time axis and across it. */
+    length: number;
+    breadth: number;
+    /** Time runs up the plot with the newest at the top, and higher values lie to the right. */
+    isStrip: boolean;
+}
+
+/** Path coordinates are whole numbers of this many to the pixel, which are much quicker to print than fractions. */
+export const PATH_SCALE = 4;
+
+export const NO_PATHS: Paths = { line: '', trend: '', above: '', below: '' };
+
+/** SVG paths for the columns up to `newestIndex`. Every coordinate is a whole number, since NaN crashes Android. */
+export function drawPaths(columns: readonly Column[], newestIndex: number, [least, most]: Range, canvas: Canvas): Paths {
+    const { length, breadth, isStrip } = canvas;
+    const slope = (isStrip ? breadth : -breadth) * PATH_SCALE / (most - least);
+    const edge = isStrip ? least : most;
+    const point = isStrip
+        ? (age: number, value: number): string => `${((value - edge) * slope + 0.5) | 0},${age * PATH_SCALE} `
+        : (age: number, value: number): string => `${(length - age) * PATH_SCALE},${((value - edge) * slope + 0.5) | 0} `;
+
+    const paths = { ...NO_PATHS };
+    let trendRun = '';
+    let aboveBack = '';
+    let belowBack = '';
+
+    for (let position = 0; position < columns.length; position++) {
+        const column = columns[position];
+        const age = newestIndex - column.index;
+        const low = point(age, column.low);
+        const high = column.high === column.low ? low : point(age, column.high);
+        const startsRun = position === 0 || column.followsGap;
+
+        // A run starts with two points, so that a lone sample still draws as a dot.
+        if (startsRun) paths.line += 'M';
+        if (column.high === column.low && !startsRun) paths.line += low;
+        else paths.line += column.isRising ? low + high : high + low;
+        if (Number.isNaN(column.trend)) continue;
+
+        const trend = point(age, column.trend);
+        trendRun += trend;
+        aboveBack = (column.high > column.trend ? high : trend) + aboveBack;
+        belowBack = (column.low < column.trend ? low : trend) + belowBack;
+        if (position + 1 < columns.length && !columns[position + 1].followsGap) continue;
+
+        paths.trend += `M${trendRun}`;
+        paths.above += `M${trendRun}${aboveBack}Z`;
+        paths.below += `M${trendRun}${belowBack}Z`;
+        trendRun = aboveBack = belowBack = '';
+    }
+    return paths;
+}
