@@ -1,0 +1,27 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { UnitChoices } from '@/channels/types';
+import type { CommandSettings } from '@/commands/types';
+import type { AppState } from '../types';
+import type { Settings } from './types';
+
+export const selectSettings = (state: AppState): Settings => state.settings;
+
+export const selectUnits = createSelector(
+    [
+        (state: AppState) => state.settings.speedUnit,
+        (state: AppState) => state.settings.depthUnit,
+        (state: AppState) => state.settings.north,
+    ],
+    (speedUnit, depthUnit, north): UnitChoices => ({ speedUnit, depthUnit, north }),
+);
+
+export const selectCommandSettings = createSelector(
+    [selectSettings, (state: AppState) => state.entitlement.active],
+    ({ sourceType, targetIp, targetPort, ackEnabled, ackTimeoutMs, demo }, isSubscribed): CommandSettings => ({
+        target: sourceType === 'navigation' && targetIp ? { address: targetIp, port: targetPort } : null,
+        ackEnabled,
+        ackTimeoutMs,
+        demo,
+        queriesEnabled: isSubscribed,
+    }),
+);

@@ -1,0 +1,60 @@
+import { Buffer } from 'buffer';
+import { deflate, Inflate } from 'pako';
+import * as v from 'valibot';
+import { MAX_CHANNELS } from '@/channels/catalogue';
+import { KnownChannelSchema } from '../channels';
+import { PageDraftSchema } from '../pages/types';
+
+export const MAX_SHARED_LENGTH = 256 * 1024;
+
+const VERSION = 1;
+
+// Hex has no letter case, and none of the marks that chat apps read as bold or italic. Zlib's checksum finds damage.
+const FRAME = /LUFFLINE\.(\d{1,4})\.(?:([0-9A-F]+)\.END)?/;
+
+/** Spaces, line breaks, quoting marks, and the hyphens and invisible characters that get added to long words. */
+const PADDING = /[\s>\u00ad\u200b-\u200f\u2060-]/g;
+
+const SharedLayoutSchema = v.object({
+    pages: v.pipe(v.array(PageDraftSchema), v.nonEmpty()),
+    channels: v.pipe(v.array(v.pick(KnownChannelSchema, ['id', 'name', 'unit'])), v.maxLength(MAX_CHANNELS)),
+});
+
+export type SharedLayout = v.InferOutput<typeof SharedLayoutSchema>;
+export type ImportFault = 'missing' | 'damaged' | 'newer' | 'oversized';
+
+export function encodeLayout(layout: SharedLayout): string {
+    const packed = deflate(Buffer.from(JSON.stringify(layout)));
+    return `LUFFLINE.${VERSION}.${Buffer.from(packed).toString('hex').toUpperCase()}.END`;
+}
+
+/** The text inside, which is empty if it is damaged, or null if it would swell past the limit. */
+function unpack(hex: string): string | null {
+    const chunks: Buffer[] = [];
+    const inflater = new Inflate();
+    let length = 0;
+    inflater.onData = (chunk) => {
+        length += chunk.length;
+        if (length > MAX_SHARED_LENGTH) throw new RangeError('Too long');
+        chunks.push(Buffer.from(chunk));
+    };
+    try {
+        inflater.push(Buffer.from(hex, 'hex'), true);
+    } catch {
+        return null;
+    }
+    return inflater.err || !inflater.ended ? '' : Buffer.concat(chunks).toString();
+}
+
+/** Finds a layout anywhere in pasted text. */
+export function decodeLayout(text: string): SharedLayout | ImportFault {
+    if (text.length > MAX_SHARED_LENGTH) return 'oversized';
+    const frame = FRAME.exec(text.replace(PADDING, '').toUpperCase());
+    if (!frame) return 'missing';
+    if (Number(frame[1]) > VERSION) return 'newer';
+
+    const json = unpack(frame[2] ?? '');
+    if (json === null) return 'oversized';
+    const layout = v.safeParse(v.pipe(v.string(), v.parseJson(), SharedLayoutSchema), json);
+    return layout.success ? layout.output : 'damaged';
+}

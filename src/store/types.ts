@@ -1,0 +1,31 @@
+import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type * as v from 'valibot';
+import type Commander from '@/commands';
+import type Live from '@/live';
+import type { Entitlement, Services } from '@/services';
+import type { ChannelsSchema } from './channels';
+import type { CommandHistory } from './history/types';
+import type { MobSchema } from './mob';
+import type { Layout } from './pages/types';
+import type { StorageProblem } from './persistence/faults';
+import type { Settings } from './settings/types';
+
+/** The parts of the app that live outside the store. */
+export interface Runtime {
+    services: Services;
+    live: Live;
+    commander: Commander;
+}
+
+export interface AppState {
+    settings: Settings;
+    pages: Layout;
+    channels: v.InferOutput<typeof ChannelsSchema>;
+    history: CommandHistory;
+    mob: v.InferOutput<typeof MobSchema>;
+    entitlement: Entitlement;
+    storageProblems: StorageProblem[];
+}
+
+export type AppDispatch = ThunkDispatch<AppState, Runtime, UnknownAction>;
+export type AppThunk = ThunkAction<void, AppState, Runtime, UnknownAction>;
