@@ -1,0 +1,45 @@
+import type { InputModeOptions } from 'react-native';
+import * as v from 'valibot';
+import { t } from '@/localisation';
+import { MAX_NAME_LENGTH } from '@/protocols/expedition/messages';
+import { type Limits, wholeNumber } from '@/store/schema';
+import { TargetIpSchema } from '@/store/settings/types';
+
+export interface Rule<Value> {
+    inputMode: InputModeOptions;
+    /** Hands on every keystroke. Never for numbers: on the way to 70000 lies a valid 7000. */
+    isEager?: boolean;
+    parse(text: string): { value: Value } | { error: string };
+}
+
+/** Where zero is allowed, an empty field means zero. */
+export function numberRule(limits: Limits): Rule<number> {
+    return {
+        inputMode: 'numeric',
+        parse(text) {
+            const value = /^\d*$/.test(text.trim()) ? Number(text) : NaN;
+            return v.is(wholeNumber(limits), value) ? { value } : { error: t('field-range', { ...limits }) };
+        },
+    };
+}
+
+export function textRule({ max = MAX_NAME_LENGTH, isRequired = false } = {}): Rule<string> {
+    return {
+        inputMode: 'text',
+        isEager: true,
+        parse(text) {
+            const value = text.trim().replace(/\s+/g, ' ');
+            if (value.length > max) return { error: t('field-length', { max }) };
+            return isRequired && value === '' ? { error: t('field-required') } : { value };
+        },
+    };
+}
+
+/** Many keypads offer a comma for the point, and plotters write 192.168.001.020. */
+export const addressRule: Rule<string> = {
+    inputMode: 'decimal',
+    parse(text) {
+        const value = text.trim().replace(/\s*[.,]\s*/g, '.').replace(/\b0{1,2}(?=\d)/g, '');
+        return v.is(TargetIpSchema, value) ? { value } : { error: t('field-address') };
+    },
+};

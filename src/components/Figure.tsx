@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import type { Tone } from './Colors';
+import { fonts } from './Typography';
+
+interface Props {
+    text: string;
+    size: number;
+    tone?: Tone;
+}
+
+/** Widths in ems. Digits are monospaced; punctuation is set in the proportional cut of the same face, to take less room. */
+const DIGIT_WIDTH = 0.6;
+const NARROW_WIDTHS: Partial<Record<string, number>> = { '.': 0.274, ':': 0.29, '°': 0.365, '\'': 0.231, '-': 0.363 };
+const NARROW = /([.:°'-])/;
+
+// Figures are redrawn ten times a second, so they use plain styles.
+const styles = StyleSheet.create({
+    figure: { fontFamily: fonts.figure, includeFontPadding: false },
+    narrow: { fontFamily: fonts.punctuation },
+});
+
+/** How wide a figure is, in multiples of its font size. */
+export function figureWidth(text: string): number {
+    let width = 0;
+    for (let index = 0; index < text.length; index++) {
+        width += NARROW_WIDTHS[text[index]] ?? DIGIT_WIDTH;
+    }
+    return width;
+}
+
+export default function Figure({ text, size, tone = 'text' }: Props): ReactElement {
+    return (
+        <Text testID="figure" allowFontScaling={false} style={[styles.figure, { fontSize: size, lineHeight: size, color: useTheme()[tone] }]}>
+            {text.split(NARROW).map((part, index) => (index % 2 ? <Text key={index} style={styles.narrow}>{part}</Text> : part))}
+        </Text>
+    );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { t } from '@/localisation';
+import Button from './Button';
+import { color } from './Colors';
+import { Fill, Row, Stack } from './Layout';
+import { TIGHT_FONT_SCALE, Title } from './Typography';
+
+interface HeaderProps {
+    title: string;
+    action?: ReactNode;
+    onBack?(): void;
+}
+
+const Ground = styled(Fill)`
+    background-color: ${color('ground')};
+`;
+
+const Bar = styled(Row)<{ $hasBack: boolean }>`
+    min-height: 52px;
+    padding: 0 4px 0 ${({ $hasBack }) => ($hasBack ? 4 : 16)}px;
+`;
+
+const AboveKeyboard = styled.KeyboardAvoidingView`
+    flex: 1;
+`;
+
+/** A column of a width that reads well on a tablet too. */
+export const Content = styled(Stack).attrs({ $gap: 16 })`
+    width: 100%;
+    max-width: 640px;
+    align-self: center;
+    padding: 8px 16px 24px;
+`;
+
+/** Fills the window, and keeps its content clear of the system bars and cut-outs. */
+export function SafeGround({ children }: PropsWithChildren): ReactElement {
+    const { top, right, bottom, left } = useSafeAreaInsets();
+    return <Ground style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}>{children}</Ground>;
+}
+
+export function Header({ title, action, onBack }: HeaderProps): ReactElement {
+    return (
+        <Bar $gap={0} $hasBack={onBack !== undefined}>
+            {onBack && <Button variant="plain" icon={ArrowLeft} aria-label={t('back')} onPress={onBack} />}
+            <Fill><Title numberOfLines={1} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{title}</Title></Fill>
+            {action}
+        </Bar>
+    );
+}
+
+export default function Screen({ children, ...header }: PropsWithChildren<HeaderProps>): ReactElement {
+    const navigation = useNavigation();
+    return (
+        <AboveKeyboard behavior="padding">
+            <SafeGround>
+                <Header {...header} onBack={navigation.goBack} />
+                {children}
+            </SafeGround>
+        </AboveKeyboard>
+    );
+}
+
+export function ScrollScreen({ children, ...header }: PropsWithChildren<HeaderProps>): ReactElement {
+    return (
+        <Screen {...header}>
+            <ScrollView><Content>{children}</Content></ScrollView>
+        </Screen>
+    );
+}

@@ -1,0 +1,41 @@
+import styled from 'styled-components/native';
+import type { Tone } from './Colors';
+
+/** Each face is a family of its own and no weight is ever set, or Android falls back to the system font. */
+export const fonts = {
+    regular: 'Inter-Regular',
+    medium: 'Inter-Medium',
+    semiBold: 'Inter-SemiBold',
+    figure: 'ChivoMono-Bold',
+    punctuation: 'Chivo-Bold',
+};
+
+/** How far the system's font size may enlarge running text, and text in a bar or button that cannot grow with it. */
+export const MAX_FONT_SCALE = 1.5;
+export const TIGHT_FONT_SCALE = 1.15;
+
+export const Text = styled.Text.attrs<{ $tone?: Tone }>(({ maxFontSizeMultiplier = MAX_FONT_SCALE }) => ({ maxFontSizeMultiplier }))`
+    font-family: ${fonts.regular};
+    font-size: 16px;
+    color: ${({ theme, $tone = 'text' }) => theme[$tone]};
+`;
+
+export const Label = styled(Text)`
+    font-family: ${fonts.medium};
+`;
+
+export const Title = styled(Text).attrs({ role: 'heading' })`
+    font-family: ${fonts.semiBold};
+    font-size: 20px;
+`;
+
+export const Caption = styled(Text)`
+    font-size: 14px;
+    line-height: 20px;
+    color: ${({ theme, $tone = 'secondary' }) => theme[$tone]};
+`;
+
+export const Prose = styled(Caption)`
+    font-size: 16px;
+    line-height: 24px;
+`;

@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import type { Observable } from '@/utility/Cell';
+
+export default function useObservable<Value>({ subscribe, get }: Observable<Value>): Value {
+    return useSyncExternalStore(subscribe, get);
+}

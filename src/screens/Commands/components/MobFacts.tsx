@@ -1,0 +1,95 @@
+import { type ReactElement, useMemo } from 'react';
+import styled from 'styled-components/native';
+import { formatBearing, formatCoordinate, formatDuration, formatNumber } from '@/channels/format';
+import { LAT, LON } from '@/channels/ids';
+import { METRES_PER_MILE, NORTH_UNITS } from '@/channels/units';
+import Figure from '@/components/Figure';
+import { Fill, Row, Stack } from '@/components/Layout';
+import { Lettering } from '@/components/Lettering';
+import { fonts, Text, TIGHT_FONT_SCALE } from '@/components/Typography';
+import useLive from '@/hooks/useLive';
+import useRuntime from '@/hooks/useRuntime';
+import { wayTo } from '@/live/race/fix';
+import type { Watch } from '@/live/types';
+import { type LocaleKey, t } from '@/localisation';
+import { useAppSelector } from '@/store';
+import { type CommandRecord, isWaiting } from '@/store/history/types';
+import type { MobAlarm } from '@/store/mob';
+
+interface WayBack {
+    since: string;
+    range?: string;
+    rangeUnit?: string;
+    bearing?: string;
+    bearingUnit?: string;
+}
+
+const Facts = styled(Stack)`
+    flex: 3 1 300px;
+`;
+
+const Status = styled(Text)<{ $isLoud: boolean }>`
+    padding: ${({ $isLoud }) => ($isLoud ? '3px 8px' : '0')};
+    border-radius: 4px;
+    font-family: ${fonts.semiBold};
+    font-size: 15px;
+    color: ${({ theme, $isLoud }) => ($isLoud ? theme.alarm : theme.onAlarm)};
+    background-color: ${({ theme, $isLoud }) => ($isLoud ? theme.onAlarm : theme.alarm)};
+`;
+
+function delivery(record: CommandRecord): LocaleKey {
+    if (isWaiting(record)) return 'mob-waiting';
+    if (record.note === 'demo' || record.note === 'noTarget') return `mob-${record.note}`;
+    return `mob-${record.state}`;
+}
+
+/** Where the press was made, the way back, the time since, and whether Expedition knows. */
+export default function MobFacts({ alarm: { at, position, demo, record } }: { alarm: MobAlarm }): ReactElement {
+    const { clock } = useRuntime().services;
+    const north = useAppSelector((state) => state.settings.north);
+    // The Demo boat's position says nothing about the real one's, nor the other way round.
+    const isSameBoat = useAppSelector((state) => state.settings.demo === demo);
+
+    const { since, range, rangeUnit, bearing, bearingUnit } = useLive(useMemo((): Watch<WayBack> => ({
+        channelIds: [LAT, LON],
+        read({ readings }, now) {
+            const elapsed = formatDuration(Math.max(0, Math.floor((clock.wall() - at) / 1000)));
+            const way = position && isSameBoat && wayTo(position, readings, now, north);
+            if (!way) return { since: elapsed };
+            const isFar = way.metres >= METRES_PER_MILE;
+            return {
+                since: elapsed,
+                range: isFar ? formatNumber(way.metres / METRES_PER_MILE, 1) : formatNumber(way.metres, 0),
+                rangeUnit: isFar ? 'nm' : 'm',
+                bearing: formatBearing(way.bearing),
+                bearingUnit: NORTH_UNITS[way.north],
+            };
+        },
+    }), [at, position, isSameBoat, north, clock]));
+
+    const measure = (text: string, unit?: string): ReactElement => (
+        <Row $gap={3}><Figure text={text} size={34} tone="onAlarm" /><Lettering $size={15} $tone="onAlarm">{unit}</Lettering></Row>
+    );
+
+    return (
+        <Facts $gap={2}>
+            <Row $gap={14}>
+                <Fill><Figure text={t('command-mob')} size={34} tone="onAlarm" /></Fill>
+                {range !== undefined && measure(range, rangeUnit)}
+                {bearing !== undefined && measure(bearing, bearingUnit)}
+                {position && range === undefined && <Lettering $size={15} $tone="onAlarm">{t('mob-no-way')}</Lettering>}
+            </Row>
+            <Row>
+                <Fill>
+                    <Lettering $size={15} $tone="onAlarm">
+                        {position ? `${formatCoordinate(position.lat, 'lat')} ${formatCoordinate(position.lon, 'lon')}` : t('mob-no-fix')}
+                    </Lettering>
+                </Fill>
+                <Lettering $size={15} $tone="onAlarm">{t('mob-since', { time: since })}</Lettering>
+            </Row>
+            <Status $isLoud={record.state !== 'acked' && record.note !== null} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+                {t(delivery(record))}
+            </Status>
+        </Facts>
+    );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import Minus from 'lucide-react-native/icons/minus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { color, type Tone } from '@/components/Colors';
+import { useIfUnlocked } from '@/components/guards';
+import Icon from '@/components/Icon';
+import Touchable from '@/components/Touchable';
+import { Caption, fonts, TIGHT_FONT_SCALE } from '@/components/Typography';
+import useObservable from '@/hooks/useObservable';
+import useRuntime from '@/hooks/useRuntime';
+import { t } from '@/localisation';
+import { useAppSelector } from '@/store';
+import { selectSettings } from '@/store/settings/selectors';
+
+/** The mark in the dot tells the state where colour cannot. */
+const DOTS = {
+    live: { tone: 'green', glyph: null },
+    late: { tone: 'amber', glyph: Minus },
+    lost: { tone: 'red', glyph: X },
+} as const;
+
+const Body = styled(Touchable)`
+    height: 48px;
+    padding: 0 12px;
+    flex-direction: row;
+    align-items: center;
+    gap: 8px;
+`;
+
+const Dot = styled.View<{ $tone: Tone }>`
+    width: 16px;
+    height: 16px;
+    border-radius: 8px;
+    align-items: center;
+    justify-content: center;
+    background-color: ${({ theme, $tone }) => theme[$tone]};
+`;
+
+const Badge = styled(Caption)`
+    padding: 2px 8px;
+    border-radius: 4px;
+    font-family: ${fonts.semiBold};
+    color: ${color('ground')};
+    background-color: ${color('amber')};
+`;
+
+export default function LinkStatus(): ReactElement {
+    const navigation = useNavigation();
+    const ifUnlocked = useIfUnlocked('display');
+    const { health, onWifi, packetsPerSecond } = useObservable(useRuntime().live.link.status);
+    const { demo, sourceType, pageLock } = useAppSelector(selectSettings);
+    const { tone, glyph } = DOTS[health];
+
+    const rate = t('link-rate', { rate: packetsPerSecond });
+    const traffic = onWifi ? `${rate} · ${t(`source-${sourceType}-short`)}` : t('link-no-wifi');
+    const open = (): void => navigation.navigate('Connection');
+
+    return (
+        <Body
+            testID="link-status"
+            aria-label={demo ? t('demo-badge') : `${t(`link-${health}`)}, ${traffic}`}
+            onPress={() => (pageLock ? ifUnlocked(open) : open())}
+        >
+            <Dot testID="link-dot" $tone={tone}>{glyph && <Icon glyph={glyph} tone="ground" size={14} />}</Dot>
+            <Caption $tone={onWifi || demo ? 'secondary' : 'red'} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{demo ? rate : traffic}</Caption>
+            {demo && <Badge maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{t('demo-badge')}</Badge>}
+        </Body>
+    );
+}

@@ -1,0 +1,69 @@
+// What stands round a tile's figure. Each part is memoised, since it changes far less often than the figure.
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import type { Side } from '@/channels/format';
+import Figure from '@/components/Figure';
+import { Row } from '@/components/Layout';
+import type { FigureView } from '@/live/figure';
+import type { Comparison } from '@/live/figure/comparison';
+import { t } from '@/localisation';
+import { Age, Lettering, ShrinkingLettering } from '@/components/Lettering';
+import { SIDE_SCALE, type TileMetrics } from './measure';
+
+interface HeadingProps {
+    label: string;
+    unit: string;
+    metrics: TileMetrics;
+}
+
+interface SideMarkProps {
+    side: Side;
+    figureSize: number;
+    isStale: boolean;
+}
+
+interface FootingProps extends Comparison, Pick<FigureView, 'age'> {
+    metrics: TileMetrics;
+}
+
+const SIDE_TONES = { port: 'red', starboard: 'green' } as const;
+const COMPARISON_TONES = { target: 'text', steady: 'text', lift: 'green', header: 'red' } as const;
+
+const Edge = styled(Row)<{ $edge: 'top' | 'bottom'; $padding: number }>`
+    position: absolute;
+    ${({ $edge, $padding }) => `${$edge}: ${$padding / 3}px;`}
+    left: ${({ $padding }) => $padding}px;
+    right: ${({ $padding }) => $padding}px;
+    justify-content: space-between;
+    gap: 4px;
+`;
+
+export const Heading = memo(function TileHeading({ label, unit, metrics }: HeadingProps): ReactElement {
+    return (
+        <Edge $edge="top" $padding={metrics.padding}>
+            <ShrinkingLettering $size={metrics.labelSize}>{label}</ShrinkingLettering>
+            <Lettering $size={metrics.labelSize} $tone="secondary">{unit}</Lettering>
+        </Edge>
+    );
+});
+
+export const SideMark = memo(function TileSideMark({ side, figureSize, isStale }: SideMarkProps): ReactElement {
+    return (
+        <View style={{ marginTop: figureSize * 0.34, marginRight: figureSize * 0.08 }}>
+            <Figure text={t(`side-${side}`)} size={figureSize * SIDE_SCALE} tone={isStale ? 'stale' : SIDE_TONES[side]} />
+        </View>
+    );
+});
+
+export const Footing = memo(function TileFooting({ age, comparison, target, difference, metrics }: FootingProps): ReactElement | null {
+    if (age === null && comparison === null) return null;
+    const words = comparison && t(`comparison-${comparison}`, { target });
+    return (
+        <Edge $edge="bottom" $padding={metrics.padding}>
+            <ShrinkingLettering $size={Math.round(metrics.noteSize * 0.85)} $tone="secondary">{words}</ShrinkingLettering>
+            {comparison && <Figure text={difference} size={metrics.noteSize * 1.35} tone={COMPARISON_TONES[comparison]} />}
+            {age !== null && <Age seconds={age} size={metrics.noteSize} />}
+        </Edge>
+    );
+});

@@ -1,0 +1,72 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { color } from '@/components/Colors';
+import { useIfUnlocked } from '@/components/guards';
+import Icon from '@/components/Icon';
+import { Row } from '@/components/Layout';
+import { showToast } from '@/components/Toasts';
+import Touchable from '@/components/Touchable';
+import { Caption, fonts, Text, TIGHT_FONT_SCALE } from '@/components/Typography';
+import { t } from '@/localisation';
+import { useAppSelector } from '@/store';
+import { selectCurrentPage, selectVisiblePages } from '@/store/entitlement/selectors';
+import { pageName } from '../../pageWords';
+import LinkStatus from './LinkStatus';
+
+const MAX_DOTS = 6;
+
+const Bar = styled(Row)`
+    border-bottom-width: 1px;
+    border-color: ${color('hairline')};
+`;
+
+const PageTitle = styled(Touchable)`
+    flex: 1;
+    height: 48px;
+    padding-left: 12px;
+    flex-direction: row;
+    align-items: center;
+    gap: 8px;
+`;
+
+const Name = styled(Text)`
+    flex-shrink: 1;
+    font-family: ${fonts.semiBold};
+    font-size: 17px;
+`;
+
+const Dot = styled.View<{ $isCurrent: boolean }>`
+    width: ${({ $isCurrent }) => ($isCurrent ? 14 : 6)}px;
+    height: 6px;
+    border-radius: 3px;
+    background-color: ${({ theme, $isCurrent }) => ($isCurrent ? theme.accent : theme.stale)};
+`;
+
+export default function TopBar({ onEditPage }: { onEditPage(): void }): ReactElement {
+    const ifUnlocked = useIfUnlocked('display');
+    const pages = useAppSelector(selectVisiblePages);
+    const page = useAppSelector(selectCurrentPage);
+    const isLocked = useAppSelector(({ settings }) => settings.dataLock || settings.pageLock);
+    const place = { number: pages.indexOf(page) + 1, total: pages.length };
+
+    return (
+        <Bar $gap={0}>
+            <PageTitle
+                testID="page-title"
+                aria-label={t('page-place', { ...place, name: pageName(page) })}
+                accessibilityHint={t('page-title-hint')}
+                onPress={() => ifUnlocked(() => showToast('info', t('page-title-hint')))}
+                onLongPress={() => onEditPage()}
+            >
+                <Name numberOfLines={1} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{pageName(page)}</Name>
+                {pages.length > MAX_DOTS && <Caption maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{t('place', place)}</Caption>}
+                {pages.length > 1 && pages.length <= MAX_DOTS && (
+                    <Row $gap={4}>{pages.map(({ id }) => <Dot key={id} $isCurrent={id === page.id} />)}</Row>
+                )}
+                {isLocked && <Icon glyph={Lock} size={14} />}
+            </PageTitle>
+            <LinkStatus />
+        </Bar>
+    );
+}

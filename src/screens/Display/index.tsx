@@ -1,0 +1,68 @@
+import { useIsFocused, useNavigation, useNavigationState } from '@react-navigation/native';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { useIfUnlocked } from '@/components/guards';
+import { Fill } from '@/components/Layout';
+import { SafeGround } from '@/components/Screen';
+import useBack from '@/hooks/useBack';
+import { InSightContext } from '@/hooks/useLive';
+import { useAppSelector } from '@/store';
+import { after } from '@/utility/timers';
+import MobBanner from '../Commands/components/MobBanner';
+import { MODAL_ROUTES } from '../types';
+import LinkBanner from './components/LinkBanner';
+import Pager from './components/Pager';
+import StorageBanner from './components/StorageBanner';
+import Toolbar from './components/Toolbar';
+import TopBar from './components/TopBar';
+import type { PageProps } from './types';
+
+/** Under page lock the toolbar hides again by itself, in case it was spray that called it up. */
+const TOOLBAR_MS = 8000;
+
+export default function Display(): ReactElement {
+    const navigation = useNavigation();
+    const ifUnlocked = useIfUnlocked('display');
+    const isFocused = useIsFocused();
+    const isInSight = useNavigationState(({ routes }) => routes.slice(1).every(({ name }) => MODAL_ROUTES.includes(name)));
+    const pageLock = useAppSelector((state) => state.settings.pageLock);
+    const [isToolbarCalled, setToolbarCalled] = useState(false);
+    const hasToolbar = !pageLock || isToolbarCalled;
+
+    const handleCallToolbar = useCallback(() => setToolbarCalled(true), []);
+    const twoFingerTap = useTapGesture({
+        enabled: pageLock,
+        minPointers: 2,
+        maxDistance: 40,
+        runOnJS: true,
+        onActivate: handleCallToolbar,
+    });
+    useBack(pageLock && isFocused, handleCallToolbar);
+
+    useEffect(() => {
+        if (!isToolbarCalled) return undefined;
+        return after(pageLock ? TOOLBAR_MS : 0, () => setToolbarCalled(false));
+    }, [isToolbarCalled, pageLock]);
+
+    const handleEdit = useCallback<PageProps['onEdit']>((tile) => ifUnlocked(() => {
+        if (tile) navigation.navigate('TileEditor', tile);
+        else navigation.navigate('PageEditor');
+    }), [ifUnlocked, navigation]);
+
+    return (
+        <InSightContext value={isInSight}>
+            <SafeGround>
+                <GestureDetector gesture={twoFingerTap}>
+                    <Fill collapsable={false}>
+                        <TopBar onEditPage={handleEdit} />
+                        <MobBanner />
+                        <StorageBanner />
+                        <LinkBanner />
+                        <Pager onEdit={handleEdit} />
+                    </Fill>
+                </GestureDetector>
+                {hasToolbar && <Toolbar />}
+            </SafeGround>
+        </InSightContext>
+    );
+}

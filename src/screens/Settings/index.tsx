@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Info from 'lucide-react-native/icons/info';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Lock from 'lucide-react-native/icons/lock';
+import Pin from 'lucide-react-native/icons/pin';
+import Route from 'lucide-react-native/icons/route';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Share2 from 'lucide-react-native/icons/share-2';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Wifi from 'lucide-react-native/icons/wifi';
+import type { ReactElement } from 'react';
+import { useIfSubscribed, useIfUnlocked } from '@/components/guards';
+import { ScrollScreen } from '@/components/Screen';
+import SwitchRow from '@/components/SwitchRow';
+import { t } from '@/localisation';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { selectIsSubscribed } from '@/store/entitlement/selectors';
+import { changeSettings } from '@/store/settings';
+import { selectSettings } from '@/store/settings/selectors';
+import LinkRow from './components/LinkRow';
+import Section from './components/Section';
+
+export default function Settings(): ReactElement {
+    const { navigate } = useNavigation();
+    const dispatch = useAppDispatch();
+    const ifUnlocked = useIfUnlocked();
+    const ifSubscribed = useIfSubscribed();
+    const settings = useAppSelector(selectSettings);
+    const isSubscribed = useAppSelector(selectIsSubscribed);
+    const source = t('source-on-port', { source: t(`source-${settings.sourceType}`), port: settings.listenPort });
+    const units = [settings.speedUnit, settings.depthUnit, t(`north-${settings.north}`)].join(' · ');
+
+    return (
+        <ScrollScreen title={t('settings')}>
+            <Section title={t('section-boat')}>
+                <LinkRow icon={Wifi} title={t('connection')} detail={settings.demo ? t('demo') : source} onPress={() => navigate('Connection')} />
+                <LinkRow icon={Ruler} title={t('units')} detail={units} onPress={() => navigate('Units')} />
+            </Section>
+            <Section title={t('section-layout')}>
+                <LinkRow icon={LayoutGrid} title={t('pages')} onPress={() => ifUnlocked(() => navigate('PageEditor'))} />
+                <LinkRow icon={Share2} title={t('share-layout')} onPress={() => navigate('ShareLayout')} />
+                <SwitchRow
+                    icon={Route}
+                    title={t('follow-race')}
+                    detail={t('follow-race-detail')}
+                    value={settings.followRace}
+                    isLocked={!isSubscribed}
+                    onChange={(followRace) => ifUnlocked(() => ifSubscribed(() => dispatch(changeSettings({ followRace }))))}
+                />
+            </Section>
+            <Section title={t('section-deck')}>
+                <LinkRow icon={SunMoon} title={t('palette')} detail={t(`palette-${settings.palette}`)} onPress={() => navigate('Palette')} />
+                <SwitchRow
+                    icon={Lightbulb}
+                    title={t('keep-awake')}
+                    value={settings.keepAwake}
+                    onChange={(keepAwake) => dispatch(changeSettings({ keepAwake }))}
+                />
+                <SwitchRow
+                    icon={Lock}
+                    title={t('data-lock')}
+                    detail={t('data-lock-detail')}
+                    value={settings.dataLock}
+                    onChange={(dataLock) => dispatch(changeSettings({ dataLock }))}
+                />
+                <LinkRow icon={Pin} title={t('pinning')} onPress={() => navigate('Pinning')} />
+            </Section>
+            <Section title={t('app-name')}>
+                <LinkRow
+                    icon={BadgeCheck}
+                    title={t('subscription')}
+                    detail={t(isSubscribed ? 'status-active' : 'status-free')}
+                    onPress={() => navigate('Subscription')}
+                />
+                <LinkRow icon={Info} title={t('about')} onPress={() => navigate('About')} />
+            </Section>
+        </ScrollScreen>
+    );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { ScrollScreen } from '@/components/Screen';
+import { Label, Prose } from '@/components/Typography';
+import { t } from '@/localisation';
+import { useAppSelector } from '@/store';
+import { selectHiddenPageCount, selectIsSubscribed } from '@/store/entitlement/selectors';
+import Benefits from '../components/Benefits';
+import Fact from '../components/Fact';
+import Purchase from '../components/Purchase';
+
+export default function Subscription(): ReactElement {
+    const isSubscribed = useAppSelector(selectIsSubscribed);
+    const hidden = useAppSelector(selectHiddenPageCount);
+    const status = isSubscribed ? 'active' : 'free';
+
+    return (
+        <ScrollScreen title={t('subscription')}>
+            <Fact label={t('status')} value={t(`status-${status}`)} tone={isSubscribed ? 'accent' : 'text'} testID="subscription-status" />
+            <Prose>{t(`status-${status}-detail`)}</Prose>
+            {hidden > 0 && <Prose $tone="text">{t('pages-hidden', { count: hidden })}</Prose>}
+            <Label>{t('subscription-opens')}</Label>
+            <Benefits />
+            <Purchase />
+        </ScrollScreen>
+    );
+}

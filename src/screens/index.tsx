@@ -1,0 +1,65 @@
+import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useLayoutEffect, useMemo } from 'react';
+import { useTheme } from 'styled-components/native';
+import useRuntime from '@/hooks/useRuntime';
+import Commands from './Commands';
+import History from './Commands/stacks/History';
+import Display from './Display';
+import PageEditor from './modals/PageEditor';
+import TileEditor from './modals/TileEditor';
+import Upgrade from './modals/Upgrade';
+import Settings from './Settings';
+import About from './Settings/stacks/About';
+import Connection from './Settings/stacks/Connection';
+import FindBoat from './Settings/stacks/FindBoat';
+import Palette from './Settings/stacks/Palette';
+import Pinning from './Settings/stacks/Pinning';
+import Privacy from './Settings/stacks/Privacy';
+import SetupGuide from './Settings/stacks/SetupGuide';
+import ShareLayout from './Settings/stacks/ShareLayout';
+import Subscription from './Settings/stacks/Subscription';
+import Units from './Settings/stacks/Units';
+import type { Routes } from './types';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export default function Screens(): ReactElement {
+    const { system } = useRuntime().services;
+    const navigation = useNavigationContainerRef();
+    const { ground } = useTheme();
+    const theme = useMemo(() => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background: ground } }), [ground]);
+
+    // A layout effect runs before the screens' own handlers are added, so theirs go first.
+    useLayoutEffect(() => system.onBack(() => {
+        const canGoBack = navigation.canGoBack();
+        if (canGoBack) navigation.goBack();
+        return canGoBack;
+    }), [system, navigation]);
+
+    return (
+        <NavigationContainer ref={navigation} theme={theme} documentTitle={{ enabled: false }}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Display" component={Display} />
+                <Stack.Screen name="Commands" component={Commands} />
+                <Stack.Screen name="History" component={History} />
+                <Stack.Screen name="Settings" component={Settings} />
+                <Stack.Screen name="Connection" component={Connection} />
+                <Stack.Screen name="FindBoat" component={FindBoat} />
+                <Stack.Screen name="SetupGuide" component={SetupGuide} />
+                <Stack.Screen name="Palette" component={Palette} />
+                <Stack.Screen name="Units" component={Units} />
+                <Stack.Screen name="Pinning" component={Pinning} />
+                <Stack.Screen name="ShareLayout" component={ShareLayout} />
+                <Stack.Screen name="Subscription" component={Subscription} />
+                <Stack.Screen name="About" component={About} />
+                <Stack.Screen name="Privacy" component={Privacy} />
+                <Stack.Group screenOptions={{ presentation: 'transparentModal', animation: 'none' }}>
+                    <Stack.Screen name="TileEditor" component={TileEditor} />
+                    <Stack.Screen name="PageEditor" component={PageEditor} />
+                    <Stack.Screen name="Upgrade" component={Upgrade} />
+                </Stack.Group>
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}

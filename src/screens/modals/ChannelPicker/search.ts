@@ -1,0 +1,32 @@
+import Fuse from 'fuse.js';
+import * as ids from '@/channels/ids';
+import type { Channel } from '@/channels/types';
+
+/** Nothing that is sought is longer, and fuzzy matching slows with every letter. */
+const MAX_QUERY_LENGTH = 32;
+
+const EVERYDAY = new Set(Object.values(ids).flat());
+
+/**
+ * Searches labels and full names, forgiving slips. An exact label or name comes first, then whatever holds the words as
+ * typed; within each, the channels that this boat sends, and the everyday ones, stand before the rest.
+ */
+export default function createSearch(channels: Channel[]): (query: string, heard: ReadonlySet<number>) => Channel[] {
+    const fuse = new Fuse(channels, { keys: ['label', 'name'], threshold: 0.3, ignoreLocation: true });
+
+    return (query, heard) => {
+        const words = query.trim().replace(/\s+/g, ' ').toLowerCase().slice(0, MAX_QUERY_LENGTH);
+        const standing = ({ id, label, name }: Channel): number => {
+            const texts = [label.toLowerCase(), name.toLowerCase()];
+            const fit = Number(texts.includes(words)) + Number(texts.some((text) => text.includes(words)));
+            return fit * 4 + Number(heard.has(id)) * 2 + Number(EVERYDAY.has(id));
+        };
+        const found = words === ''
+            ? channels.filter(({ id }) => heard.has(id) || ids.FREE_CHANNELS.includes(id) || (heard.size === 0 && EVERYDAY.has(id)))
+            : fuse.search(words).map(({ item }) => item);
+        return found
+            .map((channel) => ({ channel, rank: standing(channel) }))
+            .sort((a, b) => b.rank - a.rank)
+            .map(({ channel }) => channel);
+    };
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import Field from '@/components/Field';
+import { numberRule, textRule } from '@/components/Field/rules';
+import { useIfSubscribed } from '@/components/guards';
+import Segmented from '@/components/Segmented';
+import { PHASES } from '@/live/race/PhaseTracker';
+import { t } from '@/localisation';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { selectIsSubscribed } from '@/store/entitlement/selectors';
+import { changePage } from '@/store/pages';
+import {
+    COLUMN_CHOICES, ORIENTATIONS, type Page, PAGE_TYPES, type PageOptions, ROW_CHOICES, TREND_PERIOD_LIMITS, TRENDS, WINDOW_CHOICES,
+} from '@/store/pages/types';
+import { pageName } from '../../pageWords';
+import SeriesList from './SeriesList';
+
+interface Props {
+    page: Page;
+    onAddChannel(): void;
+}
+
+type Choosable = Exclude<keyof PageOptions, 'name' | 'trendPeriodSec'>;
+
+export default function PageForm({ page, onAddChannel }: Props): ReactElement {
+    const dispatch = useAppDispatch();
+    const ifSubscribed = useIfSubscribed();
+    const isSubscribed = useAppSelector(selectIsSubscribed);
+
+    const change = (changes: Partial<PageOptions>): void => {
+        dispatch(changePage({ id: page.id, changes }));
+    };
+
+    const choice = <Key extends Choosable>(
+        key: Key,
+        choices: readonly Page[Key][],
+        describe?: (one: Page[Key]) => string,
+    ): ReactElement => (
+        <Segmented
+            label={t(`page-${key}`)}
+            choices={choices}
+            value={page[key]}
+            describe={describe}
+            isLocked={!isSubscribed}
+            onChange={(value) => ifSubscribed(() => change({ [key]: value }))}
+        />
+    );
+
+    return (
+        <>
+            <Field label={t('name')} value={pageName(page)} rule={textRule({ isRequired: true })} onCommit={(name) => change({ name })} />
+            {choice('type', PAGE_TYPES, (type) => t(`type-${type}`))}
+            {page.type === 'grid' && choice('cols', COLUMN_CHOICES)}
+            {page.type === 'grid' && choice('rows', ROW_CHOICES)}
+            {page.type === 'graph' && (
+                <>
+                    <SeriesList pageId={page.id} onAdd={onAddChannel} />
+                    {choice('orientation', ORIENTATIONS, (orientation) => t(`orientation-${orientation}`))}
+                    {choice('windowMin', WINDOW_CHOICES, (count) => t('minutes', { count }))}
+                    {choice('trend', TRENDS, (trend) => t(`trend-${trend}`))}
+                </>
+            )}
+            {page.type === 'graph' && page.trend !== 'none' && (
+                <Field
+                    label={t('trend-period')}
+                    value={page.trendPeriodSec}
+                    rule={numberRule(TREND_PERIOD_LIMITS)}
+                    onCommit={(trendPeriodSec) => change({ trendPeriodSec })}
+                />
+            )}
+            {isSubscribed && choice('phase', [null, ...PHASES], (phase) => t(`phase-${phase ?? 'none'}`))}
+        </>
+    );
+}

@@ -1,0 +1,72 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { ScrollView } from 'react-native-gesture-handler';
+import Button from '@/components/Button';
+import { useIfSubscribed } from '@/components/guards';
+import { Content } from '@/components/Screen';
+import Sheet from '@/components/Sheet';
+import { showToast } from '@/components/Toasts';
+import useBack from '@/hooks/useBack';
+import { t } from '@/localisation';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { selectCurrentPage, selectIsSubscribed } from '@/store/entitlement/selectors';
+import { addPages, setSeries } from '@/store/pages';
+import { selectGraphedChannels, selectPageCount } from '@/store/pages/selectors';
+import { draftFromTemplate, type TemplateName } from '@/store/pages/templates';
+import { MAX_PAGES } from '@/store/pages/types';
+import ChannelPicker from '../ChannelPicker';
+import PageForm from './PageForm';
+import PageList from './PageList';
+import Templates from './Templates';
+
+/** Edits the page that is showing, and the list of pages. */
+export default function PageEditor(): ReactElement {
+    const navigation = useNavigation();
+    const dispatch = useAppDispatch();
+    const ifSubscribed = useIfSubscribed();
+    const isSubscribed = useAppSelector(selectIsSubscribed);
+    const page = useAppSelector(selectCurrentPage);
+    const pageCount = useAppSelector(selectPageCount);
+    const channelIds = useAppSelector((state) => selectGraphedChannels(state, page.id));
+    const [step, setStep] = useState<'page' | 'add-page' | 'add-channel'>('page');
+
+    const handleBack = (): void => setStep('page');
+    useBack(step !== 'page', handleBack);
+
+    const handleAddPage = (): void => ifSubscribed(() => {
+        if (pageCount < MAX_PAGES) setStep('add-page');
+        else showToast('error', t('pages-full', { max: MAX_PAGES }));
+    });
+
+    const handleTemplate = (template: TemplateName): void => {
+        const isBlank = template === 'blank';
+        const name = isBlank ? t('page-numbered', { number: pageCount + 1 }) : t(`template-${template}`);
+        dispatch(addPages([draftFromTemplate(template, name)]));
+        if (isBlank) handleBack();
+        else navigation.dispatch(StackActions.popToTop());
+    };
+
+    const handleChannel = (channelId: number): void => {
+        dispatch(setSeries({ pageId: page.id, channelIds: [...channelIds, channelId] }));
+        handleBack();
+    };
+
+    const addButton = <Button variant="plain" icon={isSubscribed ? Plus : Lock} title={t('add-page')} onPress={handleAddPage} />;
+
+    return (
+        <Sheet title={t(step)} action={step === 'page' && addButton} onBack={step === 'page' ? undefined : handleBack}>
+            {step === 'add-channel' && <ChannelPicker chosenIds={channelIds} onPick={handleChannel} />}
+            {step === 'add-page' && <ScrollView><Content><Templates onPick={handleTemplate} /></Content></ScrollView>}
+            {step === 'page' && (
+                <ScrollView keyboardShouldPersistTaps="handled">
+                    <Content>
+                        <PageForm key={page.id} page={page} onAddChannel={() => setStep('add-channel')} />
+                        <PageList current={page} />
+                    </Content>
+                </ScrollView>
+            )}
+        </Sheet>
+    );
+}

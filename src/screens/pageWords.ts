@@ -1,0 +1,11 @@
+import { t } from '@/localisation';
+import type { PageOptions } from '@/store/pages/types';
+
+/** The first page has no name of its own until it is given one. */
+export function pageName({ name }: PageOptions): string {
+    return name || t('first-page');
+}
+
+export function describeShape({ type, cols, rows }: PageOptions): string {
+    return type === 'grid' ? `${cols}×${rows}` : t('type-graph');
+}

@@ -1,0 +1,29 @@
+export type Routes = {
+    Display: undefined;
+    Commands: undefined;
+    History: undefined;
+    Settings: undefined;
+    /** `showsTarget` puts the command target first. */
+    Connection: { showsTarget: boolean } | undefined;
+    FindBoat: undefined;
+    SetupGuide: undefined;
+    Palette: undefined;
+    Units: undefined;
+    Pinning: undefined;
+    ShareLayout: undefined;
+    Subscription: undefined;
+    About: undefined;
+    Privacy: undefined;
+    TileEditor: { pageId: string; slot: number };
+    PageEditor: undefined;
+    Upgrade: undefined;
+};
+
+/** The routes that leave the screen under them in sight. */
+export const MODAL_ROUTES: readonly string[] = ['TileEditor', 'PageEditor', 'Upgrade'] satisfies (keyof Routes)[];
+
+declare global {
+    namespace ReactNavigation {
+        interface RootParamList extends Routes {}
+    }
+}
