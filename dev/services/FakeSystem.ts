@@ -4,19 +4,19 @@ import Emitter, { type Unsubscribe } from '@/utility/Emitter';
 /** Android's share sheet, settings, Back and life cycle, worked by hand. */
 export default class FakeSystem implements SystemService {
     readonly foreground = new Emitter<boolean>();
-    readonly shares = new Emitter<string>();
-    pinningOpened = false;
+    /** What each system screen that the app opens would hold. */
+    readonly screens = new Emitter<string>();
 
     private backHandlers: (() => boolean)[] = [];
 
     onForegroundChange = this.foreground.subscribe;
 
     async share(text: string): Promise<void> {
-        this.shares.emit(text);
+        this.screens.emit(text);
     }
 
     async openPinningSettings(): Promise<void> {
-        this.pinningOpened = true;
+        this.screens.emit('Android opens its Security settings here.');
     }
 
     onBack(handler: () => boolean): Unsubscribe {

@@ -1,0 +1,42 @@
+import situationAt from '@/live/demo/situation';
+import { createDecoder } from '@/protocols';
+import Batch from '@/protocols/Batch';
+import { frameLine } from '@/protocols/expedition/messages';
+import { DEFAULT_PORTS } from '@/protocols/types';
+import { combine, type Unsubscribe } from '@/utility/Emitter';
+import { every } from '@/utility/timers';
+import { bindUdp, LOOPBACK, sendUdp } from '../server/udp';
+import Navigator from './Navigator';
+import { expeditionLine, nmeaLines } from './wire';
+
+/** As Expedition set to port 5000 with "Tx on port + 1". */
+export const BOAT_PORTS = { ...DEFAULT_PORTS, commands: 5000 };
+
+const STEP_MS = 100;
+
+/** Sails the Demo boat on loopback: Expedition at 10 Hz and NMEA 0183 at 5 Hz, and obeys commands. */
+export default async function startBoat(ports: typeof BOAT_PORTS = BOAT_PORTS): Promise<Unsubscribe> {
+    const socket = await bindUdp(ports.commands).catch(() => {
+        console.warn(`UDP port ${ports.commands} is taken, so the simulated boat takes no commands`);
+        return bindUdp(0);
+    });
+    const navigator = new Navigator();
+    const decoder = createDecoder('navigation');
+    const batch = new Batch();
+    const send = (text: string, port: number): Promise<void> => sendUdp(socket, text, { address: LOOPBACK, port });
+
+    socket.on('message', (data) => data.toString('latin1').split(/[\r\n]+/).forEach((line) => {
+        const answers = decoder.decode(line, batch) === 'message' && navigator.obey(batch.fields, Date.now() / 1000);
+        if (!answers) return;
+        const ack = `ACK,${frameLine(batch.fields.join()).checksum}`;
+        [ack, ...answers].forEach((body) => send(frameLine(body).line, ports.navigation));
+    }));
+
+    let steps = 0;
+    return combine([() => socket.close(), every(STEP_MS, () => {
+        const wall = Date.now();
+        const now = situationAt(wall / 1000, wall, navigator.raceAt(wall / 1000));
+        send(expeditionLine(now), ports.navigation);
+        if (steps++ % 2 === 0) send(nmeaLines(now), ports.nmea);
+    })]);
+}

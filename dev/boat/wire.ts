@@ -1,0 +1,60 @@
+// The model boat in both wire formats.
+import { wrap360 } from '@/channels/angles';
+import { CATALOGUE } from '@/channels/catalogue';
+import * as id from '@/channels/ids';
+import type { Channel } from '@/channels/types';
+import { METRES_PER_MILE, SECONDS_PER_DAY } from '@/channels/units';
+import { VARIATION } from '@/live/demo/boat';
+import { isModelled, valueOf } from '@/live/demo/channels';
+import type { Situation } from '@/live/demo/situation';
+import { checksum } from '@/protocols/checksum';
+import { frameLine } from '@/protocols/expedition/messages';
+
+/** The last has no name in Expedition. */
+export const USER_CHANNELS = new Map([[172, 'Jib Tack'], [173, 'Mast Jack'], [174, 'Keel Load'], [175, '']]);
+
+const SENSORS = [id.LAT, id.LON, id.GPS_TIME, id.DEPTH, id.TRIM, id.AIR_TEMP, id.SEA_TEMP, id.BARO, ...USER_CHANNELS.keys()];
+const SENT = CATALOGUE.filter((channel) => isModelled(channel) || SENSORS.includes(channel.id));
+
+function toWire({ kind, sentIn }: Channel, value: number): string {
+    if (sentIn === 'days' || kind === 'date') return (value / SECONDS_PER_DAY).toFixed(6);
+    if (sentIn === 'nm') return (value / METRES_PER_MILE).toFixed(6);
+    return value.toFixed(kind === 'lat' || kind === 'lon' ? 6 : 2);
+}
+
+export function expeditionLine(now: Situation, channels: readonly Channel[] = SENT): string {
+    const pairs = channels.flatMap((channel) => {
+        const value = valueOf(channel, now);
+        return Number.isNaN(value) ? [] : [channel.id, toWire(channel, value)];
+    });
+    return frameLine([0, ...pairs].join()).line;
+}
+
+export function nmeaLine(body: string): string {
+    return `$${body}*${checksum(body)}\r\n`;
+}
+
+function coordinate(degrees: number, width: number, hemispheres: string): string {
+    const size = Math.abs(degrees);
+    const packed = Math.floor(size) * 100 + (size % 1) * 60;
+    return `${packed.toFixed(4).padStart(width + 7, '0')},${hemispheres[degrees < 0 ? 1 : 0]}`;
+}
+
+/** Like most boats it sends no true wind, which the app works out. */
+export function nmeaLines(now: Situation): string {
+    const value = (channelId: number, decimals = 1): string => valueOf(CATALOGUE[channelId], now).toFixed(decimals);
+    const time = new Date(now.timeOfDay * 1000).toISOString().slice(11, 22).replaceAll(':', '');
+    const fix = `${coordinate(now.position.lat, 2, 'NS')},${coordinate(now.position.lon, 3, 'EW')}`;
+    const toMark = `${(now.toMark.metres / METRES_PER_MILE).toFixed(3)},${now.toMark.bearing.toFixed(1)}`;
+    return [
+        `GPRMC,${time},A,${fix},${value(id.SOG, 2)},${now.cog.toFixed(1)},,${VARIATION},E,A`,
+        `HCHDG,${value(id.HDG)},,,${VARIATION},E`,
+        `VWVHW,,T,,M,${value(id.BSP, 2)},N,,K`,
+        `WIMWV,${wrap360(now.apparent.angle).toFixed(1)},R,${value(id.AWS, 2)},N,A`,
+        `SDDPT,${value(id.DEPTH)},0.0`,
+        `IIMTW,${value(id.SEA_TEMP)},C`,
+        `IIXDR,A,${value(id.HEEL)},D,HEEL,A,${value(id.TRIM)},D,TRIM`,
+        `IIRSA,${value(id.RUDDER)},A,,V`,
+        `GPRMB,A,,,,${now.mark.name},,,,,${toMark},${value(id.VMC)},V,A`,
+    ].map(nmeaLine).join('');
+}

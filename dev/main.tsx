@@ -1,0 +1,40 @@
+// The browser's entry point: the real app, on stand-ins for the phone.
+import { AppRegistry, TextInput } from 'react-native';
+import App from '@/App';
+import type { Services } from '@/services';
+import { asStored, SCENE_NAMES, SCENES, SUBSCRIBED, withFullHistory } from './scenes';
+import BridgeSocket from './services/BridgeSocket';
+import { account, createStorage, createSystem, haptics, screen } from './services/browser';
+import clock from './services/clock';
+import LocalEntitlement, { BILLING_MODES } from './services/LocalEntitlement';
+
+function readSwitch<Choice extends string>(name: string, choices: readonly Choice[]): Choice | undefined {
+    const value = new URLSearchParams(location.search).get(name)?.trim().toLowerCase();
+    const choice = choices.find((one) => one === value);
+    if (value && !choice) console.warn(`?${name}= takes ${choices.join(', ')}`);
+    return choice;
+}
+
+const scene = readSwitch('scene', SCENE_NAMES);
+const hasWifi = readSwitch('wifi', ['on', 'off']) !== 'off';
+const socket = new BridgeSocket();
+
+const services: Services = {
+    socket: scene === 'graphs' ? withFullHistory(socket) : socket,
+    wifi: { isConnected: async () => hasWifi },
+    entitlement: new LocalEntitlement(
+        scene ? { expiresAt: null } : account,
+        readSwitch('billing', BILLING_MODES) ?? (scene && 'subscribed'),
+    ),
+    storage: scene ? createStorage(`${scene}/`, asStored({ ...SUBSCRIBED, ...SCENES[scene]() })) : createStorage('', {}),
+    clock,
+    screen,
+    haptics,
+    system: createSystem(),
+};
+
+// The bottom sheet asks for this by a name that react-native-web does not have.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
+
+AppRegistry.registerComponent('Luffline', () => () => <App services={services} />);
+AppRegistry.runApplication('Luffline', { rootTag: document.getElementById('root') });

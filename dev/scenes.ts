@@ -1,0 +1,72 @@
+// Ready-made set-ups, opened with ?scene=. Each is subscribed, and keeps its own storage.
+import * as v from 'valibot';
+import { getChannel } from '@/channels/catalogue';
+import situationAt from '@/live/demo/situation';
+import { MAX_WINDOW_SEC } from '@/live/history';
+import { CELL_MS } from '@/live/history/Series';
+import { type Datagram, PRODUCT_ID, type SocketService } from '@/services';
+import pages, { addPages, deletePage } from '@/store/pages';
+import { newTile } from '@/store/pages/entities';
+import { type Layout, PageDraftSchema } from '@/store/pages/types';
+import type { SavedPart } from '@/store/persistence/faults';
+import { KEY_PREFIX, seal } from '@/store/persistence/Vault';
+import { expeditionLine } from './boat/wire';
+import clock from './services/clock';
+
+export const NUMBER_CHANNELS = [5, 6, 1, 13, 51, 50, 3, 2, 4, 31, 238, 57, 10, 20, 17];
+export const GRAPH_CHANNELS = NUMBER_CHANNELS.slice(0, 4);
+
+export const SCENE_NAMES = ['numbers', 'graphs', 'commands'] as const;
+export type SceneName = typeof SCENE_NAMES[number];
+
+type Saved = Partial<Record<SavedPart, object>>;
+
+/** A layout of just these pages. */
+export function layoutOf(...drafts: v.InferInput<typeof PageDraftSchema>[]): Layout {
+    const first = pages.getInitialState();
+    const added = addPages(drafts.map((draft) => v.parse(PageDraftSchema, draft)));
+    return pages.reducer(pages.reducer(first, added), deletePage(first.currentPageId));
+}
+
+/** What storage holds once the app has saved this. */
+export function asStored(saved: Saved): Record<string, string> {
+    return Object.fromEntries(Object.entries(saved).map(([part, state]) => [KEY_PREFIX + part, seal(state)]));
+}
+
+export const SUBSCRIBED: Saved = { entitlement: { active: true, productId: PRODUCT_ID, expiresAt: null, lastCheckedAt: 0 } };
+
+export const SCENES: Record<SceneName, () => Saved> = {
+    numbers: () => ({
+        pages: layoutOf({ name: 'Numbers', cols: 3, rows: 5, tiles: NUMBER_CHANNELS.map((id, slot) => newTile(slot, id)) }),
+    }),
+    graphs: () => ({
+        pages: layoutOf({ name: 'Graphs', type: 'graph', windowMin: 30, trend: 'ema', trendPeriodSec: 30, series: GRAPH_CHANNELS }),
+    }),
+    commands: () => ({ settings: { targetIp: '127.0.0.1', targetPort: 5000 } }),
+};
+
+function deliverPast(onDatagram: (datagram: Datagram) => void): void {
+    const channels = GRAPH_CHANNELS.map(getChannel);
+    const [now, wallNow] = [clock.now(), clock.wall()];
+    for (let step = MAX_WINDOW_SEC * 1000 / CELL_MS; step > 0; step--) {
+        const wall = wallNow - step * CELL_MS;
+        // Each comes from a port of its own, so that the live sender takes over at once.
+        const text = expeditionLine(situationAt(wall / 1000, wall), channels);
+        onDatagram({ address: '127.0.0.1', port: step, text, at: now - step * CELL_MS });
+    }
+}
+
+/** The same socket, whose first listener gets the simulated boat's last 30 minutes at 10 Hz. */
+export function withFullHistory(socket: SocketService): SocketService {
+    let isDelivered = false;
+    return {
+        send: (text, to) => socket.send(text, to),
+        onReply: (listener) => socket.onReply(listener),
+        async listen(port, onDatagram) {
+            const stop = await socket.listen(port, onDatagram);
+            if (!isDelivered) deliverPast(onDatagram);
+            isDelivered = true;
+            return stop;
+        },
+    };
+}
