@@ -56,5 +56,5 @@ module.exports = [
             }],
         },
     },
-    { files: tests, languageOptions: { globals: { jest: 'readonly' } } },
+    { files: tests, languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly' } } },
 ];

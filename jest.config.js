@@ -4,6 +4,7 @@ const untranspiled = [
 ];
 
 const shared = {
+    setupFilesAfterEnv: ['<rootDir>/test/jest/timers.js'],
     transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
 };
@@ -21,7 +22,7 @@ module.exports = {
             preset: '@react-native/jest-preset',
             haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
             resolver: '<rootDir>/test/jest/resolver.js',
-            setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/jest/setup.js'],
+            setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup', '<rootDir>/test/jest/setup.js'],
             testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/native/**/*.test.ts'],
         },
     ],

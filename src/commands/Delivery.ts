@@ -53,14 +53,12 @@ export default class Delivery implements Request {
         const { exchange, clock, target, ackEnabled, ackTimeoutMs } = this.route;
         const isRetry = ++this.attempts > 1;
         const body = commandBody(this.command, isRetry ? clock.now() - this.pressedAt : 0);
+        this.isAskingMark = false;
+        if (ackEnabled) this.wait(() => (isRetry || this.isOverruled ? this.settle('failed', 'noReply') : this.prepareRetry()));
+
         // The first attempt's ACK still counts during the wait for the second.
         const sending = exchange.send(body, target, this, ackTimeoutMs * (isRetry ? 1 : 3));
-
-        this.isAskingMark = false;
-        if (ackEnabled) {
-            this.wait(() => (isRetry || this.isOverruled ? this.settle('failed', 'noReply') : this.prepareRetry()));
-            this.onOutcome({ state: 'unacked', attempts: this.attempts, note: null, cause: null });
-        }
+        if (ackEnabled && !this.isSettled) this.onOutcome({ state: 'unacked', attempts: this.attempts, note: null, cause: null });
         try {
             await sending;
             if (!ackEnabled) this.settle('sent');

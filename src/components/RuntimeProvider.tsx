@@ -2,13 +2,10 @@ import { type PropsWithChildren, type ReactElement, useEffect, useState } from '
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
-import Commander from '@/commands';
 import { RuntimeContext } from '@/hooks/useRuntime';
-import Live from '@/live';
 import { t } from '@/localisation';
 import type { Services } from '@/services';
-import { createAppStore } from '@/store';
-import connect from '@/store/connect';
+import createApp from '@/store/createApp';
 import type { Unsubscribe } from '@/utility/Emitter';
 import { palettes } from './Colors';
 
@@ -21,12 +18,7 @@ function Running({ start }: { start(): Unsubscribe }): null {
 
 /** Builds the app on its services, and starts it once everything saved has been read. */
 export default function RuntimeProvider({ services, children }: PropsWithChildren<{ services: Services }>): ReactElement {
-    const [app] = useState(() => {
-        const live = new Live(services);
-        const runtime = { services, live, commander: new Commander(services.socket, live) };
-        const { store, persistor } = createAppStore(runtime);
-        return { runtime, store, persistor, start: () => connect(store, persistor, runtime) };
-    });
+    const [app] = useState(() => createApp(services));
 
     // The palette is not known yet, so this is drawn in colours that are safe at night.
     const loading = <ActivityIndicator style={styles.loading} color={palettes.night.stale} aria-label={t('loading')} />;

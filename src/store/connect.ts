@@ -53,8 +53,9 @@ export default function connect(store: AppStore, persistor: Persistor, runtime: 
         rememberChannels(store, runtime),
         commander.channelNames.subscribe(({ channelId, name }) => store.dispatch(noteChannels([{ id: channelId, sentName: name }]))),
         watch(store, selectRecordedChannels, ({ graphed, damped }) => live.history.keep(graphed, damped)),
-        watch(store, selectSettings, (settings) => live.configure(settings)),
+        // The sender hears of Demo first, or it would ask the real boat about Demo's channels.
         watch(store, selectCommandSettings, (settings) => commander.configure(settings)),
+        watch(store, selectSettings, (settings) => live.configure(settings)),
         followRace(store, runtime),
         live.start(),
         commander.start(),

@@ -1,1 +1,2 @@
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-localize', () => require('react-native-localize/mock'));

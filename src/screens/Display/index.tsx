@@ -34,6 +34,8 @@ export default function Display(): ReactElement {
         enabled: pageLock,
         minPointers: 2,
         maxDistance: 40,
+        // Otherwise a one-finger tap just before would count as the first of a series, and spoil it.
+        maxDelay: 1,
         runOnJS: true,
         onActivate: handleCallToolbar,
     });

@@ -12,7 +12,14 @@ const EVERYDAY = new Set(Object.values(ids).flat());
  * typed; within each, the channels that this boat sends, and the everyday ones, stand before the rest.
  */
 export default function createSearch(channels: Channel[]): (query: string, heard: ReadonlySet<number>) => Channel[] {
-    const fuse = new Fuse(channels, { keys: ['label', 'name'], threshold: 0.3, ignoreLocation: true });
+    const fuse = new Fuse(channels, {
+        keys: ['label', 'name'],
+        threshold: 0.25,
+        ignoreLocation: true,
+        useTokenSearch: true,
+        tokenMatch: 'all',
+        tokenize: /\S+/g,
+    });
 
     return (query, heard) => {
         const words = query.trim().replace(/\s+/g, ' ').toLowerCase().slice(0, MAX_QUERY_LENGTH);

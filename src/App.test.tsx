@@ -1,0 +1,106 @@
+// Renders the app on React Native's Android code, where styles are compiled differently than in a browser.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+import { asStored, layoutOf, SUBSCRIBED } from '../dev/scenes';
+import { exp } from '../test/lines';
+import createServices from '../test/services';
+import App from './App';
+
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+let complaints;
+
+async function layOut() {
+    await wait(100);
+    screen.UNSAFE_root.findAll(({ type, props }) => typeof type === 'string' && props.onLayout).forEach((view) => {
+        fireEvent(view, 'layout', { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 400, height: 800 } } });
+    });
+    await wait(100);
+}
+
+async function launch(saved = {}) {
+    const services = createServices({ stored: asStored(saved) });
+    render(<App services={services} />);
+    await layOut();
+    return services;
+}
+
+async function press(...names) {
+    for (const name of names) {
+        fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+        await layOut();
+    }
+}
+
+jest.setTimeout(120_000);
+
+// Reanimated warns about how the bottom sheet calls it.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+beforeEach(() => {
+    complaints = [];
+    ['warn', 'error'].forEach((level) => jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(' '))));
+});
+
+afterEach(() => {
+    expect(complaints).toEqual([]);
+});
+
+test('a packet reaches its tile, and looks stale at once after the phone has slept', async () => {
+    const { socket, clock, system } = await launch();
+    act(() => socket.receive(5001, exp('0,1,7.42')));
+    await wait(20);
+    expect(screen.getByText('7.4')).toHaveStyle({ color: '#ffffff', fontFamily: 'ChivoMono-Bold' });
+
+    clock.sleep(600_000);
+    act(() => system.foreground.emit(true));
+    expect(screen.getByText('7.4')).toHaveStyle({ color: '#74797f' });
+    expect(screen.getByTestId('tile-3')).toHaveTextContent(/10 min old/);
+});
+
+test('keep screen on and fullscreen are applied again on return to the foreground', async () => {
+    const services = await launch({ settings: { pageLock: true } });
+    jest.clearAllMocks();
+    act(() => services.system.foreground.emit(true));
+    expect(services.screen.setKeepAwake.mock.calls).toEqual([[true]]);
+    expect(services.screen.setSystemBars.mock.calls).toEqual([[{ hidden: true, icons: 'light' }]]);
+});
+
+test('a MOB hold that the app is paused in sends nothing later', async () => {
+    const { socket, system } = await launch({ ...SUBSCRIBED, settings: { targetIp: '127.0.0.2', ackEnabled: false } });
+    const mobLines = () => socket.sent.filter(({ text }) => text.includes('MOB'));
+    await press('Commands');
+    fireEvent(screen.getByRole('button', { name: /MOB/ }), 'responderGrant');
+    await wait(600);
+    act(() => system.foreground.emit(false));
+    await wait(5000);
+    expect(mobLines()).toEqual([]);
+
+    fireEvent(screen.getByRole('button', { name: /MOB/ }), 'responderGrant');
+    await wait(1000);
+    expect(mobLines()).toHaveLength(1);
+    expect(screen.getByText('No fix when it was pressed')).toBeOnTheScreen();
+});
+
+test.each([
+    [[/TWD/], 'Orientation'],
+    [[/TWD/, 'Add channel'], 'Boat speed'],
+    [[/TWD/, 'Add page', /^Helm/, /^TWA/], 'Show against target'],
+    [['Commands', 'Custom'], 'Custom timer'],
+    [['Commands', 'Sync', 'History', 'Clear'], 'Clear the history?'],
+    [['Settings', /^Connection/, 'Test'], 'Channels found'],
+    [['Settings', /^Connection/, 'Find my boat'], 'Listening…'],
+    [['Settings', /^Connection/, 'Setup guide'], 'If it does not work'],
+    [['Settings', /^Units/], 'Bearings'],
+    [['Settings', 'Share or import'], 'Share my pages'],
+    [['Settings', /^Subscription/], 'Manage'],
+    [['Settings', 'About', 'Privacy policy'], 'What we collect'],
+])('%s leads to "%s", where no text can outgrow its place', async (path, words) => {
+    await launch({ ...SUBSCRIBED, settings: { demo: true }, pages: layoutOf({ name: 'Wind', type: 'graph', trend: 'ma', series: [6] }) });
+    await press(...path);
+    expect(screen.getByText(words)).toBeOnTheScreen();
+    const unbounded = screen.UNSAFE_root.findAll(({ type, props }) => (
+        ['Text', 'TextInput'].includes(type) && props.allowFontScaling !== false && !(props.maxFontSizeMultiplier <= 1.5)
+    ));
+    expect(unbounded.map(({ props }) => props.children).filter((text) => !/^\W$/.test(text))).toEqual([]);
+});

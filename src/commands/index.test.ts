@@ -1,0 +1,139 @@
+import { TIME_TO_GUN } from '@/channels/ids';
+import { sendCommand } from '@/store/history/actions';
+import { changeSettings } from '@/store/settings';
+import runWithTarget from '../../test/commands';
+import { ack, exp } from '../../test/lines';
+import runApp, { wait } from '../../test/runApp';
+
+let app;
+
+beforeEach(async () => {
+    app = await runWithTarget();
+});
+
+test.each([
+    ['pingPort', null, '#L,P*13'], ['pingStbd', null, '#L,S*10'], ['timerSet', 60, '#G,1.00*57'], ['timerSet', 600, '#G,10.00*67'],
+    ['timerSet', 150, '#G,2.50*51'], ['timerSet', 10, '#G,0.17*50'], ['timerSync', null, '#G,SYNC*4F'], ['timerKill', null, '#G,-1.00*7A'],
+    ['markPing', null, '#M,PINGACTIVE*5E'], ['markNext', null, '#M,NEXT*45'], ['markPrev', null, '#M,PREV*53'], ['mob', null, '#M,MOB*02'],
+])('%s %s goes out as %s and is acknowledged', async (type, argSec, line) => {
+    app.socket.onSend = (text) => app.socket.reply(ack(text));
+    await app.press(type, argSec);
+    await wait(10_000);
+    expect(app.socket.sent).toEqual([{ address: '127.0.0.2', port: 5000, text: `${line}\r\n` }]);
+    expect(app.outcomes()).toEqual(['acked 1']);
+});
+
+test('with no reply a timer is retried once, less the time that has passed, then fails; a resend adds to its attempts', async () => {
+    await app.press('timerSet', 300);
+    await wait(2999);
+    expect(app.outcomes()).toEqual(['unacked 2']);
+    await wait(1);
+    expect(app.outcomes()).toEqual(['failed 2 noReply']);
+
+    app.dispatch(sendCommand(app.state().history.records[0], () => {}));
+    app.hear('#ACK,53*40\r\n');
+    expect([app.lines(), app.outcomes()]).toEqual([['G,5.00', 'G,4.97', 'G,5.00'], ['acked 3']]);
+});
+
+test.each([0, 1])('the checksum of attempt %d acknowledges a retried timer', async (attempt) => {
+    await app.press('timerSet', 300);
+    await wait(2000);
+    app.hear(ack(app.socket.sent[attempt].text));
+    expect(app.outcomes()).toEqual(['acked 2']);
+});
+
+test('a ping that needed its retry says so', async () => {
+    await app.press('pingPort');
+    await wait(1600);
+    app.hear(exp('ACK,13'));
+    expect(app.outcomes()).toEqual(['acked 2 late']);
+});
+
+test('data, our own echo, a wrong checksum, a stranger and an ACK after the end confirm nothing', async () => {
+    await app.press('pingPort');
+    [exp('0,1,7'), exp('L,P'), exp('ACK,10'), '#ACK,13*00\r\n'].forEach((text) => app.hear(text));
+    app.hear(exp('ACK,13'), { address: '127.0.0.22', port: 5000 });
+    await wait(3000);
+    app.hear(exp('ACK,13'));
+    expect([app.outcomes(), app.live.readings.get(1).value]).toEqual([['failed 2 noReply'], 7]);
+});
+
+test('a duplicate ACK is not kept for the next command', async () => {
+    await app.press('pingPort');
+    app.hear(exp('ACK,13'));
+    app.socket.reply(exp('ACK,13'));
+    await app.press('pingPort');
+    expect(app.outcomes()).toEqual(['acked 1', 'unacked 1']);
+});
+
+test('the second ACK of a retried command confirms no other', async () => {
+    await app.press('pingPort');
+    await wait(1600);
+    app.hear(exp('ACK,13'));
+    await app.press('pingPort');
+    app.hear(exp('ACK,13'));
+    expect(app.outcomes()).toEqual(['acked 2 late', 'unacked 1']);
+});
+
+test('where checksums collide, one ACK settles the oldest', async () => {
+    await app.press('timerSet', 300);
+    await app.press('markPrev');
+    app.hear(exp('ACK,53'));
+    expect(app.outcomes()).toEqual(['acked 1', 'unacked 1']);
+});
+
+test('a lost timer is not retried over the Kill that followed it, and an acknowledged Kill clears the countdown', async () => {
+    app.hear(exp('0,204,0.002'));
+    await app.press('timerSet', 300);
+    await app.press('timerKill');
+    app.hear(exp('ACK,7A'));
+    await wait(5000);
+    expect([app.lines(), app.outcomes()]).toEqual([['G,5.00', 'G,-1.00'], ['failed 1 noReply', 'acked 1']]);
+    expect(app.live.readings.get(TIME_TO_GUN)).toBeUndefined();
+});
+
+test('a host on its network answers for a broadcast target', async () => {
+    app.dispatch(changeSettings({ targetIp: '127.0.0.255' }));
+    await app.press('pingPort');
+    app.hear(exp('ACK,13'), { address: '127.0.1.2', port: 5000 });
+    expect(app.outcomes()).toEqual(['unacked 1']);
+    app.hear(exp('ACK,13'));
+    expect(app.outcomes()).toEqual(['acked 1']);
+});
+
+test.each([
+    ['a pause', () => app.system.foreground.emit(false)],
+    ['sleep without warning', () => app.clock.sleep(60_000)],
+    ['a new target', () => app.dispatch(changeSettings({ targetPort: 6000 }))],
+])('%s in mid-flight leaves it unacked for good', async (_, interrupt) => {
+    await app.press('pingPort');
+    interrupt();
+    await wait(10_000);
+    expect([app.lines(), app.outcomes()]).toEqual([['L,P'], ['unacked 1 interrupted']]);
+});
+
+test('a command waiting when the app is closed is unacked, and not sent again, at the next launch', async () => {
+    await app.press('pingPort');
+    await wait(100);
+    const next = await runApp({ stored: { ...app.stored } });
+    await wait(10_000);
+    expect([next.socket.sent, next.state().history.records]).toMatchObject([[], [{ state: 'unacked', note: 'interrupted' }]]);
+});
+
+test.each([[{ ackEnabled: false }, ['L,P'], 'sent 1'], [{ demo: true }, [], 'sent 1 demo']])('with %j', async (settings, lines, outcome) => {
+    app.dispatch(changeSettings(settings));
+    await app.press('pingPort');
+    expect(app.outcomes()).toEqual([outcome]);
+    await wait(5000);
+    expect(app.lines()).toEqual(lines);
+});
+
+test.each([true, false])('a send error fails with its cause (ACK %s)', async (ackEnabled) => {
+    app.dispatch(changeSettings({ ackEnabled }));
+    app.socket.onSend = () => {
+        throw new Error('ENETUNREACH');
+    };
+    await app.press('mob');
+    await wait(5000);
+    expect(app.state().history.records).toMatchObject([{ state: 'failed', attempts: 1, cause: 'ENETUNREACH' }]);
+});

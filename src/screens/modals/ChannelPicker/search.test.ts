@@ -1,0 +1,21 @@
+import { CATALOGUE } from '@/channels/catalogue';
+import createSearch from './search';
+
+const search = createSearch([...CATALOGUE]);
+const labels = (query, heard = []) => search(query, new Set(heard)).map(({ label }) => label);
+
+test.each([
+    ['boat speed', 'BSP'], ['  BOAT   Speed ', 'BSP'], ['boatspeed', 'BSP'], ['tws', 'TWS'], ['heding', 'HDG'], ['depth', 'Depth'],
+    ['countdown', 'Time to Gun'], ['user 3', 'User 3'], ['speed wind true', 'TWS'],
+])('%j finds %s first', (query, label) => {
+    expect(labels(query)[0]).toBe(label);
+});
+
+test('"wind" finds the everyday wind channels first', () => {
+    expect(labels('wind').slice(0, 6)).toEqual(expect.arrayContaining(['TWS', 'TWD', 'TWA', 'AWS', 'AWA']));
+});
+
+test('without a query it lists what has been heard, and the free four', () => {
+    expect(labels('', [175]).sort()).toEqual(['BSP', 'HDG', 'TWD', 'TWS', 'User 3']);
+    expect(labels('zzzzqq')).toEqual([]);
+});

@@ -1,0 +1,32 @@
+import runWithTarget from '../../../test/commands';
+import { exp } from '../../../test/lines';
+import runApp, { wait } from '../../../test/runApp';
+import { clearHistory } from '../history';
+import { sendCommand } from '../history/actions';
+import { raiseMob } from './actions';
+
+const ignore = () => {};
+
+test('the time and position of the press survive a resend, a cleared history and a restart', async () => {
+    const app = await runWithTarget();
+    app.hear(exp('0,48,50.5,49,-1.25'));
+    const at = Date.now();
+    app.dispatch(raiseMob(ignore));
+    await wait(4000);
+    app.hear(exp('0,48,50.6,49,-1.3'));
+    app.dispatch(sendCommand(app.state().mob.alarms[0].record, ignore));
+    app.hear(exp('ACK,02'));
+    app.dispatch(clearHistory());
+    await wait(100);
+
+    const next = await runApp({ stored: app.stored });
+    expect(next.state().mob.alarms).toMatchObject([{ at, position: { lat: 50.5, lon: -1.25 }, record: { state: 'acked', attempts: 3 } }]);
+});
+
+test('it is saved without a target, and a stale fix is no fix', async () => {
+    const app = await runWithTarget({ targetIp: '' });
+    app.hear(exp('0,48,50.5,49,-1.25'));
+    await wait(11_000);
+    app.dispatch(raiseMob(ignore));
+    expect(app.state().mob.alarms).toMatchObject([{ position: null, record: { state: 'failed', note: 'noTarget' } }]);
+});

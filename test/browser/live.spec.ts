@@ -1,0 +1,107 @@
+import { exp, nmea } from '../lines';
+import { openPeer } from '../udp';
+import { COLOURS, expect, test } from './fixtures';
+
+const FOUR = exp('0,1,7.42,5,14.26,6,359.6,13,47');
+
+test('a fresh install without a network shows four dashes and a red status', async ({ sailor, page }) => {
+    await sailor.launch({ query: 'wifi=off' });
+    await expect(page.getByTestId(/^tile-/)).toHaveText(['TWSkn—', 'TWD°M—', 'HDG°M—', 'BSPkn—']);
+    await expect(page.getByTestId('link-status')).toHaveText('Not on Wi-Fi');
+    await expect(page.getByTestId('link-dot')).toHaveCSS('background-color', COLOURS.red);
+    await expect(sailor.text('No data — check Wi-Fi and broadcast port, or try Demo')).toBeVisible();
+});
+
+test('Demo moves the four tiles, and offers to go live when a boat is heard', async ({ sailor, page, boat }) => {
+    await sailor.launch();
+    await page.getByTestId('link-status').tap();
+    await sailor.flip('Demo');
+    await sailor.back();
+    await expect(page.getByTestId('link-status')).toContainText('DEMO');
+    await Promise.all([0, 1, 2, 3].map(async (slot) => {
+        await expect(sailor.figure(slot)).toHaveText(/\d/);
+        await expect(sailor.figure(slot)).not.toHaveText(await sailor.figure(slot).textContent());
+    }));
+
+    boat.broadcast(FOUR);
+    await sailor.tap('Go live');
+    await expect(page.getByTestId('figure')).toHaveText(['14.3', '000', '047', '7.4']);
+});
+
+test('a bad checksum is dropped and counted once', async ({ sailor, page, boat }) => {
+    await sailor.launch();
+    boat.broadcast(exp('0,5,12'));
+    await expect(sailor.figure(0)).toHaveText('12.0');
+    await boat.say('#0,1,9.10,5,11.0*10\r\n');
+    await page.getByTestId('link-status').tap();
+    await expect(page.getByTestId('error-counter')).toHaveText('1');
+    await sailor.back();
+    await expect(sailor.figure(3)).toHaveText('—');
+});
+
+test('when the broadcast stops the tiles turn grey and the status red, until it resumes', async ({ sailor, page, boat }) => {
+    const dot = page.getByTestId('link-dot');
+    await sailor.launch();
+    boat.broadcast(FOUR);
+    await expect(dot).toHaveCSS('background-color', COLOURS.green);
+    boat.fallSilent();
+    await expect(dot).toHaveCSS('background-color', COLOURS.amber);
+    await expect(dot).toHaveCSS('background-color', COLOURS.red, { timeout: 15_000 });
+    await expect(sailor.figure(0)).toHaveCSS('color', COLOURS.grey);
+    await expect(sailor.tile(0)).toContainText(/1\d s old/);
+    boat.broadcast(FOUR);
+    await expect(sailor.figure(0)).toHaveCSS('color', COLOURS.white);
+});
+
+test('a figure keeps its size from 9.9 to 10.0, and a long one shrinks to fit', async ({ sailor, boat }) => {
+    const measure = async (value) => {
+        boat.broadcast(exp(`0,5,${value}`));
+        await expect(sailor.figure(0)).toHaveText(value);
+        return sailor.figure(0).boundingBox();
+    };
+    await sailor.launch();
+    expect((await measure('9.9')).height).toBe((await measure('10.0')).height);
+    expect((await measure('-123456.7')).width).toBeLessThan((await sailor.tile(0).boundingBox()).width - 16);
+});
+
+test('NMEA on the navigation port offers the switch, and then gives true wind', async ({ sailor, page, boat }) => {
+    await sailor.launch();
+    boat.broadcast(nmea('IIHDT,200.0,T') + nmea('IIVHW,,T,,M,6.0,N,,K') + nmea('IIMWV,30.0,R,16.0,N,A'));
+    await sailor.tap('Switch to NMEA 0183');
+    await expect(page.getByTestId(/^tile-/)).toHaveText(['TWSkn11.2', 'TWD°T246', 'HDG°T200', 'BSPkn6.0']);
+});
+
+test('a port in use suggests another, and a typed port is checked', async ({ sailor, page, boat }) => {
+    await sailor.launch({ settings: { listenPort: boat.port } });
+    boat.broadcast(FOUR);
+    await expect(sailor.text(`Port ${boat.port} is in use`)).toContainText(`try port ${sailor.listenPort}`);
+    await sailor.tap('Change port');
+    await sailor.type('Listen port', '70000');
+    await expect(sailor.text('Enter a whole number from 1 to 65535.')).toBeVisible();
+    await sailor.control('textbox', 'Listen port').fill(` ${sailor.listenPort} `);
+    await sailor.back();
+    await expect(page.getByTestId('figure')).toHaveText(['14.3', '000', '047', '7.4']);
+});
+
+test('Test reports what arrives, and why lines are dropped', async ({ sailor, page, boat }) => {
+    await sailor.launch();
+    boat.broadcast(`${FOUR}#0,17,<b>4</b>\r\n`);
+    await page.getByTestId('link-status').tap();
+    await sailor.tap('Test');
+    await expect(sailor.button('Test')).toBeEnabled();
+    for (const fact of [/Packets[1-9]/, 'Senders127.0.0.1', 'BSP, TWS, TWD, HDG', 'with no checksum', '#0,17,<b>4</b>', 'Receive-only']) {
+        await expect(page.getByTestId('test-report')).toContainText(fact);
+    }
+});
+
+test('a new subscriber finds the boat and has a live Helm page in six taps', async ({ sailor, boat }) => {
+    const other = await openPeer(1456);
+    await sailor.launch({ subscribed: true });
+    boat.broadcast(nmea('IIVHW,,T,88,M,6.25,N,,K'), 1457);
+    await sailor.tap('Find my boat');
+    await expect(sailor.text(/Skipped.*1456/)).toBeVisible();
+    other.close();
+    await sailor.tap(/^NMEA 0183, port 1457/, 'Settings', 'Pages', 'Add page', /^Helm/);
+    await expect(sailor.title()).toHaveText('Helm');
+    await expect(sailor.figure(0)).toHaveText('6.25');
+});

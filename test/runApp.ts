@@ -1,0 +1,23 @@
+import createApp from '@/store/createApp';
+import { asStored } from '../dev/scenes';
+import createServices from './services';
+
+export const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
+
+/** The whole app but its screens, on fake timers. `prepare` may tamper with the services first. */
+export default async function runApp({ saved = {}, stored = asStored(saved), billing, prepare } = {}) {
+    const services = createServices({ stored, billing });
+    prepare?.(services);
+    const { runtime, store, persistor, start } = createApp(services);
+    while (!persistor.getState().bootstrapped) await wait(10);
+    start();
+    await wait(0);
+    return {
+        ...runtime,
+        ...services,
+        stored,
+        dispatch: store.dispatch,
+        state: store.getState,
+        hear: (text, from) => services.socket.receive(store.getState().settings.listenPort, text, from),
+    };
+}

@@ -1,0 +1,23 @@
+import clock from '../dev/services/clock';
+import FakeSocket from '../dev/services/FakeSocket';
+import FakeSystem from '../dev/services/FakeSystem';
+import LocalEntitlement from '../dev/services/LocalEntitlement';
+
+/** Stand-ins for every service. `stored` is the storage itself; `clock.sleep` passes time in which no timer runs. */
+export default function createServices({ stored = {}, billing = 'offline' } = {}) {
+    let slept = 0;
+    return {
+        socket: new FakeSocket(),
+        system: new FakeSystem(),
+        entitlement: new LocalEntitlement({ expiresAt: null }, billing),
+        wifi: { isConnected: jest.fn(async () => true) },
+        clock: { now: () => clock.now() + slept, wall: () => clock.wall() + slept, sleep: (ms) => (slept += ms) },
+        screen: { setKeepAwake: jest.fn(), setSystemBars: jest.fn() },
+        haptics: { confirm: jest.fn() },
+        storage: {
+            getItem: jest.fn(async (key) => stored[key] ?? null),
+            setItem: jest.fn(async (key, text) => Object.assign(stored, { [key]: text })),
+            removeItem: jest.fn(async (key) => delete stored[key]),
+        },
+    };
+}
