@@ -1,6 +1,5 @@
 import situationAt from '@/live/demo/situation';
-import { createDecoder } from '@/protocols';
-import Batch from '@/protocols/Batch';
+import { DECODERS } from '@/protocols';
 import { frameLine } from '@/protocols/expedition/messages';
 import { DEFAULT_PORTS } from '@/protocols/types';
 import { combine, type Unsubscribe } from '@/utility/Emitter';
@@ -21,14 +20,14 @@ export default async function startBoat(ports: typeof BOAT_PORTS = BOAT_PORTS): 
         return bindUdp(0);
     });
     const navigator = new Navigator();
-    const decoder = createDecoder('navigation');
-    const batch = new Batch();
     const send = (text: string, port: number): Promise<void> => sendUdp(socket, text, { address: LOOPBACK, port });
 
     socket.on('message', (data) => data.toString('latin1').split(/[\r\n]+/).forEach((line) => {
-        const answers = decoder.decode(line, batch) === 'message' && navigator.obey(batch.fields, Date.now() / 1000);
+        const decoded = DECODERS.navigation(line);
+        if (decoded.verdict !== 'message') return;
+        const answers = navigator.obey(decoded.fields, Date.now() / 1000);
         if (!answers) return;
-        const ack = `ACK,${frameLine(batch.fields.join()).checksum}`;
+        const ack = `ACK,${frameLine(decoded.fields.join()).checksum}`;
         [ack, ...answers].forEach((body) => send(frameLine(body).line, ports.navigation));
     }));
 

@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { GPS_TIME } from '@/channels/ids';
 import { SECONDS_PER_DAY } from '@/channels/units';
-import { createDecoder } from '@/protocols';
-import Batch from '@/protocols/Batch';
+import { DECODERS } from '@/protocols';
 import type { SourceType } from '@/protocols/types';
 
 export interface TimedText {
@@ -26,18 +25,16 @@ const LONGEST_STEP_SEC = 60;
 
 /** The lines on which the log's most talkative clock moves on. */
 function findStamps(lines: string[], sourceType: SourceType): Stamp[] {
-    const decoder = createDecoder(sourceType);
-    const batch = new Batch();
     const clocks = new Map<string, Stamp[]>();
     lines.forEach((text, line) => {
-        batch.size = 0;
-        if (decoder.decode(text, batch) !== 'data') return;
-        const index = batch.ids.slice(0, batch.size).findIndex((id) => id === GPS_TIME || id === UTC);
-        if (index < 0) return;
-        const name = `${batch.origin}${batch.ids[index]}`;
+        const batch = DECODERS[sourceType](text);
+        if (batch.verdict !== 'data') return;
+        const time = batch.entries.find(({ id }) => id === GPS_TIME || id === UTC);
+        if (!time) return;
+        const name = `${batch.origin}${time.id}`;
         const stamps = clocks.get(name) ?? [];
         clocks.set(name, stamps);
-        if (stamps.at(-1)?.seconds !== batch.values[index]) stamps.push({ line, seconds: batch.values[index] });
+        if (stamps.at(-1)?.seconds !== time.value) stamps.push({ line, seconds: time.value });
     });
     return [...clocks.values()].sort((a, b) => b.length - a.length)[0] ?? [];
 }

@@ -1,29 +1,30 @@
-/**
- * What one line said. A single batch is reused for every line, so that decoding allocates little.
- * Throughout the decoders NaN means "no value": it passes through sums and is left out here.
- */
-export default class Batch {
-    readonly ids: number[] = [];
+export interface Entry {
+    id: number;
     /** For a bearing, its value in degrees true. */
-    readonly values: number[] = [];
+    value: number;
     /** A bearing's value in degrees magnetic. */
-    readonly magnetic: number[] = [];
-    size = 0;
+    magnetic: number;
+}
 
+/** The values in one line. Throughout the decoders NaN means "no value": it passes through sums and is left out here. */
+export default class Batch {
+    readonly verdict = 'data';
+    readonly entries: Entry[] = [];
     /** The talker and sentence. */
-    origin = '';
+    readonly origin: string;
     /** Lower is better, where several sentences carry the same channel. */
-    rank = 0;
-    /** The fields of a line that is a message. */
-    fields: string[] = [];
+    readonly rank: number;
+    /** Set where depth is below the transducer: the offset in metres, or whose last offset applies instead. */
+    depthOffset: number | 'own' | 'any' | null = null;
+
+    constructor(origin: string, rank: number) {
+        this.origin = origin;
+        this.rank = rank;
+    }
 
     /** A bearing may come in either north, or both. */
     add(id: number, value: number, magnetic: number = NaN): void {
-        // Only a finite number less itself is zero, and without a JIT that is much cheaper than a call.
-        if (value - value !== 0 && magnetic - magnetic !== 0) return;
-        const index = this.size++;
-        this.ids[index] = id;
-        this.values[index] = value;
-        this.magnetic[index] = magnetic;
+        // Only a finite number less itself is zero, and without a JIT that is cheaper than a call.
+        if (value - value === 0 || magnetic - magnetic === 0) this.entries.push({ id, value, magnetic });
     }
 }

@@ -9,9 +9,5 @@ export const DEFAULT_PORTS: Record<SourceType, number> = { navigation: 5001, nme
 export const DROP_CAUSES = ['noChecksum', 'badChecksum', 'malformed', 'otherFormat', 'overLimit'] as const;
 export type DropCause = typeof DROP_CAUSES[number];
 
-/** `data` and `message` leave their content in the batch. `ignored` is a good line of a kind we don't use. */
-export type Verdict = 'data' | 'message' | 'ignored' | DropCause;
-
-export interface LineDecoder {
-    decode(line: string, out: Batch): Verdict;
-}
+/** What a line turned out to be. `ignored` is a good line of a kind we don't use. */
+export type Decoded = Batch | { verdict: 'message'; fields: string[] } | { verdict: 'ignored' | DropCause };

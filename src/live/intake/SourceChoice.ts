@@ -1,4 +1,3 @@
-import type Batch from '@/protocols/Batch';
 import { SILENT_AFTER_MS } from '../types';
 import { mayHaveMoved, type Sender } from './Senders';
 
@@ -14,7 +13,7 @@ export default class SourceChoice {
     private readonly sources = new Map<number, Source>();
 
     /** Whether this line may set the channel: it is the source, is a better sentence, or the source fell silent. */
-    claim(id: number, sender: Sender, { origin, rank }: Batch, at: number): boolean {
+    claim(id: number, sender: Sender, origin: string, rank: number, at: number): boolean {
         const source = this.sources.get(id);
         if (source) {
             const isSource = source.origin === origin && (source.sender === sender || mayHaveMoved(source.sender, sender));

@@ -1,14 +1,16 @@
-import { createDecoder, OTHER_SOURCE } from '@/protocols';
-import Batch from '@/protocols/Batch';
+import { DEPTH } from '@/channels/ids';
+import { DECODERS, OTHER_SOURCE } from '@/protocols';
+import type Batch from '@/protocols/Batch';
 import { readMessage } from '@/protocols/expedition/messages';
 import { MAX_LINE_LENGTH } from '@/protocols/Framer';
-import type { DropCause, LineDecoder, SourceType } from '@/protocols/types';
+import type { Decoded, DropCause, SourceType } from '@/protocols/types';
 import type { Datagram } from '@/services';
 import Readings from '../Readings';
 import type { HeardMessage } from '../types';
+import DepthDatum from './DepthDatum';
 import Senders, { type Sender } from './Senders';
 import SourceChoice from './SourceChoice';
-import { channelBit, deriveTrueWind } from './trueWind';
+import { deriveTrueWind, LAST_WIND_ID } from './trueWind';
 
 /** Turns the packets of one format into readings, and keeps count of what it could not use. */
 export default class Intake {
@@ -25,73 +27,70 @@ export default class Intake {
     otherFormatAt = -Infinity;
 
     private readonly onMessage?: (message: HeardMessage) => void;
-    private readonly decoder: LineDecoder;
-    private readonly otherDecoder: LineDecoder;
+    private readonly decode: (line: string) => Decoded;
     private readonly sources = new SourceChoice();
-    private readonly batch = new Batch();
+    private readonly datum = new DepthDatum();
 
     constructor(sourceType: SourceType, readings: Readings = new Readings(), onMessage?: (message: HeardMessage) => void) {
         this.sourceType = sourceType;
         this.readings = readings;
         this.onMessage = onMessage;
-        this.decoder = createDecoder(sourceType);
-        this.otherDecoder = createDecoder(OTHER_SOURCE[sourceType]);
+        this.decode = DECODERS[sourceType];
     }
 
     receive(datagram: Datagram): void {
         const sender = this.senders.admit(datagram);
         if (!sender) return this.drop('overLimit');
-        const lines = sender.framer.push(datagram.text, datagram.at);
+        const { text, at } = datagram;
+        const lines = sender.framer.push(text, at);
         for (let index = 0; index < lines.length; index++) {
-            this.readLine(lines[index], sender, datagram.at);
+            const line = lines[index];
+            const decoded: Decoded = line.length > MAX_LINE_LENGTH ? { verdict: 'overLimit' } : this.decode(line);
+            if (decoded.verdict === 'data') this.takeValues(decoded, sender, at);
+            else if (decoded.verdict === 'message') this.takeMessage(decoded.fields, sender, at);
+            else if (line.trim() === '') continue;
+            else if (decoded.verdict !== 'ignored') this.refuse(line, decoded.verdict, at);
+            this.lines++;
         }
     }
 
-    private readLine(line: string, sender: Sender, at: number): void {
-        this.batch.size = 0;
-        const verdict = line.length > MAX_LINE_LENGTH ? 'overLimit' : this.decoder.decode(line, this.batch);
-        if (verdict === 'malformed' && line.trim() === '') return;
-        this.lines++;
-
-        if (verdict === 'data') return this.takeValues(sender, at);
-        if (verdict === 'ignored') return;
-        if (verdict === 'message') return this.takeMessage(sender, at);
-        if (verdict === 'overLimit' || !this.isOtherFormat(line)) return this.drop(verdict);
-        this.otherFormatAt = at;
-        this.drop('otherFormat');
-    }
-
-    private takeValues(sender: Sender, at: number): void {
-        const { batch, readings, sources } = this;
-        if (batch.size === 0) return;
+    private takeValues(batch: Batch, sender: Sender, at: number): void {
+        const { readings, sources } = this;
+        const { entries, origin, rank } = batch;
+        const depthOffset = batch.depthOffset === null ? 0 : this.datum.offsetFor(batch);
+        const count = entries.length;
+        if (count === 0) return;
         this.dataAt = at;
         this.dataFrom = sender.address;
 
         let changed = 0;
         let isFull = false;
-        for (let index = 0; index < batch.size; index++) {
-            const id = batch.ids[index];
-            if (!sources.claim(id, sender, batch, at)) continue;
-            if (readings.set(id, batch.values[index], batch.magnetic[index], at, at)) {
-                changed |= channelBit(id);
+        for (let index = 0; index < count; index++) {
+            const { id, value, magnetic } = entries[index];
+            if (!sources.claim(id, sender, origin, rank, at)) continue;
+            if (readings.set(id, id === DEPTH ? value + depthOffset : value, magnetic, at, at)) {
+                if (id <= LAST_WIND_ID) changed |= 1 << id;
             } else {
                 sources.release(id);
                 isFull = true;
             }
         }
         if (isFull) this.drop('overLimit');
-        if (this.sourceType === 'nmea') deriveTrueWind(readings, sources, changed, at);
+        if (changed !== 0 && this.sourceType === 'nmea') deriveTrueWind(readings, sources, changed, at);
     }
 
-    private takeMessage({ address }: Sender, at: number): void {
-        const message = readMessage(this.batch.fields);
+    private takeMessage(fields: string[], { address }: Sender, at: number): void {
+        const message = readMessage(fields);
         if (!message) return;
         if (message.kind !== 'sail') return this.onMessage?.({ ...message, address });
         if (message.name !== '') this.readings.set(message.channelId, 0, NaN, at, at, message.name);
     }
 
-    private isOtherFormat(line: string): boolean {
-        return ['data', 'message', 'ignored'].includes(this.otherDecoder.decode(line, this.batch));
+    private refuse(line: string, cause: DropCause, at: number): void {
+        const other = cause !== 'overLimit' && DECODERS[OTHER_SOURCE[this.sourceType]](line).verdict;
+        const isOtherFormat = other === 'data' || other === 'message' || other === 'ignored';
+        if (isOtherFormat) this.otherFormatAt = at;
+        this.drop(isOtherFormat ? 'otherFormat' : cause);
     }
 
     private drop(cause: DropCause): void {

@@ -4,13 +4,11 @@ import type Readings from '../Readings';
 import { SILENT_AFTER_MS } from '../types';
 import type SourceChoice from './SourceChoice';
 
-/** A set of channels as the bits of one number. Every channel of the wind triangle has an id under 31. */
-export function channelBit(id: number): number {
-    return id < 31 ? 1 << id : 0;
-}
+/** The channels of the wind triangle have ids so low that a set of them fits in the bits of one number. */
+export const LAST_WIND_ID = HDG;
 
-const TRIANGLE = channelBit(AWA) | channelBit(AWS) | channelBit(BSP);
-const COMPASS = channelBit(HDG) | channelBit(TWA) | channelBit(TWD);
+const TRIANGLE = 1 << AWA | 1 << AWS | 1 << BSP;
+const COMPASS = 1 << HDG | 1 << TWA | 1 << TWD;
 
 /** Works out whatever true wind the instruments do not send, after the channels in `changed` got new values. */
 export function deriveTrueWind(readings: Readings, sources: SourceChoice, changed: number, now: number): void {

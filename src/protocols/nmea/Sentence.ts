@@ -8,13 +8,15 @@ export function either(first: number, second: number): number {
     return Number.isNaN(first) ? second : first;
 }
 
-/** The fields of the sentence being read, numbered from 1. A field without a value reads as NaN. */
+/** The fields of a sentence, numbered from 1. A field without a value reads as NaN. */
 export default class Sentence {
-    fields: string[] = [];
+    readonly fields: string[];
     /** Set once any field could not be read, which drops the whole line. */
     isMalformed = false;
-    /** The last depth offset, and the talker and sentence that gave it. It outlives the sentence. */
-    depthOffset = { origin: '', metres: 0 };
+
+    constructor(fields: string[]) {
+        this.fields = fields;
+    }
 
     number(index: number): number {
         const text = this.fields[index];

@@ -1,6 +1,6 @@
-import type Batch from '../Batch';
+import Batch from '../Batch';
 import { checksumFault } from '../checksum';
-import type { DropCause, LineDecoder, Verdict } from '../types';
+import type { Decoded, DropCause } from '../types';
 import Sentence from './Sentence';
 import { DBK, DBS, DBT, DPT } from './sentences/depth';
 import { HDG, HDM, HDT, ROT } from './sentences/heading';
@@ -11,7 +11,7 @@ import { VBW, VDR, VHW, VLW, VPW } from './sentences/water';
 import { MWD, MWV, VWR, VWT } from './sentences/wind';
 
 /** Where two sentences carry the same channel, the earlier one here is the better. */
-const DECODERS = new Map(Object.entries({
+const SENTENCES = new Map(Object.entries({
     MWV, VWR, VWT, MWD, MTW, MDA,
     HDG, HDT, HDM, VHW, VBW, VLW, VPW, ROT,
     RMC, VTG, GGA, GLL,
@@ -30,28 +30,36 @@ function findStart(line: string): number | DropCause {
     return offset < 0 ? 'malformed' : tagEnd + 1 + offset;
 }
 
-export default class NmeaDecoder implements LineDecoder {
-    private readonly sentence = new Sentence();
+function decode(line: string): Decoded {
+    const start = line[0] === '$' || line[0] === '!' ? 0 : findStart(line);
+    if (typeof start === 'string') return { verdict: start };
+    const star = line.indexOf('*', start);
+    const fault = star < 0 ? 'noChecksum' : checksumFault(line, start + 1, star);
+    if (fault) return { verdict: fault };
 
-    decode(line: string, out: Batch): Verdict {
-        const start = line[0] === '$' || line[0] === '!' ? 0 : findStart(line);
-        if (typeof start === 'string') return start;
-        const star = line.indexOf('*', start);
-        if (star < 0) return 'noChecksum';
-        const fault = checksumFault(line, start + 1, star);
-        if (fault) return fault;
+    const body = line.slice(start + 1, star).toUpperCase();
+    const type = SENTENCES.get(body.slice(2, 5));
+    // A leading P marks a maker's private sentence, whatever follows it.
+    if (!type || body[5] !== ',' || body[0] === 'P') return { verdict: 'ignored' };
 
-        const body = line.slice(start + 1, star).toUpperCase();
-        const decoder = DECODERS.get(body.slice(2, 5));
-        // A leading P marks a maker's private sentence, whatever follows it.
-        if (!decoder || body[5] !== ',' || body[0] === 'P') return 'ignored';
+    const fields = body.split(',');
+    const sentence = new Sentence(fields);
+    const out = new Batch(fields[0], type.rank);
+    type.read(sentence, out);
+    return sentence.isMalformed ? { verdict: 'malformed' } : out;
+}
 
-        const { sentence } = this;
-        sentence.fields = body.split(',');
-        sentence.isMalformed = false;
-        decoder.read(sentence, out);
-        out.origin = sentence.fields[0];
-        out.rank = decoder.rank;
-        return sentence.isMalformed ? 'malformed' : 'data';
-    }
+const MAX_REMEMBERED = 1024;
+const MAX_REMEMBERED_LENGTH = 128;
+
+const remembered = new Map<string, Decoded>();
+
+/** About half of what real instruments send repeats a recent line to the letter, so recent lines are read only once. */
+export default function decodeNmea(line: string): Decoded {
+    let decoded = remembered.get(line);
+    if (decoded) return decoded;
+    decoded = decode(line);
+    if (remembered.size === MAX_REMEMBERED) remembered.clear();
+    if (line.length <= MAX_REMEMBERED_LENGTH) remembered.set(line, decoded);
+    return decoded;
 }

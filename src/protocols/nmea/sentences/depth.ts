@@ -11,16 +11,15 @@ function sounding(sentence: Sentence): number {
 
 /** Depth below the transducer, and the boat's offset to its waterline or keel. */
 export function DPT(sentence: Sentence, out: Batch): void {
-    const origin = sentence.fields[0];
-    const depth = sentence.number(1);
-    const metres = sentence.number(2);
-    if (!Number.isNaN(metres) && !sentence.isMalformed) sentence.depthOffset = { origin, metres };
-    out.add(DEPTH, depth + (sentence.depthOffset.origin === origin ? sentence.depthOffset.metres : 0));
+    const offset = sentence.number(2);
+    out.add(DEPTH, sentence.number(1));
+    out.depthOffset = Number.isNaN(offset) ? 'own' : offset;
 }
 
 /** Depth below the transducer. It keeps the datum that DPT last gave. */
 export function DBT(sentence: Sentence, out: Batch): void {
-    out.add(DEPTH, sounding(sentence) + sentence.depthOffset.metres);
+    out.add(DEPTH, sounding(sentence));
+    out.depthOffset = 'any';
 }
 
 /** Depth below the keel. */
