@@ -3,6 +3,7 @@ import { DECODERS, OTHER_SOURCE } from '@/protocols';
 import type Batch from '@/protocols/Batch';
 import { readMessage } from '@/protocols/expedition/messages';
 import { MAX_LINE_LENGTH } from '@/protocols/Framer';
+import memoizeDecoder from '@/protocols/memoizeDecoder';
 import type { Decoded, DropCause, SourceType } from '@/protocols/types';
 import type { Datagram } from '@/services';
 import Readings from '../Readings';
@@ -35,7 +36,7 @@ export default class Intake {
         this.sourceType = sourceType;
         this.readings = readings;
         this.onMessage = onMessage;
-        this.decode = DECODERS[sourceType];
+        this.decode = memoizeDecoder(DECODERS[sourceType]);
     }
 
     receive(datagram: Datagram): void {

@@ -30,7 +30,7 @@ function findStart(line: string): number | DropCause {
     return offset < 0 ? 'malformed' : tagEnd + 1 + offset;
 }
 
-function decode(line: string): Decoded {
+export default function decodeNmea(line: string): Decoded {
     const start = line[0] === '$' || line[0] === '!' ? 0 : findStart(line);
     if (typeof start === 'string') return { verdict: start };
     const star = line.indexOf('*', start);
@@ -47,19 +47,4 @@ function decode(line: string): Decoded {
     const out = new Batch(fields[0], type.rank);
     type.read(sentence, out);
     return sentence.isMalformed ? { verdict: 'malformed' } : out;
-}
-
-const MAX_REMEMBERED = 1024;
-const MAX_REMEMBERED_LENGTH = 128;
-
-const remembered = new Map<string, Decoded>();
-
-/** About half of what real instruments send repeats a recent line to the letter, so recent lines are read only once. */
-export default function decodeNmea(line: string): Decoded {
-    let decoded = remembered.get(line);
-    if (decoded) return decoded;
-    decoded = decode(line);
-    if (remembered.size === MAX_REMEMBERED) remembered.clear();
-    if (line.length <= MAX_REMEMBERED_LENGTH) remembered.set(line, decoded);
-    return decoded;
 }
