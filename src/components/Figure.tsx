@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { Tone } from './Colors';
 import { fonts } from './Typography';
@@ -8,6 +8,9 @@ interface Props {
     text: string;
     size: number;
     tone?: Tone;
+    /** Inline content rendered before `text`, on the same baseline. */
+    prefix?: ReactNode;
+    style?: TextStyle;
 }
 
 /** Widths in ems. Digits are monospaced; punctuation is set in the proportional cut of the same face, to take less room. */
@@ -21,6 +24,10 @@ const styles = StyleSheet.create({
     narrow: { fontFamily: fonts.punctuation },
 });
 
+const Punctuation = memo(function FigurePunctuation({ character }: { character: string }): ReactElement {
+    return <Text style={styles.narrow}>{character}</Text>;
+});
+
 /** How wide a figure is, in multiples of its font size. */
 export function figureWidth(text: string): number {
     let width = 0;
@@ -30,10 +37,12 @@ export function figureWidth(text: string): number {
     return width;
 }
 
-export default function Figure({ text, size, tone = 'text' }: Props): ReactElement {
+export default function Figure({ text, size, tone = 'text', prefix, style }: Props): ReactElement {
+    const color = useTheme()[tone];
     return (
-        <Text testID="figure" allowFontScaling={false} style={[styles.figure, { fontSize: size, lineHeight: size, color: useTheme()[tone] }]}>
-            {text.split(NARROW).map((part, index) => (index % 2 ? <Text key={index} style={styles.narrow}>{part}</Text> : part))}
+        <Text testID="figure" allowFontScaling={false} style={[styles.figure, { fontSize: size, lineHeight: size, color, ...style }]}>
+            {prefix}
+            {text.split(NARROW).map((part, index) => (index % 2 ? <Punctuation key={index} character={part} /> : part))}
         </Text>
     );
 }

@@ -37,6 +37,7 @@ export default function Sheet({ title, action, maxWidth = 640, onBack, children 
         if (navigation.isFocused()) navigation.goBack();
     };
 
+    // `maxHeight` bounds the content before the sheet's first layout. Without it a virtualized list renders every row.
     return (
         <BottomSheet
             snapPoints={snapPoints}
@@ -53,7 +54,7 @@ export default function Sheet({ title, action, maxWidth = 640, onBack, children 
             handleIndicatorStyle={{ backgroundColor: theme.pressed }}
             onClose={handleClose}
         >
-            <Fill role="dialog" aria-label={title} style={{ paddingBottom: insets.bottom }}>
+            <Fill role="dialog" aria-label={title} style={{ paddingBottom: insets.bottom, maxHeight: snapPoints[0] }}>
                 <Header
                     title={title}
                     onBack={onBack}

@@ -53,15 +53,29 @@ test('when the broadcast stops the tiles turn grey and the status red, until it 
     await expect(sailor.figure(0)).toHaveCSS('color', COLOURS.white);
 });
 
-test('a figure keeps its size from 9.9 to 10.0, and a long one shrinks to fit', async ({ sailor, boat }) => {
-    const measure = async (value) => {
-        boat.broadcast(exp(`0,5,${value}`));
-        await expect(sailor.figure(0)).toHaveText(value);
-        return sailor.figure(0).boundingBox();
-    };
+/** Broadcasts `value` as TWS and returns the bounding rectangle of the rendered text. */
+async function measureFigureText(sailor, boat, value) {
+    boat.broadcast(exp(`0,5,${value}`));
+    await expect(sailor.figure(0)).toHaveText(value);
+    return sailor.figure(0).evaluate((element) => {
+        const range = document.createRange();
+        range.selectNodeContents(element);
+        return range.getBoundingClientRect().toJSON();
+    });
+}
+
+test('a figure keeps its font size from 9.9 to 10.0', async ({ sailor, boat }) => {
     await sailor.launch();
-    expect((await measure('9.9')).height).toBe((await measure('10.0')).height);
-    expect((await measure('-123456.7')).width).toBeLessThan((await sailor.tile(0).boundingBox()).width - 16);
+    const shortText = await measureFigureText(sailor, boat, '9.9');
+    const longText = await measureFigureText(sailor, boat, '10.0');
+    expect(longText.height).toBe(shortText.height);
+});
+
+test('a long figure shrinks to fit its tile', async ({ sailor, boat }) => {
+    await sailor.launch();
+    const textBounds = await measureFigureText(sailor, boat, '-123456.7');
+    const tileBounds = await sailor.tile(0).boundingBox();
+    expect(textBounds.width).toBeLessThan(tileBounds.width - 16);
 });
 
 test('NMEA on the navigation port offers the switch, and then gives true wind', async ({ sailor, page, boat }) => {

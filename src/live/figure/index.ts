@@ -11,6 +11,8 @@ export interface FigureOptions {
     dampingSec?: number;
     sided?: boolean;
     compared?: boolean;
+    /** Updates on the 2 Hz tick only, instead of on every packet. */
+    throttled?: boolean;
 }
 
 export interface FigureView extends Comparison {
@@ -29,13 +31,13 @@ export function takesDamping({ kind }: Channel): boolean {
 
 /** Turns a channel's readings into what a tile shows. */
 export default function watchFigure(channel: Channel, units: UnitChoices, options: FigureOptions = {}): Watch<FigureView> {
-    const { decimals = channel.decimals, dampingSec = 0, sided = false, compared = false } = options;
+    const { decimals = channel.decimals, dampingSec = 0, sided = false, compared = false, throttled = false } = options;
     const damped = dampingSec > 0 && takesDamping(channel) ? new RecentMean(channel.id, dampingSec) : null;
     const usual = new RecentMean(channel.id, SHIFT_MEAN_SEC);
     const isCountdown = channel.id === TIME_TO_GUN;
 
     return {
-        channelIds: [channel.id, ...(compared ? comparisonInputs(channel.id) : [])],
+        channelIds: throttled ? [] : [channel.id, ...(compared ? comparisonInputs(channel.id) : [])],
         read(live, now) {
             const reading = live.readings.get(channel.id);
             const unit = unitLabel(channel, units, reading?.north);

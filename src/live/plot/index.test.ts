@@ -28,8 +28,13 @@ const samples = fc
     .array(fc.tuple(fc.constantFrom(100, 100, 200, 500, 1000, 5000, 5100, 40_000), fc.integer({ min: -60, max: 60 })), { minLength: 1, size: 'medium' })
     .map((steps) => {
         let at = 0;
-        return steps.map(([step, value]) => ({ at: at += step, value, angle: wrap360(value) }));
+        return steps.map(([intervalMs, value]) => {
+            at += intervalMs;
+            return { at, value, angle: wrap360(value) };
+        });
     });
+
+const periodsSec = fc.integer({ min: 2, max: 300 });
 
 function seriesOf(points, isCircular = false) {
     const series = new Series(2100, isCircular);
@@ -38,35 +43,37 @@ function seriesOf(points, isCircular = false) {
 }
 
 const evenly = (count, stepMs, valueAt) => Array.from({ length: count }, (_, index) => ({ at: index * stepMs, value: valueAt(index) }));
-const vector = (isCircular, value) => (isCircular ? [Math.cos(value * Math.PI / 180), Math.sin(value * Math.PI / 180)] : [value, 0]);
-const scalar = (isCircular, [x, y]) => (isCircular ? Math.atan2(y, x) * 180 / Math.PI : x);
+const toVector = (isCircular, value) => (isCircular ? [Math.cos(value * Math.PI / 180), Math.sin(value * Math.PI / 180)] : [value, 0]);
+const toScalar = (isCircular, [x, y]) => (isCircular ? Math.atan2(y, x) * 180 / Math.PI : x);
 const pointsOf = (path) => path.match(/-?\d+,-?\d+/g).map((point) => point.split(',').map(Number));
 
 describe('against the plain formulas', () => {
     test('MA is the mean of the last N seconds', () => {
-        fc.assert(fc.property(samples, fc.boolean(), fc.integer({ min: 2, max: 300 }), (points, isCircular, period) => {
+        fc.assert(fc.property(samples, fc.boolean(), periodsSec, (points, isCircular, period) => {
             const trend = new Trend(seriesOf(points, isCircular), 'ma', period);
             points.forEach(({ at }, index) => {
-                const window = points.filter((one) => one.at <= at && one.at > at - period * 1000).map(({ value }) => vector(isCircular, value));
-                const mean = [0, 1].map((axis) => window.reduce((sum, one) => sum + one[axis], 0) / window.length);
-                expect(trend.at(index)).toBeCloseTo(scalar(isCircular, mean), 6);
+                const windowPoints = points.filter((point) => point.at <= at && point.at > at - period * 1000);
+                const vectors = windowPoints.map(({ value }) => toVector(isCircular, value));
+                const mean = [0, 1].map((axis) => vectors.reduce((sum, components) => sum + components[axis], 0) / vectors.length);
+                expect(trend.at(index)).toBeCloseTo(toScalar(isCircular, mean), 6);
             });
         }), seeded);
     });
 
     test('EMA steps by 2 / (N·rate + 1), and starts again after a gap', () => {
-        fc.assert(fc.property(samples, fc.boolean(), fc.integer({ min: 2, max: 300 }), fc.constantFrom(1, 2, 10), (raw, isCircular, period, rate) => {
+        fc.assert(fc.property(samples, fc.boolean(), periodsSec, fc.constantFrom(1, 2, 10), (raw, isCircular, period, rate) => {
             let at = 0;
             const points = raw.map((point, index) => {
                 const isAfterGap = index === 0 || point.at - raw[index - 1].at > 5000;
-                return { ...point, isAfterGap, at: at += isAfterGap ? 6000 : 1000 / rate };
+                at += isAfterGap ? 6000 : 1000 / rate;
+                return { ...point, isAfterGap, at };
             });
             const trend = new Trend(seriesOf(points, isCircular), 'ema', period);
             const alpha = 2 / (period * rate + 1);
             let ema;
             points.forEach(({ value, isAfterGap }, index) => {
-                ema = vector(isCircular, value).map((part, axis) => (isAfterGap ? part : alpha * part + (1 - alpha) * ema[axis]));
-                expect(trend.at(index)).toBeCloseTo(scalar(isCircular, ema), 6);
+                ema = toVector(isCircular, value).map((part, axis) => (isAfterGap ? part : alpha * part + (1 - alpha) * ema[axis]));
+                expect(trend.at(index)).toBeCloseTo(toScalar(isCircular, ema), 6);
             });
         }), seeded);
     });

@@ -13,6 +13,8 @@ interface Props {
     metrics: GraphMetrics;
 }
 
+const FIGURE_OPTIONS = { throttled: true };
+
 const Body = styled.View<{ $isStacked: boolean }>`
     flex: 1;
     flex-direction: ${({ $isStacked }) => ($isStacked ? 'column' : 'row')};
@@ -41,7 +43,7 @@ const Note = memo(function GraphNote({ trend, age, size }: { trend: string | nul
 });
 
 function LiveParts({ channel, trend, metrics }: Props): ReactElement {
-    const { text, unit, isStale, age } = useFigure(channel);
+    const { text, unit, isStale, age } = useFigure(channel, FIGURE_OPTIONS);
     const { isHeadingStacked, figureSize, labelSize, heading } = metrics;
     const size = Math.min(figureSize, Math.floor(heading.width * (isHeadingStacked ? 1 : 0.4) / figureWidth(text)));
     const note = <Note trend={trend} age={age} size={Math.max(13, labelSize - 3)} />;

@@ -1,7 +1,7 @@
 // What stands round a tile's figure. Each part is memoised, since it changes far less often than the figure.
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import styled from 'styled-components/native';
+import { Text } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
 import type { Side } from '@/channels/format';
 import Figure from '@/components/Figure';
 import { Row } from '@/components/Layout';
@@ -49,11 +49,9 @@ export const Heading = memo(function TileHeading({ label, unit, metrics }: Headi
 });
 
 export const SideMark = memo(function TileSideMark({ side, figureSize, isStale }: SideMarkProps): ReactElement {
-    return (
-        <View style={{ marginTop: figureSize * 0.34, marginRight: figureSize * 0.08 }}>
-            <Figure text={t(`side-${side}`)} size={figureSize * SIDE_SCALE} tone={isStale ? 'stale' : SIDE_TONES[side]} />
-        </View>
-    );
+    const color = useTheme()[isStale ? 'stale' : SIDE_TONES[side]];
+    const style = { color, fontSize: figureSize * SIDE_SCALE, letterSpacing: figureSize * 0.08 };
+    return <Text allowFontScaling={false} style={style}>{t(`side-${side}`)}</Text>;
 });
 
 export const Footing = memo(function TileFooting({ age, comparison, target, difference, metrics }: FootingProps): ReactElement | null {

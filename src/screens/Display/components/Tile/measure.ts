@@ -1,3 +1,4 @@
+import type { TextStyle } from 'react-native';
 import { formatValue } from '@/channels/format';
 import type { Channel, UnitChoices } from '@/channels/types';
 import { unitFactor, unitLabel } from '@/channels/units';
@@ -19,6 +20,8 @@ interface Arrangement {
 
 export interface TileMetrics extends Arrangement {
     padding: number;
+    /** A fixed position and size, so that a change of text does not lay out the tile again. */
+    figureStyle: TextStyle;
     figureSize(text: string): number;
 }
 
@@ -70,5 +73,13 @@ export default function measureTile(size: Size, channel: Channel, tile: TileOpti
     const [best] = [stacked(size, padding, letters + unitLabel(channel, units).length, tile.compared), abreast(size, padding, letters)]
         .sort((a, b) => fit(b, usual) - fit(a, usual));
     const usualSize = fit(best, usual);
-    return { ...best, padding, figureSize: (text) => Math.min(usualSize, fit(best, text)) };
+    const figureStyle: TextStyle = {
+        position: 'absolute',
+        top: (size.height + best.top - best.bottom - usualSize) / 2,
+        width: size.width,
+        height: usualSize,
+        lineHeight: usualSize,
+        textAlign: 'center',
+    };
+    return { ...best, padding, figureStyle, figureSize: (text) => Math.min(usualSize, fit(best, text)) };
 }
