@@ -1,10 +1,21 @@
 import { resolve } from 'node:path';
-import type { InlineConfig } from 'vite';
+import type { InlineConfig, Plugin } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 import { LOOPBACK } from './udp';
 
 export const PROJECT = resolve(__dirname, '../..');
 export const ALIAS = { '@': resolve(PROJECT, 'src') };
+
+/** Vite's preview server gzips each response on request, which would be counted in the measured launch time. */
+const disableCompression: Plugin = {
+    name: 'disable-compression',
+    configurePreviewServer({ middlewares }) {
+        middlewares.use((request, _response, next) => {
+            delete request.headers['accept-encoding'];
+            next();
+        });
+    },
+};
 
 export default function viteConfig(port: number): InlineConfig {
     const address = { host: LOOPBACK, port, strictPort: true };
@@ -12,7 +23,7 @@ export default function viteConfig(port: number): InlineConfig {
         configFile: false,
         root: resolve(PROJECT, 'dev'),
         cacheDir: resolve(PROJECT, 'node_modules/.vite'),
-        plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+        plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } }), disableCompression],
         resolve: { alias: ALIAS },
         server: address,
         preview: address,
