@@ -1,5 +1,4 @@
 @font-face { font-family: ChivoMono-Bold; src: url(../src/assets/fonts/ChivoMono-Bold.ttf); }
-@font-face { font-family: Chivo-Bold; src: url(../src/assets/fonts/Chivo-Bold.ttf); }
 @font-face { font-family: Inter-Regular; src: url(../src/assets/fonts/Inter-Regular.ttf); }
 @font-face { font-family: Inter-Medium; src: url(../src/assets/fonts/Inter-Medium.ttf); }
 @font-face { font-family: Inter-SemiBold; src: url(../src/assets/fonts/Inter-SemiBold.ttf); }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { Tone } from './Colors';
@@ -13,26 +13,20 @@ interface Props {
     style?: TextStyle;
 }
 
-/** Widths in ems. Digits are monospaced; punctuation is set in the proportional cut of the same face, to take less room. */
+/** Advance widths in ems. They must match the figure font, whose punctuation is narrowed (see LOOK.md). */
 const DIGIT_WIDTH = 0.6;
-const NARROW_WIDTHS: Partial<Record<string, number>> = { '.': 0.274, ':': 0.29, '°': 0.365, '\'': 0.231, '-': 0.363 };
-const NARROW = /([.:°'-])/;
+const PUNCTUATION_WIDTHS: Partial<Record<string, number>> = { '.': 0.28, ':': 0.28, '°': 0.38, '\'': 0.24, '-': 0.36 };
 
 // Figures are redrawn ten times a second, so they use plain styles.
 const styles = StyleSheet.create({
     figure: { fontFamily: fonts.figure, includeFontPadding: false },
-    narrow: { fontFamily: fonts.punctuation },
-});
-
-const Punctuation = memo(function FigurePunctuation({ character }: { character: string }): ReactElement {
-    return <Text style={styles.narrow}>{character}</Text>;
 });
 
 /** How wide a figure is, in multiples of its font size. */
 export function figureWidth(text: string): number {
     let width = 0;
     for (let index = 0; index < text.length; index++) {
-        width += NARROW_WIDTHS[text[index]] ?? DIGIT_WIDTH;
+        width += PUNCTUATION_WIDTHS[text[index]] ?? DIGIT_WIDTH;
     }
     return width;
 }
@@ -42,7 +36,7 @@ export default function Figure({ text, size, tone = 'text', prefix, style }: Pro
     return (
         <Text testID="figure" allowFontScaling={false} style={[styles.figure, { fontSize: size, lineHeight: size, color, ...style }]}>
             {prefix}
-            {text.split(NARROW).map((part, index) => (index % 2 ? <Punctuation key={index} character={part} /> : part))}
+            {text}
         </Text>
     );
 }

@@ -7,7 +7,6 @@ export const fonts = {
     medium: 'Inter-Medium',
     semiBold: 'Inter-SemiBold',
     figure: 'ChivoMono-Bold',
-    punctuation: 'Chivo-Bold',
 };
 
 /** How far the system's font size may enlarge running text, and text in a bar or button that cannot grow with it. */
