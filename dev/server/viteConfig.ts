@@ -23,7 +23,7 @@ export default function viteConfig(port: number): InlineConfig {
         configFile: false,
         root: resolve(PROJECT, 'dev'),
         cacheDir: resolve(PROJECT, 'node_modules/.vite'),
-        plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } }), disableCompression],
+        plugins: [rnw({ babel: { plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]] } }), disableCompression],
         resolve: { alias: ALIAS },
         server: address,
         preview: address,

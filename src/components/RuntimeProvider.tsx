@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
@@ -11,9 +11,19 @@ import { palettes } from './Colors';
 
 const styles = StyleSheet.create({ loading: { flex: 1, backgroundColor: palettes.night.ground } });
 
-function Running({ start }: { start(): Unsubscribe }): null {
-    useEffect(start, [start]);
-    return null;
+interface StartGateProps {
+    start(): Unsubscribe;
+    loading: ReactNode;
+}
+
+/** Calls `start` before the first render of `children`, so that the socket binds while the screens are being built. */
+function StartGate({ start, loading, children }: PropsWithChildren<StartGateProps>): ReactNode {
+    const [isStarted, setStarted] = useState(false);
+    useEffect(() => {
+        setStarted(true);
+        return start();
+    }, [start]);
+    return isStarted ? children : loading;
 }
 
 /** Builds the app on its services, and starts it once everything saved has been read. */
@@ -27,8 +37,7 @@ export default function RuntimeProvider({ services, children }: PropsWithChildre
         <RuntimeContext value={app.runtime}>
             <Provider store={app.store}>
                 <PersistGate persistor={app.persistor} loading={loading}>
-                    <Running start={app.start} />
-                    {children}
+                    <StartGate start={app.start} loading={loading}>{children}</StartGate>
                 </PersistGate>
             </Provider>
         </RuntimeContext>
