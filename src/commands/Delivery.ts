@@ -19,9 +19,22 @@ export interface Route {
 
 /** These act on where the boat is, or on the time, at the moment they land. */
 const TIME_CRITICAL: readonly CommandType[] = ['pingPort', 'pingStbd', 'markPing', 'timerSync', 'mob'];
-const SETS_TIMER: readonly CommandType[] = ['timerSet', 'timerKill'];
+const CHANGES_TIMER: readonly CommandType[] = ['timerSet', 'timerSync', 'timerKill'];
 const STEPS_MARK: readonly CommandType[] = ['markNext', 'markPrev'];
 export const CHANGES_MARK: readonly CommandType[] = [...STEPS_MARK, 'markPing', 'mob'];
+
+/** For each command type, the later commands that cancel its retry, because the retry would undo them or act on another mark. */
+const SUPERSEDED_BY: Record<CommandType, readonly CommandType[]> = {
+    pingPort: ['pingPort'],
+    pingStbd: ['pingStbd'],
+    timerSet: CHANGES_TIMER,
+    timerSync: CHANGES_TIMER,
+    timerKill: CHANGES_TIMER,
+    markPing: CHANGES_MARK,
+    markNext: ['markPing', 'mob'],
+    markPrev: ['markPing', 'mob'],
+    mob: [],
+};
 
 /** A timer that fires this much too late means that the phone was asleep. */
 const OVERSLEPT_MS = 1000;
@@ -36,7 +49,7 @@ export default class Delivery implements Request {
     private readonly pressedAt: number;
     private attempts = 0;
     private stopWaiting?: Unsubscribe;
-    private isOverruled = false;
+    private isSuperseded = false;
     private isAskingMark = false;
     /** The active mark before the press, or null if a change could not be put down to this command. */
     private markBefore: Mark | null;
@@ -54,7 +67,7 @@ export default class Delivery implements Request {
         const isRetry = ++this.attempts > 1;
         const body = commandBody(this.command, isRetry ? clock.now() - this.pressedAt : 0);
         this.isAskingMark = false;
-        if (ackEnabled) this.wait(() => (isRetry || this.isOverruled ? this.settle('failed', 'noReply') : this.prepareRetry()));
+        if (ackEnabled) this.wait(() => (isRetry ? this.settle('failed', 'noReply') : this.prepareRetry()));
 
         // The first attempt's ACK still counts during the wait for the second.
         const sending = exchange.send(body, target, this, ackTimeoutMs * (isRetry ? 1 : 3));
@@ -75,14 +88,14 @@ export default class Delivery implements Request {
         if (this.isSettled || !STEPS_MARK.includes(this.command.type)) return;
         if (this.markBefore && !sameFields(mark, this.markBefore)) return this.onAck();
         if (!this.isAskingMark) return;
-        if (this.markBefore) this.attempt();
+        if (this.markBefore) this.retryCommand();
         else this.settle('unacked', 'checkMark');
     }
 
     /** The sailor pressed something else while this one waited. */
     onNewerCommand({ type }: Command): void {
         if (CHANGES_MARK.includes(type)) this.markBefore = null;
-        if (SETS_TIMER.includes(type) && SETS_TIMER.includes(this.command.type)) this.isOverruled = true;
+        if (SUPERSEDED_BY[this.command.type].includes(type)) this.isSuperseded = true;
     }
 
     changesMark(): boolean {
@@ -95,13 +108,18 @@ export default class Delivery implements Request {
 
     private prepareRetry(): void {
         if (!STEPS_MARK.includes(this.command.type)) {
-            this.attempt();
+            this.retryCommand();
             return;
         }
         // If only the ACK was lost, a second Next would skip a mark.
         this.isAskingMark = true;
-        this.wait(() => this.attempt());
+        this.wait(() => this.retryCommand());
         this.route.askMark();
+    }
+
+    private retryCommand(): void {
+        if (this.isSuperseded) this.settle('unacked', 'superseded');
+        else this.attempt();
     }
 
     private wait(onTimeout: () => void): void {

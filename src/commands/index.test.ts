@@ -82,14 +82,58 @@ test('where checksums collide, one ACK settles the oldest', async () => {
     expect(app.outcomes()).toEqual(['acked 1', 'unacked 1']);
 });
 
-test('a lost timer is not retried over the Kill that followed it, and an acknowledged Kill clears the countdown', async () => {
-    app.hear(exp('0,204,0.002'));
-    await app.press('timerSet', 300);
-    await app.press('timerKill');
-    app.hear(exp('ACK,7A'));
-    await wait(5000);
-    expect([app.lines(), app.outcomes()]).toEqual([['G,5.00', 'G,-1.00'], ['failed 1 noReply', 'acked 1']]);
-    expect(app.live.readings.get(TIME_TO_GUN)).toBeUndefined();
+test.each([
+    ['timerSet', 'timerKill'], ['timerSet', 'timerSync'], ['timerSync', 'timerSet'], ['timerKill', 'timerSet'],
+    ['markPing', 'markNext'], ['markPing', 'mob'], ['markNext', 'mob'], ['markPrev', 'markPing'],
+])('an unacknowledged %s is not retried after a later %s', async (firstType, secondType) => {
+    await app.press(firstType, 300);
+    await app.press(secondType, 300);
+    await wait(9000);
+    const [firstLine, ...laterLines] = app.lines();
+    expect(laterLines).not.toContain(firstLine);
+    expect(app.outcomes()[0]).toBe('unacked 1 superseded');
+});
+
+test.each([['mob', 'markNext'], ['pingPort', 'pingStbd']])('an unacknowledged %s is still retried after a later %s', async (firstType, secondType) => {
+    await app.press(firstType);
+    await app.press(secondType);
+    await wait(9000);
+    expect(app.outcomes()[0]).toBe('failed 2 noReply');
+});
+
+describe('Kill Timer', () => {
+    const TIMER_PACKET = exp('0,204,0.002');
+
+    beforeEach(() => app.hear(TIMER_PACKET));
+
+    test('clears the countdown when it is acknowledged', async () => {
+        await app.press('timerKill');
+        expect(app.live.readings.get(TIME_TO_GUN)).toBeDefined();
+        app.hear(exp('ACK,7A'));
+        expect(app.live.readings.get(TIME_TO_GUN)).toBeUndefined();
+    });
+
+    test('clears the countdown when it is sent with ACK off', async () => {
+        app.dispatch(changeSettings({ ackEnabled: false }));
+        await app.press('timerKill');
+        expect(app.live.readings.get(TIME_TO_GUN)).toBeUndefined();
+    });
+
+    test('clears a countdown that an in-flight packet restored', async () => {
+        await app.press('timerKill');
+        app.hear(exp('ACK,7A') + TIMER_PACKET);
+        await wait(2000);
+        expect(app.live.readings.get(TIME_TO_GUN)).toBeUndefined();
+    });
+
+    test('keeps a countdown that is restarted afterwards', async () => {
+        await app.press('timerKill');
+        app.hear(exp('ACK,7A'));
+        await wait(1500);
+        app.hear(TIMER_PACKET);
+        await wait(1000);
+        expect(app.live.readings.get(TIME_TO_GUN)).toBeDefined();
+    });
 });
 
 test('a host on its network answers for a broadcast target', async () => {

@@ -17,6 +17,11 @@ import type { Command, CommandSettings, Outcome } from './types';
 
 const MARK_POLL_MS = 3000;
 
+const TIMER_CHANNEL_IDS = [TIME_TO_GUN, TIME_TO_BURN];
+
+/** The longest time after a Kill in which packets sent before it may still arrive. */
+const IN_FLIGHT_MS = 1000;
+
 /** Sends race commands to Expedition and asks it for names and marks. Whoever calls it records the outcomes. */
 export default class Commander {
     readonly activeMark = new Cell<Mark | null>(null, sameFields);
@@ -73,10 +78,7 @@ export default class Commander {
         const route = { exchange, clock, target, ackEnabled, ackTimeoutMs, askMark: () => this.ask(MARK_QUERY, target) };
         const delivery = new Delivery(command, route, markBefore, (outcome) => {
             this.deliveries = this.deliveries.filter(({ isSettled }) => !isSettled);
-            // A killed timer simply stops being sent, so its last value would linger.
-            if (outcome.state === 'acked' && command.type === 'timerKill') {
-                [TIME_TO_GUN, TIME_TO_BURN].forEach((id) => this.live.readings.forget(id));
-            }
+            if (command.type === 'timerKill' && (outcome.state === 'acked' || outcome.state === 'sent')) this.clearTimerReadings();
             onOutcome(outcome);
         });
         this.deliveries.push(delivery);
@@ -109,6 +111,16 @@ export default class Commander {
             ]);
             const request = { onAck: () => finish(true) };
             this.exchange.send(MARK_QUERY, to, request, this.settings.ackTimeoutMs).catch(() => finish(false));
+        });
+    }
+
+    /** Expedition stops sending a killed timer, so its readings are removed now, and again if only in-flight packets restored them. */
+    private clearTimerReadings(): void {
+        const { readings, clock } = this.live;
+        const inFlightUntil = clock.now() + IN_FLIGHT_MS;
+        TIMER_CHANNEL_IDS.forEach((id) => readings.forget(id));
+        after(2 * IN_FLIGHT_MS, () => {
+            TIMER_CHANNEL_IDS.filter((id) => !readings.getSince(id, inFlightUntil)).forEach((id) => readings.forget(id));
         });
     }
 

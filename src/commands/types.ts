@@ -18,9 +18,9 @@ export type CommandState = typeof COMMAND_STATES[number];
 /**
  * What the sailor must know besides the state. `demo`: nothing was sent. `late`: it needed its retry, so it may have
  * landed late. `interrupted`: the app was paused or closed while it waited. `checkMark`: a retry could have skipped a
- * mark, so none was made. The rest are why it failed.
+ * mark, so none was made. `superseded`: a later command cancelled its retry. The rest are why it failed.
  */
-export const COMMAND_NOTES = ['demo', 'late', 'interrupted', 'checkMark', 'noReply', 'noTarget', 'sendError'] as const;
+export const COMMAND_NOTES = ['demo', 'late', 'interrupted', 'checkMark', 'superseded', 'noReply', 'noTarget', 'sendError'] as const;
 export type CommandNote = typeof COMMAND_NOTES[number];
 
 export interface Outcome {
