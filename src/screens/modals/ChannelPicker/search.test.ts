@@ -6,7 +6,8 @@ const labels = (query, heard = []) => search(query, new Set(heard)).map(({ label
 
 test.each([
     ['boat speed', 'BSP'], ['  BOAT   Speed ', 'BSP'], ['boatspeed', 'BSP'], ['tws', 'TWS'], ['heding', 'HDG'], ['depth', 'Depth'],
-    ['countdown', 'Time to Gun'], ['user 3', 'User 3'], ['speed wind true', 'TWS'],
+    ['countdown', 'Time to Gun'], ['user 3', 'User 3'], ['speed wind true', 'TWS'], ['user1', 'User 1'], ['heading', 'HDG'],
+    ['compass', 'HDG'], ['water temp', 'Sea Temp'], ['waypoint distance', 'Mark Range'],
 ])('%j finds %s first', (query, label) => {
     expect(labels(query)[0]).toBe(label);
 });

@@ -7,6 +7,10 @@ const MAX_QUERY_LENGTH = 32;
 
 const EVERYDAY = new Set(Object.values(ids).flat());
 
+function compactText(text: string): string {
+    return text.toLowerCase().replace(/ /g, '');
+}
+
 /**
  * Searches labels and full names, forgiving slips. An exact label or name comes first, then whatever holds the words as
  * typed; within each, the channels that this boat sends, and the everyday ones, stand before the rest.
@@ -23,16 +27,17 @@ export default function createSearch(channels: Channel[]): (query: string, heard
 
     return (query, heard) => {
         const words = query.trim().replace(/\s+/g, ' ').toLowerCase().slice(0, MAX_QUERY_LENGTH);
-        const standing = ({ id, label, name }: Channel): number => {
-            const texts = [label.toLowerCase(), name.toLowerCase()];
-            const fit = Number(texts.includes(words)) + Number(texts.some((text) => text.includes(words)));
-            return fit * 4 + Number(heard.has(id)) * 2 + Number(EVERYDAY.has(id));
+        const compactQuery = compactText(words);
+        const getRank = ({ id, label, name }: Channel): number => {
+            const isExactMatch = [label, name].some((text) => compactText(text) === compactQuery);
+            const isSubstringMatch = [label, name].some((text) => text.toLowerCase().includes(words));
+            return Number(isExactMatch) * 8 + Number(isSubstringMatch) * 4 + Number(heard.has(id)) * 2 + Number(EVERYDAY.has(id));
         };
         const found = words === ''
             ? channels.filter(({ id }) => heard.has(id) || ids.FREE_CHANNELS.includes(id) || (heard.size === 0 && EVERYDAY.has(id)))
             : fuse.search(words).map(({ item }) => item);
         return found
-            .map((channel) => ({ channel, rank: standing(channel) }))
+            .map((channel) => ({ channel, rank: getRank(channel) }))
             .sort((a, b) => b.rank - a.rank)
             .map(({ channel }) => channel);
     };
