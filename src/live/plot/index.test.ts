@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { wrap180, wrap360 } from '@/channels/angles';
 import { getChannel } from '@/channels/catalogue';
-import { TWD, TWS } from '@/channels/ids';
+import { HDG, TWD, TWS } from '@/channels/ids';
 import openIntake from '../../../test/intake';
 import { exp } from '../../../test/lines';
 import History from '../history';
@@ -122,6 +122,13 @@ test('a swing through north is one line, with compass ticks', () => {
     const heights = pointsOf(line).map(([, y]) => y);
     expect(heights).toEqual([...heights].sort((a, b) => b - a));
     expect(ticks.map(({ label }) => label)).toEqual(['350', '000', '010']);
+});
+
+test('a heading is plotted at the same height on every lap', () => {
+    const lapHeadings = [45, 135, 225, 315];
+    const series = seriesOf(evenly(12, 1000, (index) => lapHeadings[index % 4]), true);
+    const { line } = new Plot(series, { ...OPTIONS, channel: getChannel(HDG), trend: 'none' }).draw(12_000);
+    expect(new Set(pointsOf(line).map(([, y]) => y)).size).toBe(lapHeadings.length);
 });
 
 test('on a strip chart the newest is at the top, and a left shift goes left', () => {

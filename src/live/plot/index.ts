@@ -8,6 +8,7 @@ import { STALE_AFTER_MS } from '../types';
 import { fitRange, type Range, roundTicks } from './axis';
 import Columns, { type Column } from './Columns';
 import { type Canvas, drawPaths, NO_PATHS, type Paths } from './paths';
+import wrapColumns from './wrapColumns';
 
 export interface PlotOptions extends Canvas {
     channel: Channel;
@@ -68,7 +69,7 @@ export default class Plot {
         const { series, options } = this;
         if (!(options.length >= 1 && options.breadth >= 1)) return EMPTY_FRAME;
         const newestIndex = Math.floor(now / this.columnMs);
-        const columns = this.columns.since(newestIndex - options.length);
+        const columns = this.limitToOneRotation(this.columns.since(newestIndex - options.length));
         if (columns.length === 0) return EMPTY_FRAME;
 
         const range = fitRange(options.channel, extent(columns), this.range);
@@ -81,10 +82,20 @@ export default class Plot {
         return { ...drawPaths(columns, newestIndex, range, options), ticks: this.ticks, trendValue };
     }
 
+    /** Unwrapped headings and wind angles grow by 360° with every lap, so data that spans more than that is wrapped again. */
+    private limitToOneRotation(columns: readonly Column[]): readonly Column[] {
+        if (!this.series.isCircular) return columns;
+        const [min, max] = extent(columns);
+        return max - min > 360 ? wrapColumns(columns, this.options.channel.kind === 'windAngle' ? -180 : 0) : columns;
+    }
+
     private labelTicks([low, high]: Range): Tick[] {
         const { channel, units, breadth } = this.options;
         const factor = unitFactor(channel, units);
-        const ticks = roundTicks(channel.kind, [low * factor, high * factor], clamp(breadth / TICK_SPACING, 1.5, 8));
+        // Ticks more than 180° apart would have ambiguous labels.
+        const minTickCount = this.series.isCircular ? (high - low) / 180 : 0;
+        const tickCount = clamp(Math.max(breadth / TICK_SPACING, minTickCount), 1.5, 8);
+        const ticks = roundTicks(channel.kind, [low * factor, high * factor], tickCount);
         const decimals = clamp(Math.ceil(-Math.log10(ticks[1] - ticks[0]) - 1e-6), 0, 3);
         return ticks.map((tick) => ({
             label: formatValue(channel, tick / factor, units, decimals),
