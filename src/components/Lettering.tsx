@@ -5,6 +5,7 @@ import { t } from '@/localisation';
 
 /** Words sized to their tile or plot, which the system's font size leaves alone. */
 export const Lettering = styled(Label).attrs({ allowFontScaling: false, numberOfLines: 1 })<{ $size: number }>`
+    flex-shrink: 0;
     font-size: ${({ $size }) => $size}px;
     line-height: ${({ $size }) => Math.round($size * 1.25)}px;
 `;

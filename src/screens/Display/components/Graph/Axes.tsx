@@ -1,13 +1,15 @@
 import { Fragment, memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { color } from '@/components/Colors';
+import { figureWidth } from '@/components/Figure';
 import type { Tick } from '@/live/plot';
 import { t } from '@/localisation';
 import clamp from '@/utility/clamp';
 import { Lettering } from '@/components/Lettering';
-import { type GraphMetrics, TICK_HEIGHT, TICK_SIZE } from './measure';
+import { type GraphMetrics, MARGIN, TICK_HEIGHT, TICK_SIZE } from './measure';
 
-const TIME_WIDTH = 48;
+const TIME_WIDTH = 56;
+const LABEL_GAP = 5;
 
 /** Into how many steps each window is cut. */
 const TIME_STEPS: Record<number, number> = { 1: 4, 5: 5, 10: 5, 30: 6 };
@@ -35,19 +37,25 @@ const TickLabel = styled(Lettering).attrs({ $size: TICK_SIZE, $tone: 'secondary'
 `;
 
 export const ValueAxis = memo(function Values({ ticks, metrics }: { ticks: readonly Tick[]; metrics: GraphMetrics }): ReactElement[] {
-    const { isStrip, plot: { width, height }, tickWidth } = metrics;
+    const { isStrip, plot: { left, width, height }, tickWidth } = metrics;
     const spacing = (ticks[1]?.fraction - ticks[0]?.fraction) * (isStrip ? width : height);
-    const labelEvery = Math.ceil((isStrip ? tickWidth - 8 : TICK_SIZE) / spacing);
+    const labelWidth = Math.max(...ticks.map(({ label }) => figureWidth(label))) * TICK_SIZE + LABEL_GAP;
+    const labelEvery = Math.ceil((isStrip ? labelWidth : TICK_SIZE) / spacing);
 
     return ticks.map(({ label, fraction }, index) => {
-        const place = isStrip
-            ? { left: Math.min(fraction * width - tickWidth / 2, width + 12 - tickWidth), top: -TICK_HEIGHT }
+        // A label that the cell clips would read as another number, so it is omitted.
+        const distanceToCellEdge = Math.min(left + fraction * width, (1 - fraction) * width + MARGIN);
+        const isClipped = isStrip && distanceToCellEdge < (labelWidth - LABEL_GAP) / 2;
+        const position = isStrip
+            ? { left: fraction * width - tickWidth / 2, top: -TICK_HEIGHT }
             : { left: width + 5, top: (1 - fraction) * height - TICK_SIZE * 0.625 };
         return (
             <Fragment key={index}>
                 {isStrip ? <Upright style={{ left: fraction * width }} /> : <Level style={{ top: (1 - fraction) * height }} />}
-                {index % labelEvery === 0 && (
-                    <TickLabel testID="value-tick" $align={isStrip ? 'center' : 'left'} style={{ ...place, width: tickWidth }}>{label}</TickLabel>
+                {index % labelEvery === 0 && !isClipped && (
+                    <TickLabel testID="value-tick" $align={isStrip ? 'center' : 'left'} style={{ ...position, width: tickWidth }}>
+                        {label}
+                    </TickLabel>
                 )}
             </Fragment>
         );

@@ -22,7 +22,8 @@ export interface GraphMetrics {
 export const TICK_SIZE = 13;
 export const TICK_HEIGHT = 18;
 
-const MARGIN = 8;
+export const MARGIN = 8;
+const MIN_STACKED_HEIGHT = 60;
 const STRIP_TIME_WIDTH = 32;
 const WIDE_TICKS: Partial<Record<ChannelKind, number>> = { duration: 52, date: 66, lat: 92, lon: 100, plain: 50, range: 44 };
 
@@ -30,14 +31,16 @@ const WIDE_TICKS: Partial<Record<ChannelKind, number>> = { duration: 52, date: 6
 export default function measureGraph({ width, height }: Size, isSideBySide: boolean, { kind }: Channel): GraphMetrics {
     const isStrip = isSideBySide && height > width;
     const isLow = height < 130 && width > 480;
-    const isHeadingStacked = isLow || (isSideBySide && width < 480);
+    const isHeadingStacked = isLow ? height >= MIN_STACKED_HEIGHT : isSideBySide && width < 480;
     const fitting = isHeadingStacked ? Math.min(width / 3.2, height / (isLow ? 3 : 8)) : Math.min(width / 11, height / 4.5);
     const figureSize = Math.round(clamp(fitting, 22, 64));
     const labelSize = Math.round(clamp(figureSize / 2, 13, isHeadingStacked ? 20 : 26));
     const tickWidth = WIDE_TICKS[kind] ?? 38;
 
     const headingHeight = figureSize + (isHeadingStacked ? labelSize * 2.5 : 0) + MARGIN;
-    const heading = { left: MARGIN, top: 2, width: isLow ? 130 : width - 2 * MARGIN, height: isLow ? height - 4 : headingHeight };
+    const heading = isLow
+        ? { left: MARGIN, top: 2, width: isHeadingStacked ? 130 : 240, height: height - 4 }
+        : { left: MARGIN, top: 2, width: width - 2 * MARGIN, height: headingHeight };
     const left = isStrip ? STRIP_TIME_WIDTH : MARGIN + (isLow ? heading.width : 0);
     const top = (isLow ? MARGIN : headingHeight + 6) + (isStrip ? TICK_HEIGHT : 0);
     const plot = {

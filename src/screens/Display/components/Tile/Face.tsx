@@ -14,12 +14,12 @@ interface Props {
 
 /** The part of a tile that follows the boat. */
 export default function Face({ channel, tile, metrics }: Props): ReactElement {
-    const { text, side, unit, isStale, age, comparison, target, difference } = useFigure(channel, tile);
+    const { text, side, unit, isStale, age, ...comparison } = useFigure(channel, tile);
     const size = metrics.figureSize(text);
 
     return (
         <>
-            <Heading label={tile.labelOverride ?? channel.label} unit={unit} metrics={metrics} />
+            <Heading label={tile.labelOverride ?? channel.label} unit={unit} age={metrics.isCompact ? age : null} metrics={metrics} />
             <Figure
                 text={text}
                 size={size}
@@ -27,7 +27,7 @@ export default function Face({ channel, tile, metrics }: Props): ReactElement {
                 prefix={side && <SideMark side={side} figureSize={size} isStale={isStale} />}
                 style={metrics.figureStyle}
             />
-            <Footing age={age} comparison={comparison} target={target} difference={difference} metrics={metrics} />
+            <Footing age={metrics.isCompact ? null : age} {...comparison} metrics={metrics} />
         </>
     );
 }

@@ -11,7 +11,7 @@ import { t } from '@/localisation';
 import { Age, Lettering, ShrinkingLettering } from '@/components/Lettering';
 import { SIDE_SCALE, type TileMetrics } from './measure';
 
-interface HeadingProps {
+interface HeadingProps extends Pick<FigureView, 'age'> {
     label: string;
     unit: string;
     metrics: TileMetrics;
@@ -39,11 +39,13 @@ const Edge = styled(Row)<{ $edge: 'top' | 'bottom'; $padding: number }>`
     gap: 4px;
 `;
 
-export const Heading = memo(function TileHeading({ label, unit, metrics }: HeadingProps): ReactElement {
+export const Heading = memo(function TileHeading({ label, unit, age, metrics }: HeadingProps): ReactElement {
     return (
         <Edge $edge="top" $padding={metrics.padding}>
             <ShrinkingLettering $size={metrics.labelSize}>{label}</ShrinkingLettering>
-            <Lettering $size={metrics.labelSize} $tone="secondary">{unit}</Lettering>
+            {age === null
+                ? <Lettering $size={metrics.labelSize} $tone="secondary">{unit}</Lettering>
+                : <Age seconds={age} size={metrics.labelSize} />}
         </Edge>
     );
 });

@@ -20,6 +20,8 @@ interface Arrangement {
 
 export interface TileMetrics extends Arrangement {
     padding: number;
+    /** The tile is too short for a line below the figure, so the age replaces the unit. */
+    isCompact: boolean;
     /** A fixed position and size, so that a change of text does not lay out the tile again. */
     figureStyle: TextStyle;
     figureSize(text: string): number;
@@ -33,6 +35,8 @@ const LETTER_WIDTH = 0.58;
 
 /** As in "Targ 10.25" or "59 min old". */
 const NOTE_LETTERS = 9;
+
+const COMPACT_HEIGHT = 72;
 
 /** The widest figure that the channel usually shows. */
 function usualFigure(channel: Channel, decimals: number, units: UnitChoices): string {
@@ -81,5 +85,6 @@ export default function measureTile(size: Size, channel: Channel, tile: TileOpti
         lineHeight: usualSize,
         textAlign: 'center',
     };
-    return { ...best, padding, figureStyle, figureSize: (text) => Math.min(usualSize, fit(best, text)) };
+    const isCompact = size.height < COMPACT_HEIGHT;
+    return { ...best, padding, isCompact, figureStyle, figureSize: (text) => Math.min(usualSize, fit(best, text)) };
 }
