@@ -1,5 +1,6 @@
 import { TIME_TO_GUN, TWA } from '@/channels/ids';
 import Cell from '@/utility/Cell';
+import type { Unsubscribe } from '@/utility/Emitter';
 import type Readings from '../Readings';
 import { SILENT_AFTER_MS, STALE_AFTER_MS } from '../types';
 
@@ -17,8 +18,19 @@ export default class PhaseTracker {
     readonly phase = new Cell<Phase | null>(null);
 
     private leavingSince: number | null = null;
+    private isSuspended = false;
+
+    /** Stops updating `phase` until the returned function is called. */
+    suspendUpdates(): Unsubscribe {
+        this.isSuspended = true;
+        this.leavingSince = null;
+        return () => {
+            this.isSuspended = false;
+        };
+    }
 
     review(readings: Readings, now: number): void {
+        if (this.isSuspended) return;
         const timer = readings.getSince(TIME_TO_GUN, now - STALE_AFTER_MS);
         if (timer && timer.value > 0) return this.enter('prestart');
 

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView } from 'react-native-gesture-handler';
 import Button from '@/components/Button';
 import { useIfSubscribed } from '@/components/guards';
@@ -9,6 +9,7 @@ import { Content } from '@/components/Screen';
 import Sheet from '@/components/Sheet';
 import { showToast } from '@/components/Toasts';
 import useBack from '@/hooks/useBack';
+import useRuntime from '@/hooks/useRuntime';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { selectCurrentPage, selectIsSubscribed } from '@/store/entitlement/selectors';
@@ -25,12 +26,16 @@ import Templates from './Templates';
 export default function PageEditor(): ReactElement {
     const navigation = useNavigation();
     const dispatch = useAppDispatch();
+    const { race } = useRuntime().live;
     const ifSubscribed = useIfSubscribed();
     const isSubscribed = useAppSelector(selectIsSubscribed);
     const page = useAppSelector(selectCurrentPage);
     const pageCount = useAppSelector(selectPageCount);
     const channelIds = useAppSelector((state) => selectGraphedChannels(state, page.id));
     const [step, setStep] = useState<'page' | 'add-page' | 'add-channel'>('page');
+
+    // A change of race phase would switch the current page, which is the one being edited.
+    useEffect(() => race.suspendUpdates(), [race]);
 
     const handleBack = (): void => setStep('page');
     useBack(step !== 'page', handleBack);
