@@ -1,8 +1,10 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { t } from '@/localisation';
 import { after } from '@/utility/timers';
 import Input, { type InputProps } from '../Input';
 import { Stack } from '../Layout';
+import { showToast } from '../Toasts';
 import { Caption } from '../Typography';
 import type { Rule } from './rules';
 
@@ -14,39 +16,58 @@ interface Props<Value> extends Omit<InputProps, 'value'> {
     onCommit(value: Value): void;
 }
 
-/** How long a pause in typing must be before a fault is pointed out. */
-const PATIENCE_MS = 700;
+interface Draft {
+    text: string;
+    /** The text of the `value` prop when editing began. */
+    initialText: string;
+}
 
-/** A labelled input that only ever hands on a valid value: when it is left, in whatever way. */
+/** The idle time after a keystroke before a validation error is displayed. */
+const VALIDATION_DELAY_MS = 700;
+
+/** A labelled input that calls `onCommit` with valid values only: on submit, blur, keyboard dismissal and unmount. */
 export default function Field<Value>({ label, value, rule, hint, onCommit, onBlur, ...props }: Props<Value>): ReactElement {
-    const [draft, setDraft] = useState<string | null>(null);
-    const [checked, setChecked] = useState<string | null>(null);
-    const result = draft === null ? null : rule.parse(draft);
-    const error = draft === checked && result && 'error' in result ? result.error : null;
+    const [draft, setDraft] = useState<Draft | null>(null);
+    const [validatedDraft, setValidatedDraft] = useState<Draft | null>(null);
+    const result = draft && rule.parse(draft.text);
+    const error = result && 'error' in result ? result.error : null;
+    const visibleError = draft === validatedDraft ? error : null;
+
+    // Another control has changed `value`, which replaces the draft.
+    if (draft && !rule.isEager && String(value) !== draft.initialText) setDraft(null);
 
     const handleChange = (text: string): void => {
-        setDraft(text);
-        const parsed = rule.parse(text);
-        if (rule.isEager && 'value' in parsed) onCommit(parsed.value);
+        const initialText = draft?.initialText ?? String(value);
+        setDraft({ text, initialText });
+        if (!rule.isEager) return;
+
+        // Invalid text restores the initial value instead of keeping the last valid keystroke.
+        let parsed = rule.parse(text);
+        if ('error' in parsed) parsed = rule.parse(initialText);
+        if ('value' in parsed) onCommit(parsed.value);
     };
 
-    const handleDone = (): void => {
-        setChecked(draft);
+    const commitDraft = (): void => {
+        setValidatedDraft(draft);
         if (!result || 'error' in result) return;
         if (!rule.isEager) onCommit(result.value);
         setDraft(null);
     };
 
-    const handleLeave = useEffectEvent(handleDone);
+    const handleKeyboardHide = useEffectEvent(commitDraft);
+    const handleUnmount = useEffectEvent(() => {
+        if (error === null) commitDraft();
+        else showToast('error', t('field-unchanged', { label, error }));
+    });
 
-    useEffect(() => after(PATIENCE_MS, () => setChecked(draft)), [draft]);
+    useEffect(() => after(VALIDATION_DELAY_MS, () => setValidatedDraft(draft)), [draft]);
 
-    // Android's Back hides the keyboard, or closes the screen, without taking the focus away.
+    // Android's Back button hides the keyboard, or closes the screen, without a blur event.
     useEffect(() => {
-        const hiding = Keyboard.addListener('keyboardDidHide', () => handleLeave());
+        const subscription = Keyboard.addListener('keyboardDidHide', () => handleKeyboardHide());
         return () => {
-            hiding.remove();
-            handleLeave();
+            subscription.remove();
+            handleUnmount();
         };
     }, []);
 
@@ -57,17 +78,17 @@ export default function Field<Value>({ label, value, rule, hint, onCommit, onBlu
                 {...props}
                 aria-label={label}
                 inputMode={rule.inputMode}
-                value={draft ?? String(value)}
-                isInvalid={error !== null}
+                value={draft?.text ?? String(value)}
+                isInvalid={visibleError !== null}
                 onChangeText={handleChange}
-                onSubmitEditing={handleDone}
+                onSubmitEditing={commitDraft}
                 onBlur={(event) => {
-                    handleDone();
+                    commitDraft();
                     onBlur?.(event);
                 }}
             />
-            {error !== null && <Caption $tone="red" role="alert">{error}</Caption>}
-            {error === null && hint !== undefined && <Caption>{hint}</Caption>}
+            {visibleError !== null && <Caption $tone="red" role="alert">{visibleError}</Caption>}
+            {visibleError === null && hint !== undefined && <Caption>{hint}</Caption>}
         </Stack>
     );
 }
