@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { t } from '@/localisation';
@@ -15,6 +15,8 @@ interface HeaderProps {
     action?: ReactNode;
     onBack?(): void;
 }
+
+type ScrollScreenProps = HeaderProps & Pick<ScrollViewProps, 'keyboardShouldPersistTaps' | 'children'>;
 
 const Ground = styled(Fill)`
     background-color: ${color('ground')};
@@ -65,10 +67,10 @@ export default function Screen({ children, ...header }: PropsWithChildren<Header
     );
 }
 
-export function ScrollScreen({ children, ...header }: PropsWithChildren<HeaderProps>): ReactElement {
+export function ScrollScreen({ keyboardShouldPersistTaps, children, ...header }: ScrollScreenProps): ReactElement {
     return (
         <Screen {...header}>
-            <ScrollView><Content>{children}</Content></ScrollView>
+            <ScrollView keyboardShouldPersistTaps={keyboardShouldPersistTaps}><Content>{children}</Content></ScrollView>
         </Screen>
     );
 }

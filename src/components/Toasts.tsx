@@ -49,7 +49,7 @@ function Message({ type, position, text1, isVisible }: ToastConfigParams<unknown
     if (!text1) return null;
     return (
         <Lane $isTop={position === 'top'} style={styles.untouchable}>
-            <Bubble $tone={tone} $gap={10} role="status" aria-live="polite" aria-hidden={!isVisible}>
+            <Bubble $tone={tone} $gap={10} collapsable={false} role="status" aria-live="polite" aria-hidden={!isVisible}>
                 <Icon glyph={glyph} tone={tone} />
                 <Fill><Label maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{text1}</Label></Fill>
             </Bubble>
@@ -62,6 +62,10 @@ const config = { info: Message, success: Message, error: Message };
 /** It stays for as long as it takes to read. */
 export function showToast(kind: ToastKind, text: string, position: ToastPosition = 'bottom'): void {
     Toast.show({ type: kind, text1: text, position, visibilityTime: (kind === 'error' ? 3500 : 1800) + 35 * text.length });
+}
+
+export function hideToast(): void {
+    Toast.hide();
 }
 
 export default function Toasts(): ReactElement {

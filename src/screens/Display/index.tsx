@@ -4,6 +4,7 @@ import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { useIfUnlocked } from '@/components/guards';
 import { Fill } from '@/components/Layout';
 import { SafeGround } from '@/components/Screen';
+import { hideToast } from '@/components/Toasts';
 import useBack from '@/hooks/useBack';
 import { InSightContext } from '@/hooks/useLive';
 import { useAppSelector } from '@/store';
@@ -26,10 +27,14 @@ export default function Display(): ReactElement {
     const isFocused = useIsFocused();
     const isInSight = useNavigationState(({ routes }) => routes.slice(1).every(({ name }) => MODAL_ROUTES.includes(name)));
     const pageLock = useAppSelector((state) => state.settings.pageLock);
-    const [isToolbarCalled, setToolbarCalled] = useState(false);
-    const hasToolbar = !pageLock || isToolbarCalled;
+    const [isToolbarRequested, setToolbarRequested] = useState(false);
+    const hasToolbar = !pageLock || isToolbarRequested;
 
-    const handleCallToolbar = useCallback(() => setToolbarCalled(true), []);
+    const handleShowToolbar = useCallback(() => {
+        // On Android the first finger of the tap also presses a tile, which shows the page lock hint.
+        hideToast();
+        setToolbarRequested(true);
+    }, []);
     const twoFingerTap = useTapGesture({
         enabled: pageLock,
         minPointers: 2,
@@ -37,14 +42,14 @@ export default function Display(): ReactElement {
         // Otherwise a one-finger tap just before would count as the first of a series, and spoil it.
         maxDelay: 1,
         runOnJS: true,
-        onActivate: handleCallToolbar,
+        onActivate: handleShowToolbar,
     });
-    useBack(pageLock && isFocused, handleCallToolbar);
+    useBack(pageLock && isFocused, handleShowToolbar);
 
     useEffect(() => {
-        if (!isToolbarCalled) return undefined;
-        return after(pageLock ? TOOLBAR_MS : 0, () => setToolbarCalled(false));
-    }, [isToolbarCalled, pageLock]);
+        if (!isToolbarRequested) return undefined;
+        return after(pageLock ? TOOLBAR_MS : 0, () => setToolbarRequested(false));
+    }, [isToolbarRequested, pageLock]);
 
     const handleEdit = useCallback<PageProps['onEdit']>((tile) => ifUnlocked(() => {
         if (tile) navigation.navigate('TileEditor', tile);

@@ -27,7 +27,7 @@ export default function ShareLayout(): ReactElement {
     };
 
     return (
-        <ScrollScreen title={t('share-layout')}>
+        <ScrollScreen title={t('share-layout')} keyboardShouldPersistTaps="handled">
             <Prose>{t('share-intro')}</Prose>
             <Button variant="filled" icon={Share2} title={t('share-pages')} onPress={handleShare} />
             <Title>{t('import')}</Title>
