@@ -1,5 +1,6 @@
 // Renders the app on React Native's Android code, where styles are compiled differently than in a browser.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { asStored, layoutOf, SUBSCRIBED } from '../dev/scenes';
 import { exp } from '../test/lines';
@@ -27,7 +28,7 @@ async function launch(saved = {}) {
 
 async function press(...names) {
     for (const name of names) {
-        fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+        fireEvent.press(screen.getAllByRole('button', { name }).at(-1), { nativeEvent: {} });
         await layOut();
     }
 }
@@ -66,20 +67,34 @@ test('keep screen on and fullscreen are applied again on return to the foregroun
     expect(services.screen.setSystemBars.mock.calls).toEqual([[{ hidden: true, icons: 'light' }]]);
 });
 
-test('a MOB hold that the app is paused in sends nothing later', async () => {
-    const { socket, system } = await launch({ ...SUBSCRIBED, settings: { targetIp: '127.0.0.2', ackEnabled: false } });
-    const mobLines = () => socket.sent.filter(({ text }) => text.includes('MOB'));
-    await press('Commands');
-    fireEvent(screen.getByRole('button', { name: /MOB/ }), 'responderGrant');
-    await wait(600);
-    act(() => system.foreground.emit(false));
-    await wait(5000);
-    expect(mobLines()).toEqual([]);
+describe('a MOB hold', () => {
+    let services;
+    const countMobDatagrams = () => services.socket.sent.filter(({ text }) => text.includes('MOB')).length;
 
-    fireEvent(screen.getByRole('button', { name: /MOB/ }), 'responderGrant');
-    await wait(1000);
-    expect(mobLines()).toHaveLength(1);
-    expect(screen.getByText('No fix when it was pressed')).toBeOnTheScreen();
+    beforeEach(async () => {
+        services = await launch({ ...SUBSCRIBED, settings: { targetIp: '127.0.0.2', ackEnabled: false } });
+        await press('Commands');
+        act(() => createGestureController('mob-press').begin());
+    });
+
+    test('sends MOB after 1 s', async () => {
+        await wait(999);
+        expect(countMobDatagrams()).toBe(0);
+        await wait(1);
+        expect(countMobDatagrams()).toBe(1);
+    });
+
+    test('reports that there was no fix', async () => {
+        await wait(1000);
+        expect(screen.getByText('No fix when it was pressed')).toBeOnTheScreen();
+    });
+
+    test('is cancelled when the app is paused', async () => {
+        await wait(600);
+        act(() => services.system.foreground.emit(false));
+        await wait(5000);
+        expect(countMobDatagrams()).toBe(0);
+    });
 });
 
 test.each([

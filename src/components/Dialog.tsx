@@ -1,11 +1,12 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import useBack from '@/hooks/useBack';
 import { t } from '@/localisation';
 import { color } from './Colors';
 import { Stack } from './Layout';
+import Touchable from './Touchable';
 import { Title } from './Typography';
 
 interface Props {
@@ -38,9 +39,14 @@ export default function Dialog({ title, onClose, children }: PropsWithChildren<P
     const { top, bottom } = useSafeAreaInsets();
     useBack(true, onClose);
 
+    // An edge-to-edge window is not resized for the keyboard, which would cover the dialog's buttons.
+    useEffect(() => {
+        if (Keyboard.isVisible()) Keyboard.dismiss();
+    }, []);
+
     return (
         <Scrim style={[StyleSheet.absoluteFill, { paddingTop: top, paddingBottom: bottom }]}>
-            <Pressable style={StyleSheet.absoluteFill} role="button" aria-label={t('close')} onPress={onClose} />
+            <Touchable style={StyleSheet.absoluteFill} debounced aria-label={t('close')} onPress={onClose} />
             <Card role="alertdialog" aria-modal aria-label={title}>
                 <ScrollView keyboardShouldPersistTaps="handled">
                     <Body $gap={12}>

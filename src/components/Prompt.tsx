@@ -29,9 +29,10 @@ export function PromptProvider({ children }: PropsWithChildren): ReactElement {
         question?.onConfirm();
     };
 
+    // With view flattening, toggling `aria-hidden` would reparent the native screen stack.
     return (
         <PromptContext value={setQuestion}>
-            <Fill aria-hidden={question !== null}>{children}</Fill>
+            <Fill collapsable={false} aria-hidden={question !== null}>{children}</Fill>
             {question && (
                 <Dialog title={question.title} onClose={handleClose}>
                     <Prose>{question.message}</Prose>
@@ -40,6 +41,7 @@ export function PromptProvider({ children }: PropsWithChildren): ReactElement {
                         <RowButton
                             title={question.action}
                             variant="filled"
+                            debounced
                             tone={question.isDestructive ? 'red' : 'accent'}
                             onPress={handleConfirm}
                         />

@@ -38,6 +38,12 @@ export default class Sailor {
         for (const name of names) await this.button(name).tap();
     }
 
+    /** Taps a prompt's action after the interval in which the app would ignore it as a bounced tap. */
+    async confirmPrompt(name) {
+        await this.page.waitForTimeout(500);
+        await this.tap(name);
+    }
+
     choose(name, group) {
         return (group ? this.control('radiogroup', group) : this.page).getByRole('radio', { name, exact: true }).first().tap();
     }

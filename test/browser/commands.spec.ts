@@ -55,6 +55,35 @@ test('an unanswered timer is retried once and fails, and its row resends it afte
     await expect(sailor.text('No commands yet')).toBeVisible();
 });
 
+test.describe('a bounced tap', () => {
+    async function tapTwice(page, locator) {
+        const { x, y, width, height } = await locator.boundingBox();
+        await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 30 });
+        await page.waitForTimeout(300);
+    }
+
+    test('that closes a dialog does not send the command under it', async ({ sailor, page, boat }) => {
+        await page.setViewportSize({ width: 360, height: 640 });
+        await sailor.launch({ subscribed: true, settings: boat.target });
+        await sailor.tap('Commands', 'Custom');
+        await tapTwice(page, sailor.button('Cancel'));
+        expect(boat.commands()).toEqual([]);
+    });
+
+    test('that opens Commands does not send the command under it', async ({ sailor, page, boat }) => {
+        await page.setViewportSize({ width: 915, height: 412 });
+        await sailor.launch({ subscribed: true, settings: boat.target });
+        await tapTwice(page, sailor.button('Commands'));
+        expect(boat.commands()).toEqual([]);
+    });
+});
+
+test('Commands shows the DEMO badge in Demo', async ({ sailor }) => {
+    await sailor.launch({ subscribed: true, settings: { demo: true } });
+    await sailor.tap('Commands');
+    await expect(sailor.text(/^DEMO$/)).toBeVisible();
+});
+
 test('with an NMEA source the screen is disabled and says why', async ({ sailor }) => {
     await sailor.launch({ subscribed: true, settings: { sourceType: 'nmea' } });
     await sailor.tap('Commands');

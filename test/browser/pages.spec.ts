@@ -56,7 +56,10 @@ test('pages are renamed, dragged into order, and deleted after a question', asyn
     await expect(rows).toHaveText([/Two/, /Mast/, /Three/]);
     await sailor.tap('Delete page', 'Cancel');
     await expect(rows).toHaveCount(3);
-    await sailor.tap('Delete page', 'Delete', 'Delete page', 'Delete');
+    await sailor.tap('Delete page');
+    await sailor.confirmPrompt('Delete');
+    await sailor.tap('Delete page');
+    await sailor.confirmPrompt('Delete');
     await expect(rows).toHaveText([/Three/]);
     await expect(sailor.button('Delete page')).toBeDisabled();
 });

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import Button from '@/components/Button';
+import DemoBadge from '@/components/DemoBadge';
 import { Fill } from '@/components/Layout';
 import Screen from '@/components/Screen';
 import useRuntime from '@/hooks/useRuntime';
@@ -31,7 +32,7 @@ const styles = StyleSheet.create({ filling: { flexGrow: 1, justifyContent: 'cent
 export default function Commands(): ReactElement {
     const navigation = useNavigation();
     const { commander } = useRuntime();
-    const { send, mob } = useCommands();
+    const { send, sendMob } = useCommands();
     const { width, height } = useWindowDimensions();
     const block = useAppSelector((state) => selectCommandBlock(state, false));
     const hasAlarm = useAppSelector((state) => state.mob.alarms.length > 0);
@@ -54,16 +55,17 @@ export default function Commands(): ReactElement {
             {hasNotice && <BlockNotice block={block} />}
         </>
     );
+    const historyButton = <Button variant="plain" title={t('history')} onPress={() => navigation.navigate('History')} />;
     const pad = <CommandPad block={block} onSend={send} onCustom={() => setCustomOpen(true)} />;
 
     // MOB stands outside whatever may scroll, so that it is always in reach and no scroll can take its hold.
     return (
         <>
-            <Screen title={t('commands')} action={<Button variant="plain" title={t('history')} onPress={() => navigation.navigate('History')} />}>
+            <Screen title={t('commands')} action={<><DemoBadge />{historyButton}</>}>
                 <Body $isWide={isWide} aria-hidden={isCustomOpen}>
                     <Fill>
                         <ScrollView contentContainerStyle={styles.filling}>{state}{!isWide && pad}</ScrollView>
-                        <MobButton block={block} onHold={mob} />
+                        <MobButton block={block} onTrigger={() => sendMob()} />
                     </Fill>
                     {isWide && <Fill><ScrollView contentContainerStyle={styles.filling}>{pad}</ScrollView></Fill>}
                 </Body>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import type { Command } from '@/commands/types';
 import { usePrompt } from '@/components/Prompt';
 import { showToast, type ToastKind } from '@/components/Toasts';
@@ -10,16 +10,14 @@ import { type CommandBlock, selectCommandBlock } from '@/store/entitlement/selec
 import { sendCommand } from '@/store/history/actions';
 import { type CommandRecord, isWaiting } from '@/store/history/types';
 import { raiseMob } from '@/store/mob/actions';
+import { selectHasAlarm } from '@/store/mob/selectors';
 import { describeCommand, describeOutcome } from './words';
 
 interface Commands {
     send(command: Command): void;
     resend(record: CommandRecord): void;
-    mob(): void;
+    sendMob(): void;
 }
-
-/** A wet finger bounces: the same command again within this time is the same press. */
-const BOUNCE_MS = 500;
 
 function toastKind(record: CommandRecord): ToastKind {
     if (record.state === 'acked') return record.note ? 'info' : 'success';
@@ -35,8 +33,7 @@ export default function useCommands(): Commands {
     const store = useAppStore();
     const navigation = useNavigation();
     const prompt = usePrompt();
-    const { clock, haptics } = useRuntime().services;
-    const lastPress = useRef({ name: '', at: -Infinity });
+    const { haptics } = useRuntime().services;
 
     const explain = useCallback((block: CommandBlock): void => {
         if (block === 'free') return navigation.navigate('Upgrade');
@@ -50,36 +47,30 @@ export default function useCommands(): Commands {
     }, [navigation, prompt]);
 
     const send = useCallback((command: Command): void => {
-        const block = selectCommandBlock(store.getState(), command.type === 'mob');
-        if (block) return explain(block);
+        const block = selectCommandBlock(store.getState(), false);
+        if (block) explain(block);
+        else store.dispatch(sendCommand(command, announce));
+    }, [store, explain]);
 
-        const press = { name: describeCommand(command), at: clock.now() };
-        if (press.name === lastPress.current.name && press.at - lastPress.current.at < BOUNCE_MS) return;
-        lastPress.current = press;
-        store.dispatch(sendCommand(command, announce));
-    }, [store, explain, clock]);
+    const sendMob = useCallback((previousRecord?: CommandRecord): void => {
+        const block = selectCommandBlock(store.getState(), true);
+        // A new alarm is saved without a target too. The banner reports that, because a prompt would cover the position.
+        if (block && (block !== 'noTarget' || previousRecord)) return explain(block);
+        store.dispatch(raiseMob(announce, previousRecord));
+        haptics.confirm();
+    }, [store, haptics, explain]);
 
     const resend = useCallback((record: CommandRecord): void => {
         if (isWaiting(record)) return announce(record);
         if (record.type !== 'mob') return send(record);
         return prompt({
             title: t('mob-resend-title'),
-            message: t('mob-resend-message'),
+            message: t(selectHasAlarm(store.getState(), record.id) ? 'mob-resend-message' : 'mob-resend-new'),
             action: t('mob-resend'),
             isDestructive: true,
-            onConfirm: () => send(record),
+            onConfirm: () => sendMob(record),
         });
-    }, [send, prompt]);
+    }, [store, send, sendMob, prompt]);
 
-    const mob = useCallback((): void => {
-        const block = selectCommandBlock(store.getState(), true);
-        if (block === null || block === 'noTarget') {
-            store.dispatch(raiseMob(announce));
-            haptics.confirm();
-        }
-        // Without a target the banner says so; a prompt would cover the position.
-        if (block && block !== 'noTarget') explain(block);
-    }, [store, haptics, explain]);
-
-    return { send, resend, mob };
+    return { send, resend, sendMob };
 }

@@ -24,6 +24,11 @@ export function isWaiting({ state, note }: CommandRecord): boolean {
     return state === 'unacked' && note === null;
 }
 
+/** Whether the command failed, was not sent, or stopped waiting without an ACK. */
+export function isUndelivered({ state, note }: CommandRecord): boolean {
+    return state !== 'acked' && note !== null;
+}
+
 /** A command that was waiting when the app closed waits no longer. */
 export const StoredRecordSchema = v.pipe(
     CommandRecordSchema,

@@ -2,7 +2,7 @@ import runWithTarget from '../../../test/commands';
 import { exp } from '../../../test/lines';
 import runApp, { wait } from '../../../test/runApp';
 import { clearHistory } from '../history';
-import { sendCommand } from '../history/actions';
+import { dismissAlarm } from '.';
 import { raiseMob } from './actions';
 
 const ignore = () => {};
@@ -14,7 +14,7 @@ test('the time and position of the press survive a resend, a cleared history and
     app.dispatch(raiseMob(ignore));
     await wait(4000);
     app.hear(exp('0,48,50.6,49,-1.3'));
-    app.dispatch(sendCommand(app.state().mob.alarms[0].record, ignore));
+    app.dispatch(raiseMob(ignore, app.state().mob.alarms[0].record));
     app.hear(exp('ACK,02'));
     app.dispatch(clearHistory());
     await wait(100);
@@ -29,4 +29,16 @@ test('it is saved without a target, and a stale fix is no fix', async () => {
     await wait(11_000);
     app.dispatch(raiseMob(ignore));
     expect(app.state().mob.alarms).toMatchObject([{ position: null, record: { state: 'failed', note: 'noTarget' } }]);
+});
+
+test('resending a dismissed MOB saves a new alarm at the current position', async () => {
+    const app = await runWithTarget({ ackEnabled: false });
+    app.dispatch(raiseMob(ignore));
+    await wait(0);
+    const [record] = app.state().history.records;
+    app.dispatch(dismissAlarm(record.id));
+
+    app.hear(exp('0,48,50.6,49,-1.3'));
+    app.dispatch(raiseMob(ignore, record));
+    expect(app.state().mob.alarms).toMatchObject([{ position: { lat: 50.6, lon: -1.3 } }]);
 });

@@ -24,8 +24,9 @@ const mob = createSlice({
     name: 'mob',
     initialState,
     reducers: {
+        /** Replaces any alarm with the same `record.id`. */
         addAlarm(state, { payload }: PayloadAction<MobAlarm>) {
-            state.alarms.push(payload);
+            state.alarms = [...state.alarms.filter(({ record }) => record.id !== payload.record.id), payload];
         },
         dismissAlarm(state, { payload: recordId }: PayloadAction<string>) {
             state.alarms = state.alarms.filter(({ record }) => record.id !== recordId);

@@ -46,6 +46,7 @@ export default function CommandPad({ block, onSend, onCustom }: Props): ReactEle
         <RowButton
             key={`${type}${argSec}`}
             variant="command"
+            debounced
             title={describeCommand({ type, argSec })}
             aria-label={describeCommand({ type, argSec })}
             disabled={block === 'nmea'}

@@ -1,15 +1,18 @@
+import { useRoute } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import styled from 'styled-components/native';
 import { RowButton } from '@/components/Button';
 import { color } from '@/components/Colors';
 import { useIfUnlocked } from '@/components/guards';
-import { Row } from '@/components/Layout';
+import { Row, Stack } from '@/components/Layout';
 import { usePrompt } from '@/components/Prompt';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
+import { isUndelivered } from '@/store/history/types';
 import { dismissAlarm } from '@/store/mob';
 import useCommands from '../useCommands';
 import MobFacts from './MobFacts';
+import MobStatus from './MobStatus';
 
 /** Presses this close together are likely one casualty, and then the first was made nearest to them. */
 const SAME_INCIDENT_MS = 2 * 60_000;
@@ -21,6 +24,10 @@ const Box = styled(Row)`
     background-color: ${color('alarm')};
 `;
 
+const Details = styled(Stack)`
+    flex: 3 1 300px;
+`;
+
 const Actions = styled(Row)`
     flex: 1 1 260px;
 `;
@@ -29,7 +36,7 @@ const Actions = styled(Row)`
 export default function MobBanner(): ReactElement | null {
     const dispatch = useAppDispatch();
     const prompt = usePrompt();
-    const ifUnlocked = useIfUnlocked();
+    const ifUnlocked = useIfUnlocked(useRoute().name === 'Display' ? 'display' : 'elsewhere');
     const { resend } = useCommands();
     const alarms = useAppSelector((state) => state.mob.alarms);
     const [chosen, setChosen] = useState({ index: 0, total: 0 });
@@ -55,7 +62,11 @@ export default function MobBanner(): ReactElement | null {
 
     return (
         <Box testID="mob-banner" role="alert">
-            <MobFacts alarm={alarm} />
+            <Details $gap={2}>
+                <MobFacts alarm={alarm} />
+                <MobStatus record={alarm.record} />
+                {alarm !== newest && isUndelivered(newest.record) && <MobStatus record={newest.record} alarmNumber={total} />}
+            </Details>
             <Actions>
                 {total > 1 && (
                     <RowButton

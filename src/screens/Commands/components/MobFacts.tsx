@@ -1,19 +1,16 @@
 import { type ReactElement, useMemo } from 'react';
-import styled from 'styled-components/native';
 import { formatBearing, formatCoordinate, formatDuration, formatNumber } from '@/channels/format';
 import { LAT, LON } from '@/channels/ids';
 import { METRES_PER_MILE, NORTH_UNITS } from '@/channels/units';
 import Figure from '@/components/Figure';
-import { Fill, Row, Stack } from '@/components/Layout';
+import { Fill, Row } from '@/components/Layout';
 import { Lettering } from '@/components/Lettering';
-import { fonts, Text, TIGHT_FONT_SCALE } from '@/components/Typography';
 import useLive from '@/hooks/useLive';
 import useRuntime from '@/hooks/useRuntime';
 import { wayTo } from '@/live/race/fix';
 import type { Watch } from '@/live/types';
-import { type LocaleKey, t } from '@/localisation';
+import { t } from '@/localisation';
 import { useAppSelector } from '@/store';
-import { type CommandRecord, isWaiting } from '@/store/history/types';
 import type { MobAlarm } from '@/store/mob';
 
 interface WayBack {
@@ -24,27 +21,8 @@ interface WayBack {
     bearingUnit?: string;
 }
 
-const Facts = styled(Stack)`
-    flex: 3 1 300px;
-`;
-
-const Status = styled(Text)<{ $isLoud: boolean }>`
-    padding: ${({ $isLoud }) => ($isLoud ? '3px 8px' : '0')};
-    border-radius: 4px;
-    font-family: ${fonts.semiBold};
-    font-size: 15px;
-    color: ${({ theme, $isLoud }) => ($isLoud ? theme.alarm : theme.onAlarm)};
-    background-color: ${({ theme, $isLoud }) => ($isLoud ? theme.onAlarm : theme.alarm)};
-`;
-
-function delivery(record: CommandRecord): LocaleKey {
-    if (isWaiting(record)) return 'mob-waiting';
-    if (record.note === 'demo' || record.note === 'noTarget') return `mob-${record.note}`;
-    return `mob-${record.state}`;
-}
-
-/** Where the press was made, the way back, the time since, and whether Expedition knows. */
-export default function MobFacts({ alarm: { at, position, demo, record } }: { alarm: MobAlarm }): ReactElement {
+/** The alarm's position, the live range and bearing to it, and the elapsed time. */
+export default function MobFacts({ alarm: { at, position, demo } }: { alarm: MobAlarm }): ReactElement {
     const { clock } = useRuntime().services;
     const north = useAppSelector((state) => state.settings.north);
     // The Demo boat's position says nothing about the real one's, nor the other way round.
@@ -72,7 +50,7 @@ export default function MobFacts({ alarm: { at, position, demo, record } }: { al
     );
 
     return (
-        <Facts $gap={2}>
+        <>
             <Row $gap={14}>
                 <Fill><Figure text={t('command-mob')} size={34} tone="onAlarm" /></Fill>
                 {range !== undefined && measure(range, rangeUnit)}
@@ -87,9 +65,6 @@ export default function MobFacts({ alarm: { at, position, demo, record } }: { al
                 </Fill>
                 <Lettering $size={15} $tone="onAlarm">{t('mob-since', { time: since })}</Lettering>
             </Row>
-            <Status $isLoud={record.state !== 'acked' && record.note !== null} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
-                {t(delivery(record))}
-            </Status>
-        </Facts>
+        </>
     );
 }

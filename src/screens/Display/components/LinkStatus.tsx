@@ -3,11 +3,12 @@ import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { color, type Tone } from '@/components/Colors';
+import type { Tone } from '@/components/Colors';
+import DemoBadge from '@/components/DemoBadge';
 import { useIfUnlocked } from '@/components/guards';
 import Icon from '@/components/Icon';
 import Touchable from '@/components/Touchable';
-import { Caption, fonts, TIGHT_FONT_SCALE } from '@/components/Typography';
+import { Caption, TIGHT_FONT_SCALE } from '@/components/Typography';
 import useObservable from '@/hooks/useObservable';
 import useRuntime from '@/hooks/useRuntime';
 import { t } from '@/localisation';
@@ -38,14 +39,6 @@ const Dot = styled.View<{ $tone: Tone }>`
     background-color: ${({ theme, $tone }) => theme[$tone]};
 `;
 
-const Badge = styled(Caption)`
-    padding: 2px 8px;
-    border-radius: 4px;
-    font-family: ${fonts.semiBold};
-    color: ${color('ground')};
-    background-color: ${color('amber')};
-`;
-
 export default function LinkStatus(): ReactElement {
     const navigation = useNavigation();
     const ifUnlocked = useIfUnlocked('display');
@@ -65,7 +58,7 @@ export default function LinkStatus(): ReactElement {
         >
             <Dot testID="link-dot" $tone={tone}>{glyph && <Icon glyph={glyph} tone="ground" size={14} />}</Dot>
             <Caption $tone={onWifi || demo ? 'secondary' : 'red'} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{demo ? rate : traffic}</Caption>
-            {demo && <Badge maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{t('demo-badge')}</Badge>}
+            <DemoBadge />
         </Body>
     );
 }

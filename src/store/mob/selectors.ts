@@ -1,0 +1,6 @@
+import type { AppState } from '../types';
+
+/** Whether an alarm exists for the MOB command `recordId`. An alarm raised in Demo counts only while Demo is on. */
+export function selectHasAlarm(state: AppState, recordId: string): boolean {
+    return state.mob.alarms.some(({ record, demo }) => record.id === recordId && (!demo || state.settings.demo));
+}
