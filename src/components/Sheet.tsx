@@ -46,6 +46,7 @@ export default function Sheet({ title, action, maxWidth = 640, onBack, children 
             enableDynamicSizing={false}
             enableContentPanningGesture={false}
             enablePanDownToClose
+            overDragResistanceFactor={0}
             keyboardBlurBehavior="restore"
             accessible={false}
             backdropComponent={Backdrop}

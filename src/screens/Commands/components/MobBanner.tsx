@@ -48,6 +48,7 @@ export default function MobBanner(): ReactElement | null {
         ? chosen.index
         : alarms.findIndex((one) => one === newest || (one.position && one.demo === newest.demo && newest.at - one.at < SAME_INCIDENT_MS));
     const alarm = alarms[index];
+    const hasHiddenFailure = isUndelivered(newest.record) && !isUndelivered(alarm.record);
 
     const handleDismiss = (): void => ifUnlocked(() => prompt({
         title: t('mob-dismiss-title'),
@@ -65,7 +66,7 @@ export default function MobBanner(): ReactElement | null {
             <Details $gap={2}>
                 <MobFacts alarm={alarm} />
                 <MobStatus record={alarm.record} />
-                {alarm !== newest && isUndelivered(newest.record) && <MobStatus record={newest.record} alarmNumber={total} />}
+                {hasHiddenFailure && <MobStatus record={newest.record} alarmNumber={total} />}
             </Details>
             <Actions>
                 {total > 1 && (
