@@ -3,9 +3,15 @@ const stylistic = require('@stylistic/eslint-plugin');
 const { createTypeScriptImportResolver } = require('eslint-import-resolver-typescript');
 const { importX } = require('eslint-plugin-import-x');
 
+/** The layers that use neither React nor localised strings. */
+const coreLayers = [
+    'commands', 'instruments', 'history', 'race', 'calculations', 'live', 'sources', 'protocols',
+    'channels',
+];
+
 /** Imports in src/ run down this list, never up. */
 const layers = [
-    'App.tsx', 'screens', 'components', 'hooks', 'store', 'commands', 'live', 'protocols', 'channels', 'services',
+    'App.tsx', 'screens', 'components', 'hooks', 'runtime', 'store', ...coreLayers, 'services',
     'localisation', 'assets', 'utility',
 ].map((name) => `./src/${name}`);
 
@@ -49,7 +55,7 @@ module.exports = [
         },
     },
     {
-        files: ['src/{commands,live,protocols,channels}/**'],
+        files: coreLayers.map((name) => `src/${name}/**`),
         rules: {
             'no-restricted-imports': ['error', {
                 patterns: [{ group: ['react', 'react-*', '@/localisation'], message: 'This layer is plain TypeScript.' }],

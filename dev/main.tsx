@@ -1,6 +1,7 @@
 // The browser's entry point: the real app, on stand-ins for the phone.
 import { AppRegistry, TextInput } from 'react-native';
 import App from '@/App';
+import createRuntime from '@/runtime';
 import type { Services } from '@/services';
 import { asStored, SCENE_NAMES, SCENES, SUBSCRIBED, withFullHistory } from './scenes';
 import BridgeSocket from './services/BridgeSocket';
@@ -36,5 +37,7 @@ const services: Services = {
 // The bottom sheet asks for this by a name that react-native-web does not have.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
 
-AppRegistry.registerComponent('Luffline', () => () => <App services={services} />);
+const runtime = createRuntime(services);
+
+AppRegistry.registerComponent('Luffline', () => () => <App runtime={runtime} />);
 AppRegistry.runApplication('Luffline', { rootTag: document.getElementById('root') });

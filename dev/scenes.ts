@@ -5,11 +5,13 @@ import situationAt from '@/live/demo/situation';
 import { MAX_WINDOW_SEC } from '@/live/history';
 import { CELL_MS } from '@/live/history/Series';
 import { type Datagram, PRODUCT_ID, type SocketService } from '@/services';
+import SLICE_FORMATS from '@/store/formats';
 import pages, { addPages, deletePage } from '@/store/pages';
 import { newTile } from '@/store/pages/entities';
 import { type Layout, PageDraftSchema } from '@/store/pages/types';
 import type { SavedPart } from '@/store/persistence/faults';
-import { KEY_PREFIX, seal } from '@/store/persistence/Vault';
+import { serializeState } from '@/store/persistence/format';
+import { KEY_PREFIX } from '@/store/persistence/SliceStorage';
 import { expeditionLine } from './boat/wire';
 import clock from './services/clock';
 
@@ -30,7 +32,9 @@ export function layoutOf(...drafts: v.InferInput<typeof PageDraftSchema>[]): Lay
 
 /** What storage holds once the app has saved this. */
 export function asStored(saved: Saved): Record<string, string> {
-    return Object.fromEntries(Object.entries(saved).map(([part, state]) => [KEY_PREFIX + part, seal(state)]));
+    return Object.fromEntries(Object.entries(saved).map(([part, state]) => (
+        [KEY_PREFIX + part, serializeState(state, SLICE_FORMATS[part as SavedPart])]
+    )));
 }
 
 export const SUBSCRIBED: Saved = { entitlement: { active: true, productId: PRODUCT_ID, expiresAt: null, lastCheckedAt: 0 } };

@@ -6,6 +6,7 @@ import { asStored, layoutOf, SUBSCRIBED } from '../dev/scenes';
 import { exp } from '../test/lines';
 import createServices from '../test/services';
 import App from './App';
+import createRuntime from './runtime';
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -21,9 +22,10 @@ async function layOut() {
 
 async function launch(saved = {}) {
     const services = createServices({ stored: asStored(saved) });
-    render(<App services={services} />);
+    const runtime = createRuntime(services);
+    render(<App runtime={runtime} />);
     await layOut();
-    return services;
+    return { ...services, runtime };
 }
 
 async function press(...names) {

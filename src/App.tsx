@@ -6,14 +6,14 @@ import { PromptProvider } from '@/components/Prompt';
 import RuntimeProvider from '@/components/RuntimeProvider';
 import ScreenKeeper from '@/components/ScreenKeeper';
 import Toasts from '@/components/Toasts';
+import type { Runtime } from '@/runtime';
 import Screens from '@/screens';
-import type { Services } from '@/services';
 
-export default function App({ services }: { services: Services }): ReactElement {
+export default function App({ runtime }: { runtime: Runtime }): ReactElement {
     return (
         <GestureHandlerRootView>
             <SafeAreaProvider>
-                <RuntimeProvider services={services}>
+                <RuntimeProvider runtime={runtime}>
                     <PaletteProvider>
                         <PromptProvider>
                             <Screens />

@@ -1,4 +1,4 @@
-import createApp from '@/store/createApp';
+import createRuntime from '@/runtime';
 import { asStored } from '../dev/scenes';
 import createServices from './services';
 
@@ -8,9 +8,9 @@ export const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 export default async function runApp({ saved = {}, stored = asStored(saved), billing, prepare } = {}) {
     const services = createServices({ stored, billing });
     prepare?.(services);
-    const { runtime, store, persistor, start } = createApp(services);
+    const runtime = createRuntime(services);
+    const { store, persistor } = runtime;
     while (!persistor.getState().bootstrapped) await wait(10);
-    start();
     await wait(0);
     return {
         ...runtime,

@@ -55,7 +55,7 @@ test('data, our own echo, a wrong checksum, a stranger and an ACK after the end 
     app.hear(exp('ACK,13'), { address: '127.0.0.22', port: 5000 });
     await wait(3000);
     app.hear(exp('ACK,13'));
-    expect([app.outcomes(), app.live.readings.get(1).value]).toEqual([['failed 2 noReply'], 7]);
+    expect([app.outcomes(), app.instruments.readings.get(1).value]).toEqual([['failed 2 noReply'], 7]);
 });
 
 test('a duplicate ACK is not kept for the next command', async () => {
@@ -108,22 +108,22 @@ describe('Kill Timer', () => {
 
     test('clears the countdown when it is acknowledged', async () => {
         await app.press('timerKill');
-        expect(app.live.readings.get(TIME_TO_GUN)).toBeDefined();
+        expect(app.instruments.readings.get(TIME_TO_GUN)).toBeDefined();
         app.hear(exp('ACK,7A'));
-        expect(app.live.readings.get(TIME_TO_GUN)).toBeUndefined();
+        expect(app.instruments.readings.get(TIME_TO_GUN)).toBeUndefined();
     });
 
     test('clears the countdown when it is sent with ACK off', async () => {
         app.dispatch(changeSettings({ ackEnabled: false }));
         await app.press('timerKill');
-        expect(app.live.readings.get(TIME_TO_GUN)).toBeUndefined();
+        expect(app.instruments.readings.get(TIME_TO_GUN)).toBeUndefined();
     });
 
     test('clears a countdown that an in-flight packet restored', async () => {
         await app.press('timerKill');
         app.hear(exp('ACK,7A') + TIMER_PACKET);
         await wait(2000);
-        expect(app.live.readings.get(TIME_TO_GUN)).toBeUndefined();
+        expect(app.instruments.readings.get(TIME_TO_GUN)).toBeUndefined();
     });
 
     test('keeps a countdown that is restarted afterwards', async () => {
@@ -132,7 +132,7 @@ describe('Kill Timer', () => {
         await wait(1500);
         app.hear(TIMER_PACKET);
         await wait(1000);
-        expect(app.live.readings.get(TIME_TO_GUN)).toBeDefined();
+        expect(app.instruments.readings.get(TIME_TO_GUN)).toBeDefined();
     });
 });
 

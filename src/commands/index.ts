@@ -1,11 +1,11 @@
 import { isUserChannel } from '@/channels/catalogue';
 import { TIME_TO_BURN, TIME_TO_GUN } from '@/channels/ids';
-import type Live from '@/live';
+import type Instruments from '@/instruments';
 import Intake from '@/live/intake';
 import { type HeardMessage, STALE_AFTER_MS } from '@/live/types';
 import type { Mark } from '@/protocols/expedition/messages';
 import type { Endpoint, SocketService } from '@/services';
-import Cell from '@/utility/Cell';
+import ObservableValue from '@/utility/ObservableValue';
 import Emitter, { combine, type Unsubscribe } from '@/utility/Emitter';
 import sameFields from '@/utility/sameFields';
 import { after, every } from '@/utility/timers';
@@ -24,11 +24,11 @@ const IN_FLIGHT_MS = 1000;
 
 /** Sends race commands to Expedition and asks it for names and marks. Whoever calls it records the outcomes. */
 export default class Commander {
-    readonly activeMark = new Cell<Mark | null>(null, sameFields);
+    readonly activeMark = new ObservableValue<Mark | null>(null, sameFields);
     readonly channelNames = new Emitter<{ channelId: number; name: string }>();
 
     private readonly socket: SocketService;
-    private readonly live: Live;
+    private readonly instruments: Instruments;
     private readonly exchange: Exchange;
     private readonly messages = new Emitter<HeardMessage>();
     private settings: CommandSettings = { target: null, ackEnabled: true, ackTimeoutMs: 0, demo: false, queriesEnabled: false };
@@ -38,21 +38,18 @@ export default class Commander {
     /** False from sending a command that changes the mark until Expedition names the mark again. */
     private isMarkCurrent = false;
 
-    constructor(socket: SocketService, live: Live) {
+    constructor(socket: SocketService, instruments: Instruments) {
         this.socket = socket;
-        this.live = live;
-        this.exchange = new Exchange(socket, live.clock);
+        this.instruments = instruments;
+        this.exchange = new Exchange(socket, instruments.clock);
     }
 
     /** Expedition may answer among the data or straight back to the command socket, so both are read. */
-    start(): Unsubscribe {
+    start(): void {
         const replies = new Intake('navigation', undefined, this.receive);
-        return combine([
-            this.socket.onReply((datagram) => replies.receive(datagram)),
-            this.live.messages.subscribe(this.receive),
-            this.live.ticks.subscribe(this.tick),
-            this.interrupt,
-        ]);
+        this.socket.onReply((datagram) => replies.receive(datagram));
+        this.instruments.messages.subscribe(this.receive);
+        this.instruments.ticks.subscribe(this.tick);
     }
 
     configure(settings: CommandSettings): void {
@@ -74,7 +71,7 @@ export default class Commander {
         this.deliveries.forEach((other) => other.onNewerCommand(command));
         if (CHANGES_MARK.includes(command.type)) this.isMarkCurrent = false;
 
-        const { exchange, live: { clock } } = this;
+        const { exchange, instruments: { clock } } = this;
         const route = { exchange, clock, target, ackEnabled, ackTimeoutMs, askMark: () => this.ask(MARK_QUERY, target) };
         const delivery = new Delivery(command, route, markBefore, (outcome) => {
             this.deliveries = this.deliveries.filter(({ isSettled }) => !isSettled);
@@ -116,7 +113,7 @@ export default class Commander {
 
     /** Expedition stops sending a killed timer, so its readings are removed now, and again if only in-flight packets restored them. */
     private clearTimerReadings(): void {
-        const { readings, clock } = this.live;
+        const { readings, clock } = this.instruments;
         const inFlightUntil = clock.now() + IN_FLIGHT_MS;
         TIMER_CHANNEL_IDS.forEach((id) => readings.forget(id));
         after(2 * IN_FLIGHT_MS, () => {
@@ -137,8 +134,8 @@ export default class Commander {
     }
 
     private tick = (): void => {
-        if (this.live.clock.now() - this.markHeardAt > STALE_AFTER_MS) this.activeMark.set(null);
-        this.askInBackground(() => this.names.next(this.live.readings.channelIds()));
+        if (this.instruments.clock.now() - this.markHeardAt > STALE_AFTER_MS) this.activeMark.set(null);
+        this.askInBackground(() => this.names.next(this.instruments.readings.channelIds()));
     };
 
     private receive = (message: HeardMessage): void => {
@@ -148,10 +145,10 @@ export default class Commander {
         const { target, demo } = this.settings;
         if (demo || !target || !isFromTarget(message.address, target.address)) return;
         if (message.kind === 'channelName' && isUserChannel(message.channelId)) {
-            if (this.live.readings.get(message.channelId)) this.names.onAnswer(message.channelId);
+            if (this.instruments.readings.get(message.channelId)) this.names.onAnswer(message.channelId);
             this.channelNames.emit({ channelId: message.channelId, name: message.name });
         } else if (message.kind === 'activeMark') {
-            this.markHeardAt = this.live.clock.now();
+            this.markHeardAt = this.instruments.clock.now();
             this.isMarkCurrent = true;
             this.activeMark.set(message.mark);
             this.deliveries.forEach((delivery) => delivery.onMark(message.mark));

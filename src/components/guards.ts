@@ -1,18 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { t } from '@/localisation';
-import { useAppStore } from '@/store';
-import { selectIsSubscribed } from '@/store/entitlement/selectors';
+import { useAppSelector, useAppStore } from '@/store';
+import type { Feature } from '@/store/entitlement/features';
+import { selectHasFeature } from '@/store/entitlement/selectors';
 import { showToast } from './Toasts';
 
 type Guard = (action: () => void) => void;
 
-/** Runs the action for a subscriber, and shows anyone else the upgrade prompt. */
-export function useIfSubscribed(): Guard {
+export function useHasFeature(feature: Feature): boolean {
+    return useAppSelector((state) => selectHasFeature(state, feature));
+}
+
+/** Returns a guard that runs `action` if the user has `feature`, or else opens the upgrade prompt. */
+export function useFeatureGuard(): (feature: Feature, action: () => void) => void {
     const store = useAppStore();
     const navigation = useNavigation();
-    return useCallback((action) => {
-        if (selectIsSubscribed(store.getState())) action();
+    return useCallback((feature, action) => {
+        if (selectHasFeature(store.getState(), feature)) action();
         else navigation.navigate('Upgrade');
     }, [store, navigation]);
 }

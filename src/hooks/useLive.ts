@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo } from 'react';
 import type { Watch } from '@/live/types';
-import Cell, { type Observable } from '@/utility/Cell';
+import ObservableValue, { type Observable } from '@/utility/ObservableValue';
 import { combine } from '@/utility/Emitter';
 import sameFields from '@/utility/sameFields';
 import useObservable from './useObservable';
@@ -32,12 +32,12 @@ function requestRepaint(refresh: () => void): void {
 
 /** A view of live data that renders only when one of its fields changes. `watch` must keep its identity. */
 export default function useLive<View extends object | null>(watch: Watch<View>): View {
-    const { live } = useRuntime();
+    const { instruments } = useRuntime();
     const isInSight = useContext(InSightContext);
 
     return useObservable(useMemo((): Observable<View> => {
-        const view = new Cell(watch.read(live, live.clock.now()), sameFields);
-        const refresh = (): void => view.set(watch.read(live, live.clock.now()));
+        const view = new ObservableValue(watch.read(instruments, instruments.clock.now()), sameFields);
+        const refresh = (): void => view.set(watch.read(instruments, instruments.clock.now()));
         const request = (): void => requestRepaint(refresh);
         return {
             get: view.get,
@@ -46,10 +46,10 @@ export default function useLive<View extends object | null>(watch: Watch<View>):
                 request();
                 return combine([
                     view.subscribe(listener),
-                    live.ticks.subscribe(refresh),
-                    ...watch.channelIds.map((id) => live.watch(id, request)),
+                    instruments.ticks.subscribe(refresh),
+                    ...watch.channelIds.map((id) => instruments.watch(id, request)),
                 ]);
             },
         };
-    }, [watch, live, isInSight]));
+    }, [watch, instruments, isInSight]));
 }

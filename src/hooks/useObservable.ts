@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import type { Observable } from '@/utility/Cell';
+import type { Observable } from '@/utility/ObservableValue';
 
 export default function useObservable<Value>({ subscribe, get }: Observable<Value>): Value {
     return useSyncExternalStore(subscribe, get);

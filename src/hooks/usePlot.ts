@@ -1,6 +1,6 @@
 import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
 import Plot, { EMPTY_FRAME, type Frame, type PlotOptions } from '@/live/plot';
-import Cell, { type Observable } from '@/utility/Cell';
+import ObservableValue, { type Observable } from '@/utility/ObservableValue';
 import { combine } from '@/utility/Emitter';
 import sameFields from '@/utility/sameFields';
 import { InSightContext } from './useLive';
@@ -9,7 +9,7 @@ import useRuntime from './useRuntime';
 
 /** A graph's picture: new twice a second in the shortest window, and once in the others. `options` must keep its identity. */
 export default function usePlot(options: PlotOptions): Frame {
-    const { history, ticks, clock } = useRuntime().live;
+    const { history, ticks, clock } = useRuntime().instruments;
     const isInSight = useContext(InSightContext);
     const series = useSyncExternalStore(history.changes.subscribe, () => history.get(options.channel.id));
     const plot = useMemo(() => series && new Plot(series, options), [series, options]);
@@ -17,7 +17,7 @@ export default function usePlot(options: PlotOptions): Frame {
     const ticksPerFrame = options.windowMin === 1 ? 1 : 2;
 
     return useObservable(useMemo((): Observable<Frame> => {
-        const frame = new Cell(draw(), sameFields);
+        const frame = new ObservableValue(draw(), sameFields);
         let count = 0;
         const redraw = (): void => {
             if (isInSight && count++ % ticksPerFrame === 0) frame.set(draw());

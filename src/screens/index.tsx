@@ -1,14 +1,19 @@
-import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+    DarkTheme, NavigationContainer, type NavigationState, useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useLayoutEffect, useMemo } from 'react';
 import { useTheme } from 'styled-components/native';
+import ErrorBoundary from '@/components/ErrorBoundary';
 import useRuntime from '@/hooks/useRuntime';
+import type { Runtime } from '@/runtime';
 import Commands from './Commands';
 import History from './Commands/stacks/History';
 import Display from './Display';
 import PageEditor from './modals/PageEditor';
 import TileEditor from './modals/TileEditor';
 import Upgrade from './modals/Upgrade';
+import ScreenError from './ScreenError';
 import Settings from './Settings';
 import About from './Settings/stacks/About';
 import Connection from './Settings/stacks/Connection';
@@ -24,8 +29,19 @@ import type { Routes } from './types';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+const MODAL_OPTIONS = { presentation: 'transparentModal', animation: 'none' } as const;
+
+/** Outlives the React root, so that a recreated Activity opens on the same screen. */
+const navigationStates = new WeakMap<Runtime, NavigationState | undefined>();
+
+/** Display and Commands contain MOB, so they have boundaries around their other parts instead. */
+function renderScreenBoundary({ children }: { children: ReactElement }): ReactElement {
+    return <ErrorBoundary fallback={<ScreenError />}>{children}</ErrorBoundary>;
+}
+
 export default function Screens(): ReactElement {
-    const { system } = useRuntime().services;
+    const runtime = useRuntime();
+    const { system } = runtime.services;
     const navigation = useNavigationContainerRef();
     const { ground } = useTheme();
     const theme = useMemo(() => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background: ground } }), [ground]);
@@ -38,23 +54,31 @@ export default function Screens(): ReactElement {
     }), [system, navigation]);
 
     return (
-        <NavigationContainer ref={navigation} theme={theme} documentTitle={{ enabled: false }}>
+        <NavigationContainer
+            ref={navigation}
+            theme={theme}
+            documentTitle={{ enabled: false }}
+            initialState={navigationStates.get(runtime)}
+            onStateChange={(state) => navigationStates.set(runtime, state)}
+        >
             <Stack.Navigator screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="Display" component={Display} />
                 <Stack.Screen name="Commands" component={Commands} />
-                <Stack.Screen name="History" component={History} />
-                <Stack.Screen name="Settings" component={Settings} />
-                <Stack.Screen name="Connection" component={Connection} />
-                <Stack.Screen name="FindBoat" component={FindBoat} />
-                <Stack.Screen name="SetupGuide" component={SetupGuide} />
-                <Stack.Screen name="Palette" component={Palette} />
-                <Stack.Screen name="Units" component={Units} />
-                <Stack.Screen name="Pinning" component={Pinning} />
-                <Stack.Screen name="ShareLayout" component={ShareLayout} />
-                <Stack.Screen name="Subscription" component={Subscription} />
-                <Stack.Screen name="About" component={About} />
-                <Stack.Screen name="Privacy" component={Privacy} />
-                <Stack.Group screenOptions={{ presentation: 'transparentModal', animation: 'none' }}>
+                <Stack.Group screenLayout={renderScreenBoundary}>
+                    <Stack.Screen name="History" component={History} />
+                    <Stack.Screen name="Settings" component={Settings} />
+                    <Stack.Screen name="Connection" component={Connection} />
+                    <Stack.Screen name="FindBoat" component={FindBoat} />
+                    <Stack.Screen name="SetupGuide" component={SetupGuide} />
+                    <Stack.Screen name="Palette" component={Palette} />
+                    <Stack.Screen name="Units" component={Units} />
+                    <Stack.Screen name="Pinning" component={Pinning} />
+                    <Stack.Screen name="ShareLayout" component={ShareLayout} />
+                    <Stack.Screen name="Subscription" component={Subscription} />
+                    <Stack.Screen name="About" component={About} />
+                    <Stack.Screen name="Privacy" component={Privacy} />
+                </Stack.Group>
+                <Stack.Group screenLayout={renderScreenBoundary} screenOptions={MODAL_OPTIONS}>
                     <Stack.Screen name="TileEditor" component={TileEditor} />
                     <Stack.Screen name="PageEditor" component={PageEditor} />
                     <Stack.Screen name="Upgrade" component={Upgrade} />

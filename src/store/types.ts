@@ -1,7 +1,7 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type * as v from 'valibot';
 import type Commander from '@/commands';
-import type Live from '@/live';
+import type Instruments from '@/instruments';
 import type { Entitlement, Services } from '@/services';
 import type { ChannelsSchema } from './channels';
 import type { CommandHistory } from './history/types';
@@ -10,10 +10,10 @@ import type { Layout } from './pages/types';
 import type { StorageProblem } from './persistence/faults';
 import type { Settings } from './settings/types';
 
-/** The parts of the app that live outside the store. */
-export interface Runtime {
+/** The parts of the runtime that thunks can use. */
+export interface ThunkContext {
     services: Services;
-    live: Live;
+    instruments: Instruments;
     commander: Commander;
 }
 
@@ -27,5 +27,5 @@ export interface AppState {
     storageProblems: StorageProblem[];
 }
 
-export type AppDispatch = ThunkDispatch<AppState, Runtime, UnknownAction>;
-export type AppThunk = ThunkAction<void, AppState, Runtime, UnknownAction>;
+export type AppDispatch = ThunkDispatch<AppState, ThunkContext, UnknownAction>;
+export type AppThunk = ThunkAction<void, AppState, ThunkContext, UnknownAction>;

@@ -1,3 +1,5 @@
+import { recordError } from './errors';
+
 export type Unsubscribe = () => void;
 
 /** One call that ends them all. */
@@ -5,7 +7,10 @@ export function combine(subscriptions: Unsubscribe[]): Unsubscribe {
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 
-/** Hands each event to every listener. Listeners may come and go while an event is being handed out. */
+/**
+ * Passes each event to every listener. A listener may subscribe, unsubscribe or throw during an
+ * event without affecting the others.
+ */
 export default class Emitter<Event = void> {
     private listeners: readonly ((event: Event) => void)[] = [];
 
@@ -17,9 +22,12 @@ export default class Emitter<Event = void> {
     };
 
     emit(event: Event): void {
-        const { listeners } = this;
-        for (let index = 0; index < listeners.length; index++) {
-            listeners[index](event);
+        for (const listener of this.listeners) {
+            try {
+                listener(event);
+            } catch (error) {
+                recordError(error);
+            }
         }
     }
 }

@@ -1,12 +1,13 @@
 import type { Unsubscribe } from './Emitter';
+import { containErrors } from './errors';
 
 export function every(ms: number, action: () => void): Unsubscribe {
-    const timer = setInterval(action, ms);
+    const timer = setInterval(() => containErrors(action), ms);
     return () => clearInterval(timer);
 }
 
 export function after(ms: number, action: () => void): Unsubscribe {
-    const timer = setTimeout(action, ms);
+    const timer = setTimeout(() => containErrors(action), ms);
     return () => clearTimeout(timer);
 }
 

@@ -5,7 +5,7 @@ import runApp, { wait } from '../../../test/runApp';
 import watchFigure from '.';
 
 let app;
-const show = (id, options) => watchFigure(getChannel(id), app.state().settings, options).read(app.live, app.clock.now());
+const show = (id, options) => watchFigure(getChannel(id), app.state().settings, options).read(app.instruments, app.clock.now());
 
 async function sail(...bodies) {
     for (const body of bodies) {

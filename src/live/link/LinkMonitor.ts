@@ -1,7 +1,7 @@
 import { OTHER_SOURCE } from '@/protocols';
 import { DEFAULT_PORTS, type SourceType } from '@/protocols/types';
 import type { SocketError } from '@/services';
-import Cell from '@/utility/Cell';
+import ObservableValue from '@/utility/ObservableValue';
 import sameFields from '@/utility/sameFields';
 import type Intake from '../intake';
 import {
@@ -25,8 +25,8 @@ function healthAfter(silence: number): LinkHealth {
 
 /** Judges the link for the status bar and the banner. */
 export default class LinkMonitor {
-    readonly status = new Cell<LinkStatus>({ health: 'lost', onWifi: true, packetsPerSecond: 0, dropped: 0 }, sameFields);
-    readonly problem = new Cell<LinkProblem | null>({ kind: 'noData' }, sameFields);
+    readonly status = new ObservableValue<LinkStatus>({ health: 'lost', onWifi: true, packetsPerSecond: 0, dropped: 0 }, sameFields);
+    readonly problem = new ObservableValue<LinkProblem | null>({ kind: 'noData' }, sameFields);
     portProblem: PortProblem | null = null;
 
     private wifiReported = true;

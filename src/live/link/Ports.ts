@@ -1,13 +1,13 @@
 import type { Datagram, SocketError, SocketService } from '@/services';
 import Emitter, { type Unsubscribe } from '@/utility/Emitter';
-import Cell from '@/utility/Cell';
+import ObservableValue from '@/utility/ObservableValue';
 
 const RETRY_MS = 3000;
 
 /** One bound port. It keeps trying while the port is taken. */
 class Binding {
     readonly datagrams = new Emitter<Datagram>();
-    readonly error = new Cell<SocketError | null>(null);
+    readonly error = new ObservableValue<SocketError | null>(null);
     users = 0;
 
     private release?: () => void;

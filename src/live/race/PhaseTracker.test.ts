@@ -54,7 +54,7 @@ test('nothing turns while it is off, and the page catches up when it is turned o
 
 test('a phase change while updates are suspended switches the page only after they resume', async () => {
     await sail(2, 40);
-    const resumeUpdates = app.live.race.suspendUpdates();
+    const resumeUpdates = app.instruments.race.suspendUpdates();
     expect(await sail(3, 40, 200)).toBe('upwind');
     resumeUpdates();
     expect(await sail(1, 40, 197)).toBe('prestart');

@@ -1,5 +1,5 @@
 import { TIME_TO_GUN, TWA } from '@/channels/ids';
-import Cell from '@/utility/Cell';
+import ObservableValue from '@/utility/ObservableValue';
 import type { Unsubscribe } from '@/utility/Emitter';
 import type Readings from '../Readings';
 import { SILENT_AFTER_MS, STALE_AFTER_MS } from '../types';
@@ -15,7 +15,7 @@ const DWELL_MS = 10_000;
 
 /** Tells which part of the race the boat is in. Without data it keeps its last answer. */
 export default class PhaseTracker {
-    readonly phase = new Cell<Phase | null>(null);
+    readonly phase = new ObservableValue<Phase | null>(null);
 
     private leavingSince: number | null = null;
     private isSuspended = false;

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import Button from '@/components/Button';
 import DemoBadge from '@/components/DemoBadge';
+import ErrorBoundary from '@/components/ErrorBoundary';
 import { Fill } from '@/components/Layout';
 import Screen from '@/components/Screen';
 import useRuntime from '@/hooks/useRuntime';
@@ -51,7 +52,9 @@ export default function Commands(): ReactElement {
     const state = (
         <>
             <MobBanner />
-            {!isShut && (!hasAlarm || height > 760) && <StartPanel isSmall={(hasNotice || hasAlarm) && height < 760} />}
+            <ErrorBoundary fallback={null}>
+                {!isShut && (!hasAlarm || height > 760) && <StartPanel isSmall={(hasNotice || hasAlarm) && height < 760} />}
+            </ErrorBoundary>
             {hasNotice && <BlockNotice block={block} />}
         </>
     );

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation, useNavigationState } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import ErrorBoundary from '@/components/ErrorBoundary';
 import { useIfUnlocked } from '@/components/guards';
 import { Fill } from '@/components/Layout';
 import { SafeGround } from '@/components/Screen';
@@ -63,9 +64,11 @@ export default function Display(): ReactElement {
                     <Fill collapsable={false}>
                         <TopBar onEditPage={handleEdit} />
                         <MobBanner />
-                        <StorageBanner />
-                        <LinkBanner />
-                        <Pager onEdit={handleEdit} />
+                        <ErrorBoundary fallback={null}>
+                            <StorageBanner />
+                            <LinkBanner />
+                        </ErrorBoundary>
+                        <ErrorBoundary><Pager onEdit={handleEdit} /></ErrorBoundary>
                     </Fill>
                 </GestureDetector>
                 {hasToolbar && <Toolbar />}

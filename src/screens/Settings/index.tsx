@@ -11,12 +11,11 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
-import { useIfSubscribed, useIfUnlocked } from '@/components/guards';
+import { useFeatureGuard, useHasFeature, useIfUnlocked } from '@/components/guards';
 import { ScrollScreen } from '@/components/Screen';
 import SwitchRow from '@/components/SwitchRow';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
-import { selectIsSubscribed } from '@/store/entitlement/selectors';
 import { changeSettings } from '@/store/settings';
 import { selectSettings } from '@/store/settings/selectors';
 import LinkRow from './components/LinkRow';
@@ -26,9 +25,9 @@ export default function Settings(): ReactElement {
     const { navigate } = useNavigation();
     const dispatch = useAppDispatch();
     const ifUnlocked = useIfUnlocked();
-    const ifSubscribed = useIfSubscribed();
+    const requireFeature = useFeatureGuard();
     const settings = useAppSelector(selectSettings);
-    const isSubscribed = useAppSelector(selectIsSubscribed);
+    const canFollowRace = useHasFeature('followRace');
     const source = t('source-on-port', { source: t(`source-${settings.sourceType}`), port: settings.listenPort });
     const units = [settings.speedUnit, settings.depthUnit, t(`north-${settings.north}`)].join(' · ');
 
@@ -46,8 +45,8 @@ export default function Settings(): ReactElement {
                     title={t('follow-race')}
                     detail={t('follow-race-detail')}
                     value={settings.followRace}
-                    isLocked={!isSubscribed}
-                    onChange={(followRace) => ifUnlocked(() => ifSubscribed(() => dispatch(changeSettings({ followRace }))))}
+                    isLocked={!canFollowRace}
+                    onChange={(followRace) => ifUnlocked(() => requireFeature('followRace', () => dispatch(changeSettings({ followRace }))))}
                 />
             </Section>
             <Section title={t('section-deck')}>
@@ -71,7 +70,7 @@ export default function Settings(): ReactElement {
                 <LinkRow
                     icon={BadgeCheck}
                     title={t('subscription')}
-                    detail={t(isSubscribed ? 'status-active' : 'status-free')}
+                    detail={t(canFollowRace ? 'status-active' : 'status-free')}
                     onPress={() => navigate('Subscription')}
                 />
                 <LinkRow icon={Info} title={t('about')} onPress={() => navigate('About')} />

@@ -2,6 +2,7 @@ import { createEntityAdapter, createSlice, type PayloadAction } from '@reduxjs/t
 import * as v from 'valibot';
 import { CATALOGUE, MAX_CHANNELS } from '@/channels/catalogue';
 import { NameSchema } from '../pages/types';
+import type { SliceFormat } from '../persistence/format';
 import { ChannelIdSchema, entities } from '../schema';
 
 export const MAX_UNIT_LENGTH = 8;
@@ -17,6 +18,11 @@ export const KnownChannelSchema = v.object({
 });
 
 export const ChannelsSchema = entities(KnownChannelSchema);
+
+export const CHANNELS_FORMAT: SliceFormat<v.InferOutput<typeof ChannelsSchema>> = {
+    schema: ChannelsSchema,
+    migrations: [],
+};
 
 export type KnownChannel = v.InferOutput<typeof KnownChannelSchema>;
 export type ChannelNote = v.InferInput<typeof KnownChannelSchema>;

@@ -4,18 +4,24 @@ import { FREE_CHANNELS } from '@/channels/ids';
 import { selectAllPages, selectAllSeries, selectAllTiles, selectPageCount, selectTile } from '../pages/selectors';
 import type { Page, Tile } from '../pages/types';
 import type { AppState } from '../types';
+import { type Feature, FEATURE_TIERS } from './features';
 
 const FREE_SHAPE: Partial<Page> = { type: 'grid', cols: 2, rows: 2 };
 
 export const selectIsSubscribed = (state: AppState): boolean => state.entitlement.active;
 
+export function selectHasFeature(state: AppState, feature: Feature): boolean {
+    return FEATURE_TIERS[feature] === 'free' || selectIsSubscribed(state);
+}
+
 export function selectIsChannelOpen(state: AppState, channelId: number): boolean {
-    return selectIsSubscribed(state) || FREE_CHANNELS.includes(channelId);
+    const feature = FREE_CHANNELS.includes(channelId) ? 'basicChannels' : 'allChannels';
+    return selectHasFeature(state, feature);
 }
 
 export const selectVisiblePages = createSelector(
-    [selectAllPages, selectIsSubscribed],
-    (pages, isSubscribed): Page[] => (isSubscribed ? [...pages] : [{ ...pages[0], ...FREE_SHAPE }]),
+    [selectAllPages, (state: AppState) => selectHasFeature(state, 'pages')],
+    (pages, hasPages): Page[] => (hasPages ? [...pages] : [{ ...pages[0], ...FREE_SHAPE }]),
 );
 
 export const selectHiddenPageCount = (state: AppState): number => selectPageCount(state) - selectVisiblePages(state).length;
@@ -27,16 +33,18 @@ export const selectCurrentPage = createSelector(
 
 /** A tile without the second figure that only subscribers get. */
 export const selectShownTile = createSelector(
-    [selectTile, selectIsSubscribed],
-    (tile, isSubscribed): Tile | undefined => (tile && { ...tile, compared: tile.compared && isSubscribed }),
+    [selectTile, (state: AppState) => selectHasFeature(state, 'comparisons')],
+    (tile, hasComparisons): Tile | undefined => (
+        tile && { ...tile, compared: tile.compared && hasComparisons }
+    ),
 );
 
 /** The channels whose samples must be kept. */
 export const selectRecordedChannels = createSelector(
-    [selectAllSeries, selectAllTiles, selectIsSubscribed],
-    (series, tiles, isSubscribed): { graphed: number[]; damped: number[] } => ({
-        graphed: isSubscribed ? series.map(({ channelId }) => channelId) : [],
-        damped: tiles.flatMap(({ channelId, dampingSec }) => (isSubscribed && dampingSec > 0 ? channelId ?? [] : [])),
+    [selectAllSeries, selectAllTiles, (state: AppState) => selectHasFeature(state, 'graphs')],
+    (series, tiles, hasGraphs): { graphed: number[]; damped: number[] } => ({
+        graphed: hasGraphs ? series.map(({ channelId }) => channelId) : [],
+        damped: tiles.flatMap(({ channelId, dampingSec }) => (dampingSec > 0 ? channelId ?? [] : [])),
     }),
 );
 
@@ -46,7 +54,7 @@ export type CommandBlock = 'free' | 'nmea' | 'dataLock' | 'noTarget';
 export function selectCommandBlock(state: AppState, isMob: boolean): CommandBlock | null {
     const { sourceType, dataLock, targetIp, demo } = state.settings;
     if (sourceType === 'nmea') return 'nmea';
-    if (!selectIsSubscribed(state)) return 'free';
+    if (!selectHasFeature(state, 'commands')) return 'free';
     if (dataLock && !isMob) return 'dataLock';
     return targetIp || demo ? null : 'noTarget';
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { COMMAND_NOTES, COMMAND_STATES, COMMAND_TYPES } from '@/commands/types';
+import type { SliceFormat } from '../persistence/format';
 
 /** The oldest commands beyond this are dropped, which keeps the stored text well under Android's 2 MB. */
 export const MAX_HISTORY = 5000;
@@ -35,9 +36,14 @@ export const StoredRecordSchema = v.pipe(
     v.transform((record): CommandRecord => (isWaiting(record) ? { ...record, note: 'interrupted' } : record)),
 );
 
-export const HistorySchema = v.object({
+const HistorySchema = v.object({
     /** Newest first. A resend keeps its place, so that no row moves under the finger. */
     records: v.array(StoredRecordSchema),
 });
 
 export type CommandHistory = v.InferOutput<typeof HistorySchema>;
+
+export const HISTORY_FORMAT: SliceFormat<CommandHistory> = {
+    schema: HistorySchema,
+    migrations: [],
+};

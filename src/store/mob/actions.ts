@@ -11,13 +11,13 @@ import { selectHasAlarm } from './selectors';
  * with the current time and position, whether or not the command can be sent.
  */
 export function raiseMob(onChange: (record: CommandRecord) => void, previousRecord?: CommandRecord): AppThunk {
-    return (dispatch, getState, { live, services: { clock } }) => {
+    return (dispatch, getState, { instruments, services: { clock } }) => {
         const at = clock.wall();
         const record: CommandRecord = previousRecord ?? {
             id: nanoid(10), type: 'mob', argSec: null, sentAt: at, state: 'unacked', attempts: 0, note: null, cause: null,
         };
         if (!selectHasAlarm(getState(), record.id)) {
-            dispatch(addAlarm({ at, position: currentFix(live.readings, clock.now()), demo: getState().settings.demo, record }));
+            dispatch(addAlarm({ at, position: currentFix(instruments.readings, clock.now()), demo: getState().settings.demo, record }));
         }
         dispatch(sendCommand(record, onChange));
     };

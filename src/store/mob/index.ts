@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { recordCommand } from '../history';
 import { StoredRecordSchema } from '../history/types';
+import type { SliceFormat } from '../persistence/format';
 
 const AlarmSchema = v.object({
     /** The time and position of the press. Nothing ever moves them. */
@@ -14,6 +15,11 @@ const AlarmSchema = v.object({
 });
 
 export const MobSchema = v.object({ alarms: v.array(AlarmSchema) });
+
+export const MOB_FORMAT: SliceFormat<v.InferOutput<typeof MobSchema>> = {
+    schema: MobSchema,
+    migrations: [],
+};
 
 export type MobAlarm = v.InferOutput<typeof AlarmSchema>;
 

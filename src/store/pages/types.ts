@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { MAX_DAMPING_SEC, MAX_TREND_SEC } from '@/live/history';
 import { PHASES } from '@/live/race/PhaseTracker';
 import { MAX_NAME_LENGTH } from '@/protocols/expedition/messages';
+import type { SliceFormat } from '../persistence/format';
 import { ChannelIdSchema, entities, type Limits, wholeNumber } from '../schema';
 
 export const MAX_PAGES = 100;
@@ -51,7 +52,7 @@ const PageSchema = v.object({ id: v.string(), index: v.number(), ...PageOptionsS
 const TileSchema = v.object({ id: v.string(), pageId: v.string(), ...TileOptionsSchema.entries });
 const SeriesSchema = v.object({ id: v.string(), pageId: v.string(), channelId: ChannelIdSchema, order: v.number() });
 
-export const LayoutSchema = v.object({
+const LayoutSchema = v.object({
     pages: v.pipe(entities(PageSchema), v.check(({ ids }) => ids.length > 0)),
     tiles: entities(TileSchema),
     series: entities(SeriesSchema),
@@ -72,3 +73,5 @@ export type Tile = v.InferOutput<typeof TileSchema>;
 export type GraphSeries = v.InferOutput<typeof SeriesSchema>;
 export type Layout = v.InferOutput<typeof LayoutSchema>;
 export type PageDraft = v.InferOutput<typeof PageDraftSchema>;
+
+export const PAGES_FORMAT: SliceFormat<Layout> = { schema: LayoutSchema, migrations: [] };

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { UnitChoices } from '@/channels/types';
 import type { CommandSettings } from '@/commands/types';
+import { selectHasFeature } from '../entitlement/selectors';
 import type { AppState } from '../types';
 import type { Settings } from './types';
 
@@ -16,12 +17,12 @@ export const selectUnits = createSelector(
 );
 
 export const selectCommandSettings = createSelector(
-    [selectSettings, (state: AppState) => state.entitlement.active],
-    ({ sourceType, targetIp, targetPort, ackEnabled, ackTimeoutMs, demo }, isSubscribed): CommandSettings => ({
+    [selectSettings, (state: AppState) => selectHasFeature(state, 'commands')],
+    ({ sourceType, targetIp, targetPort, ackEnabled, ackTimeoutMs, demo }, hasCommands): CommandSettings => ({
         target: sourceType === 'navigation' && targetIp ? { address: targetIp, port: targetPort } : null,
         ackEnabled,
         ackTimeoutMs,
         demo,
-        queriesEnabled: isSubscribed,
+        queriesEnabled: hasCommands,
     }),
 );

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { DEPTH_UNITS, NORTHS, SPEED_UNITS } from '@/channels/types';
 import { DEFAULT_PORTS, SOURCE_TYPES } from '@/protocols/types';
+import type { SliceFormat } from '../persistence/format';
 import { type Limits, wholeNumber } from '../schema';
 
 export const PORT_LIMITS: Limits = { min: 1, max: 65_535 };
@@ -34,3 +35,5 @@ export const SettingsSchema = v.object({
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;
+
+export const SETTINGS_FORMAT: SliceFormat<Settings> = { schema: SettingsSchema, migrations: [] };

@@ -1,5 +1,3 @@
-import { isSameDay } from 'date-fns/isSameDay';
-import { format } from 'date-fns/format';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -12,7 +10,7 @@ import { Label } from '@/components/Typography';
 import useRuntime from '@/hooks/useRuntime';
 import { t } from '@/localisation';
 import type { CommandRecord } from '@/store/history/types';
-import { describeCommand, describeOutcome } from '../words';
+import { describeCommand, describeOutcome, formatTimestamp } from '../words';
 
 interface Props {
     record: CommandRecord;
@@ -30,7 +28,7 @@ export default memo(function HistoryRow({ record, onPress }: Props): ReactElemen
     const { clock } = useRuntime().services;
     const { sentAt, state, attempts, note } = record;
     const { glyph, tone } = STATES[state];
-    const time = format(sentAt, isSameDay(sentAt, clock.wall()) ? 'HH:mm:ss' : 'd MMM yyyy, HH:mm:ss');
+    const time = formatTimestamp(sentAt, clock.wall());
     const facts = `${time} · ${t('attempts', { count: attempts })}`;
 
     return (

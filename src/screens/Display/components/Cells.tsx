@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { color } from '@/components/Colors';
+import ErrorBoundary from '@/components/ErrorBoundary';
 import type { Size } from '@/hooks/useSize';
 
 interface Props extends Size {
@@ -27,7 +28,7 @@ export default function Cells({ cols, rows, width, height, name, children, onPre
         const place = { left: col * size.width, top: row * size.height, borderLeftWidth: Math.sign(col), borderTopWidth: Math.sign(row) };
         return (
             <Cell key={index} role="button" testID={`${name}-${index}`} style={{ ...size, ...place }} onPress={() => onPress(index)}>
-                {children(index, size)}
+                <ErrorBoundary>{children(index, size)}</ErrorBoundary>
             </Cell>
         );
     });

@@ -21,7 +21,7 @@ export default function LinkBanner(): ReactElement | null {
     const navigation = useNavigation();
     const dispatch = useAppDispatch();
     const ifUnlocked = useIfUnlocked('display');
-    const problem = useObservable(useRuntime().live.link.problem);
+    const problem = useObservable(useRuntime().instruments.link.problem);
 
     const change = (title: string, changes: Partial<Settings>): Action => (
         { title, onPress: () => ifUnlocked(() => dispatch(changeSettings(changes))) }

@@ -42,7 +42,7 @@ const Dot = styled.View<{ $tone: Tone }>`
 export default function LinkStatus(): ReactElement {
     const navigation = useNavigation();
     const ifUnlocked = useIfUnlocked('display');
-    const { health, onWifi, packetsPerSecond } = useObservable(useRuntime().live.link.status);
+    const { health, onWifi, packetsPerSecond } = useObservable(useRuntime().instruments.link.status);
     const { demo, sourceType, pageLock } = useAppSelector(selectSettings);
     const { tone, glyph } = DOTS[health];
 

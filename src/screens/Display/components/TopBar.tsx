@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { color } from '@/components/Colors';
+import ErrorBoundary from '@/components/ErrorBoundary';
 import { useIfUnlocked } from '@/components/guards';
 import Icon from '@/components/Icon';
 import { Row } from '@/components/Layout';
@@ -66,7 +67,7 @@ export default function TopBar({ onEditPage }: { onEditPage(): void }): ReactEle
                 )}
                 {isLocked && <Icon glyph={Lock} size={14} />}
             </PageTitle>
-            <LinkStatus />
+            <ErrorBoundary fallback={null}><LinkStatus /></ErrorBoundary>
         </Bar>
     );
 }

@@ -15,9 +15,9 @@ import useSettings from '../useSettings';
 
 /** Where commands go, and how they are acknowledged. */
 export default function CommandTarget(): ReactElement {
-    const { live, commander } = useRuntime();
+    const { instruments, commander } = useRuntime();
     const [{ listenPort, targetIp, targetPort, ackEnabled, ackTimeoutMs, dataLock }, change] = useSettings();
-    const sender = useObservable(live.dataFrom);
+    const sender = useObservable(instruments.dataFrom);
     const [isProbing, setProbing] = useState(false);
 
     // With "Tx on port + 1" ticked, Expedition listens on the port below the one it sends to.

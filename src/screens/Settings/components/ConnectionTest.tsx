@@ -33,13 +33,13 @@ const RawLine = styled(Caption)`
 
 /** Listens for five seconds and says what came, and whether Expedition answers. */
 export default function ConnectionTest(): ReactElement {
-    const { live, commander } = useRuntime();
+    const { instruments, commander } = useRuntime();
     const [{ listenPort, sourceType }, change] = useSettings();
     const { target, demo } = useAppSelector(selectCommandSettings);
     const [direction, setDirection] = useState<'asking' | 'twoWay' | 'silent' | 'noTarget' | 'demo'>('asking');
     const { report, isListening, start } = useSurvey(useCallback(
-        () => testPort(live.ports, listenPort, sourceType),
-        [live, listenPort, sourceType],
+        () => testPort(instruments.ports, listenPort, sourceType),
+        [instruments, listenPort, sourceType],
     ));
     const labels = useAppSelector((state) => (
         report?.channelIds.slice(0, LISTED_CHANNELS).map((id) => selectChannel(state, id).label).join(', ')

@@ -3,14 +3,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { getChannel } from '@/channels/catalogue';
 import Button from '@/components/Button';
-import { useIfSubscribed, useIfUnlocked } from '@/components/guards';
+import { useFeatureGuard, useHasFeature, useIfUnlocked } from '@/components/guards';
 import { Stack } from '@/components/Layout';
 import { showToast } from '@/components/Toasts';
 import { Caption, Label } from '@/components/Typography';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { noteChannels } from '@/store/channels';
-import { selectIsSubscribed } from '@/store/entitlement/selectors';
 import { addPages } from '@/store/pages';
 import { selectPageCount } from '@/store/pages/selectors';
 import { MAX_PAGES } from '@/store/pages/types';
@@ -24,12 +23,12 @@ export default function ImportPreview({ layout }: { layout: SharedLayout }): Rea
     const navigation = useNavigation();
     const dispatch = useAppDispatch();
     const ifUnlocked = useIfUnlocked();
-    const ifSubscribed = useIfSubscribed();
-    const isSubscribed = useAppSelector(selectIsSubscribed);
+    const requireFeature = useFeatureGuard();
+    const canImport = useHasFeature('layoutImport');
     const pageCount = useAppSelector(selectPageCount);
     const { pages, channels } = useAppSelector((state) => selectImportPlan(state, layout));
 
-    const handleAdd = (): void => ifUnlocked(() => ifSubscribed(() => {
+    const handleAdd = (): void => ifUnlocked(() => requireFeature('layoutImport', () => {
         dispatch(noteChannels(channels));
         dispatch(addPages(pages));
         showToast('success', t('import-done'));
@@ -46,7 +45,7 @@ export default function ImportPreview({ layout }: { layout: SharedLayout }): Rea
             {channels.map(({ id, name, unit }, index) => (
                 <Fact key={index} label={getChannel(id).label} value={[name, unit].filter(Boolean).join(', ')} />
             ))}
-            <Button variant="filled" icon={isSubscribed ? undefined : Lock} title={t('import-add')} onPress={handleAdd} />
+            <Button variant="filled" icon={canImport ? undefined : Lock} title={t('import-add')} onPress={handleAdd} />
         </Stack>
     );
 }

@@ -28,7 +28,7 @@ import Section from '../components/Section';
 import useSettings from '../useSettings';
 
 function ErrorCounter(): ReactElement {
-    const { dropped } = useObservable(useRuntime().live.link.status);
+    const { dropped } = useObservable(useRuntime().instruments.link.status);
     return <Fact label={t('error-counter')} value={dropped} tone={dropped > 0 ? 'amber' : 'text'} testID="error-counter" />;
 }
 
@@ -37,7 +37,7 @@ export default function Connection({ route }: { route: RouteProp<Routes, 'Connec
     const dispatch = useAppDispatch();
     const ifUnlocked = useIfUnlocked();
     const [{ sourceType, listenPort, demo, dataLock }, change] = useSettings();
-    const problem = useObservable(useRuntime().live.link.problem);
+    const problem = useObservable(useRuntime().instruments.link.problem);
     const target = sourceType === 'navigation' && <CommandTarget />;
 
     return (

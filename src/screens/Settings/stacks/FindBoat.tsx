@@ -19,7 +19,7 @@ import useSettings from '../useSettings';
 export default function FindBoat(): ReactElement {
     const navigation = useNavigation();
     const ifUnlocked = useIfUnlocked();
-    const { ports } = useRuntime().live;
+    const { ports } = useRuntime().instruments;
     const [{ listenPort }, change] = useSettings();
     const { report, isListening, start } = useSurvey(useCallback(() => searchPorts(ports, listenPort), [ports, listenPort]), true);
     const { findings = [], busyPorts = [] } = report ?? {};

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { NO_VALUE } from '@/channels/format';
 import type { Channel } from '@/channels/types';
 import Figure from '@/components/Figure';
-import { useIfSubscribed } from '@/components/guards';
+import { useFeatureGuard } from '@/components/guards';
 import Icon from '@/components/Icon';
 import ListRow from '@/components/ListRow';
 import useFigure from '@/hooks/useFigure';
@@ -23,7 +23,7 @@ function LiveValue({ channel }: Pick<Props, 'channel'>): ReactElement {
 }
 
 export default memo(function ChannelRow({ channel, isChosen, onPick }: Props): ReactElement {
-    const ifSubscribed = useIfSubscribed();
+    const requireFeature = useFeatureGuard();
     const isOpen = useAppSelector((state) => selectIsChannelOpen(state, channel.id));
     const name = `${channel.label}, ${channel.name}`;
     const pick = (): void => onPick(channel.id);
@@ -36,7 +36,7 @@ export default memo(function ChannelRow({ channel, isChosen, onPick }: Props): R
             title={channel.label}
             detail={channel.name}
             isChosen={isChosen}
-            onPress={isOpen ? pick : () => ifSubscribed(pick)}
+            onPress={isOpen ? pick : () => requireFeature('allChannels', pick)}
         >
             {isOpen ? <LiveValue channel={channel} /> : <Icon glyph={Lock} size={16} />}
         </ListRow>

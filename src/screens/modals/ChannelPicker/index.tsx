@@ -32,7 +32,7 @@ const Footnote = styled(Caption)`
 /** The channels that have been heard, with their live values, and a search through all the rest. */
 export default function ChannelPicker({ chosenIds, onPick, onFocus }: Props): ReactElement {
     const store = useAppStore();
-    const { readings } = useRuntime().live;
+    const { readings } = useRuntime().instruments;
     const channels = useAppSelector(selectEveryChannel);
     const known = useAppSelector(selectKnownChannels);
     const list = useRef<FlashListRef<Channel>>(null);

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import Field from '@/components/Field';
 import { numberRule, textRule } from '@/components/Field/rules';
-import { useIfSubscribed } from '@/components/guards';
+import { useFeatureGuard, useHasFeature } from '@/components/guards';
 import Segmented from '@/components/Segmented';
 import { PHASES } from '@/live/race/PhaseTracker';
 import { t } from '@/localisation';
-import { useAppDispatch, useAppSelector } from '@/store';
-import { selectIsSubscribed } from '@/store/entitlement/selectors';
+import { useAppDispatch } from '@/store';
+import type { Feature } from '@/store/entitlement/features';
 import { changePage } from '@/store/pages';
 import {
     COLUMN_CHOICES, ORIENTATIONS, type Page, PAGE_TYPES, type PageOptions, ROW_CHOICES, TREND_PERIOD_LIMITS, TRENDS, WINDOW_CHOICES,
@@ -21,10 +21,15 @@ interface Props {
 
 type Choosable = Exclude<keyof PageOptions, 'name' | 'trendPeriodSec'>;
 
+function getFeature(option: Choosable): Feature {
+    if (option === 'cols' || option === 'rows') return 'gridSizes';
+    return option === 'phase' ? 'followRace' : 'graphs';
+}
+
 export default function PageForm({ page, onAddChannel }: Props): ReactElement {
     const dispatch = useAppDispatch();
-    const ifSubscribed = useIfSubscribed();
-    const isSubscribed = useAppSelector(selectIsSubscribed);
+    const requireFeature = useFeatureGuard();
+    const hasPages = useHasFeature('pages');
 
     const change = (changes: Partial<PageOptions>): void => {
         dispatch(changePage({ id: page.id, changes }));
@@ -40,8 +45,8 @@ export default function PageForm({ page, onAddChannel }: Props): ReactElement {
             choices={choices}
             value={page[key]}
             describe={describe}
-            isLocked={!isSubscribed}
-            onChange={(value) => ifSubscribed(() => change({ [key]: value }))}
+            isLocked={!hasPages}
+            onChange={(value) => requireFeature(getFeature(key), () => change({ [key]: value }))}
         />
     );
 
@@ -67,7 +72,7 @@ export default function PageForm({ page, onAddChannel }: Props): ReactElement {
                     onCommit={(trendPeriodSec) => change({ trendPeriodSec })}
                 />
             )}
-            {isSubscribed && choice('phase', [null, ...PHASES], (phase) => t(`phase-${phase ?? 'none'}`))}
+            {hasPages && choice('phase', [null, ...PHASES], (phase) => t(`phase-${phase ?? 'none'}`))}
         </>
     );
 }

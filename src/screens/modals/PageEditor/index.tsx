@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView } from 'react-native-gesture-handler';
 import Button from '@/components/Button';
-import { useIfSubscribed } from '@/components/guards';
+import { useFeatureGuard, useHasFeature } from '@/components/guards';
 import { Content } from '@/components/Screen';
 import Sheet from '@/components/Sheet';
 import { showToast } from '@/components/Toasts';
@@ -12,7 +12,7 @@ import useBack from '@/hooks/useBack';
 import useRuntime from '@/hooks/useRuntime';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
-import { selectCurrentPage, selectIsSubscribed } from '@/store/entitlement/selectors';
+import { selectCurrentPage } from '@/store/entitlement/selectors';
 import { addPages, setSeries } from '@/store/pages';
 import { selectGraphedChannels, selectPageCount } from '@/store/pages/selectors';
 import { draftFromTemplate, type TemplateName } from '@/store/pages/templates';
@@ -26,9 +26,9 @@ import Templates from './Templates';
 export default function PageEditor(): ReactElement {
     const navigation = useNavigation();
     const dispatch = useAppDispatch();
-    const { race } = useRuntime().live;
-    const ifSubscribed = useIfSubscribed();
-    const isSubscribed = useAppSelector(selectIsSubscribed);
+    const { race } = useRuntime().instruments;
+    const requireFeature = useFeatureGuard();
+    const hasPages = useHasFeature('pages');
     const page = useAppSelector(selectCurrentPage);
     const pageCount = useAppSelector(selectPageCount);
     const channelIds = useAppSelector((state) => selectGraphedChannels(state, page.id));
@@ -40,7 +40,7 @@ export default function PageEditor(): ReactElement {
     const handleBack = (): void => setStep('page');
     useBack(step !== 'page', handleBack);
 
-    const handleAddPage = (): void => ifSubscribed(() => {
+    const handleAddPage = (): void => requireFeature('pages', () => {
         if (pageCount < MAX_PAGES) setStep('add-page');
         else showToast('error', t('pages-full', { max: MAX_PAGES }));
     });
@@ -58,7 +58,7 @@ export default function PageEditor(): ReactElement {
         handleBack();
     };
 
-    const addButton = <Button variant="plain" icon={isSubscribed ? Plus : Lock} title={t('add-page')} onPress={handleAddPage} />;
+    const addButton = <Button variant="plain" icon={hasPages ? Plus : Lock} title={t('add-page')} onPress={handleAddPage} />;
 
     return (
         <Sheet title={t(step)} action={step === 'page' && addButton} onBack={step === 'page' ? undefined : handleBack}>

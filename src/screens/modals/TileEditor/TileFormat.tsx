@@ -6,7 +6,7 @@ import { TWD } from '@/channels/ids';
 import { unitLabel } from '@/channels/units';
 import Field from '@/components/Field';
 import { numberRule, textRule } from '@/components/Field/rules';
-import { useIfSubscribed } from '@/components/guards';
+import { useFeatureGuard, useHasFeature } from '@/components/guards';
 import { Columns, Fill, Stack, Wide } from '@/components/Layout';
 import { List } from '@/components/ListRow';
 import Segmented from '@/components/Segmented';
@@ -18,7 +18,6 @@ import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { MAX_UNIT_LENGTH, noteChannels } from '@/store/channels';
 import { selectChannel } from '@/store/channels/selectors';
-import { selectIsSubscribed } from '@/store/entitlement/selectors';
 import { changeTile } from '@/store/pages';
 import { DAMPING_LIMITS, DECIMAL_CHOICES, type Tile, type TileOptions } from '@/store/pages/types';
 import { selectUnits } from '@/store/settings/selectors';
@@ -36,11 +35,11 @@ const Body = styled(Stack)`
 /** How a tile shows its channel. Each option appears only where it applies. */
 export default function TileFormat({ tile, channelId, onFocus }: Props): ReactElement {
     const dispatch = useAppDispatch();
-    const ifSubscribed = useIfSubscribed();
-    const isSubscribed = useAppSelector(selectIsSubscribed);
+    const requireFeature = useFeatureGuard();
+    const canCompare = useHasFeature('comparisons');
     const channel = useAppSelector((state) => selectChannel(state, channelId));
     const known = useAppSelector((state) => state.channels.entities[channelId]);
-    const unit = unitLabel(channel, useAppSelector(selectUnits), useRuntime().live.readings.get(channelId)?.north);
+    const unit = unitLabel(channel, useAppSelector(selectUnits), useRuntime().instruments.readings.get(channelId)?.north);
     const standard = getChannel(channelId);
 
     const change = (changes: Partial<TileOptions>): void => {
@@ -104,8 +103,8 @@ export default function TileFormat({ tile, channelId, onFocus }: Props): ReactEl
                     <SwitchRow
                         title={t(channelId === TWD ? 'compare-shift' : 'compare-target')}
                         value={tile.compared}
-                        isLocked={!isSubscribed}
-                        onChange={(compared) => ifSubscribed(() => change({ compared }))}
+                        isLocked={!canCompare}
+                        onChange={(compared) => requireFeature('comparisons', () => change({ compared }))}
                     />
                 </List>
             )}

@@ -1,24 +1,24 @@
 import { TIME_TO_GUN } from '@/channels/ids';
 import type { ClockService, Datagram, Services, WifiService } from '@/services';
-import Cell from '@/utility/Cell';
+import ObservableValue from '@/utility/ObservableValue';
 import Emitter, { combine, type Unsubscribe } from '@/utility/Emitter';
 import { every } from '@/utility/timers';
-import Demo from './demo';
-import History from './history';
-import Intake from './intake';
-import LinkMonitor, { describePortError } from './link/LinkMonitor';
-import Ports from './link/Ports';
-import Countdown from './race/Countdown';
-import PhaseTracker from './race/PhaseTracker';
-import Readings from './Readings';
-import type { HeardMessage, LiveSettings } from './types';
+import Demo from '@/live/demo';
+import History from '@/live/history';
+import Intake from '@/live/intake';
+import LinkMonitor, { describePortError } from '@/live/link/LinkMonitor';
+import Ports from '@/live/link/Ports';
+import Countdown from '@/live/race/Countdown';
+import PhaseTracker from '@/live/race/PhaseTracker';
+import Readings from '@/live/Readings';
+import type { HeardMessage, LiveSettings } from '@/live/types';
 
 const TICK_MS = 500;
 const COUNTDOWN_MS = 50;
 const WIFI_POLL_MS = 2000;
 
 /** Everything that the boat is saying now. None of it is saved, and none passes through the store. */
-export default class Live {
+export default class Instruments {
     readonly clock: ClockService;
     readonly ports: Ports;
     readonly readings = new Readings();
@@ -30,7 +30,7 @@ export default class Live {
     /** Twice a second, for whatever changes with time alone. */
     readonly ticks = new Emitter();
     /** The address that data last came from. */
-    readonly dataFrom = new Cell<string | null>(null);
+    readonly dataFrom = new ObservableValue<string | null>(null);
 
     private readonly wifi: WifiService;
     private settings: LiveSettings | null = null;

@@ -1,20 +1,22 @@
 import Emitter, { type Unsubscribe } from './Emitter';
 
+type EqualityCheck<Value> = (first: Value, second: Value) => boolean;
+
 /** A changing value, in the shape that `useSyncExternalStore` takes. */
 export interface Observable<Value> {
     get: () => Value;
     subscribe: (listener: () => void) => Unsubscribe;
 }
 
-/** Holds one value and tells its listeners when it is replaced by another. */
-export default class Cell<Value> implements Observable<Value> {
+/** Holds one value, and notifies its listeners when an unequal value replaces it. */
+export default class ObservableValue<Value> implements Observable<Value> {
     private readonly changes = new Emitter();
-    private readonly isSame: (first: Value, second: Value) => boolean;
+    private readonly isEqual: EqualityCheck<Value>;
     private value: Value;
 
-    constructor(value: Value, isSame: (first: Value, second: Value) => boolean = Object.is) {
+    constructor(value: Value, isEqual: EqualityCheck<Value> = Object.is) {
         this.value = value;
-        this.isSame = isSame;
+        this.isEqual = isEqual;
     }
 
     get = (): Value => this.value;
@@ -22,7 +24,7 @@ export default class Cell<Value> implements Observable<Value> {
     subscribe = this.changes.subscribe;
 
     set(value: Value): void {
-        if (this.isSame(value, this.value)) return;
+        if (this.isEqual(value, this.value)) return;
         this.value = value;
         this.changes.emit();
     }

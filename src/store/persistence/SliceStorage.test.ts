@@ -65,7 +65,7 @@ test('damaged text is replaced by the last good copy', async () => {
 });
 
 test('what a newer release saved is left alone', async () => {
-    const newer = '{"version":2,"state":{}}';
+    const newer = '{"version":99,"state":{}}';
     const app = await runApp({ stored: { [PAGES]: newer } });
     await rename(app, 'Other');
     expect([app.stored, app.state().storageProblems]).toEqual([{ [PAGES]: newer }, [{ part: 'pages', fault: 'newer' }]]);
@@ -87,8 +87,55 @@ test('a channel is saved at its first sighting, and its values never', async () 
     await wait(1000);
 
     const next = await runApp({ stored: app.stored });
-    expect([next.state().channels.ids, next.live.readings.channelIds()]).toEqual([[175], []]);
+    expect([next.state().channels.ids, next.instruments.readings.channelIds()]).toEqual([[175], []]);
     next.hear(exp('0,175,1.85'));
     await wait(1000);
     expect(next.storage.setItem).not.toHaveBeenCalled();
+});
+
+describe('the good copy opens', () => {
+    const PAGES_COPY = `${PAGES}.copy`;
+
+    test('when the main key is missing', async () => {
+        const app = await runApp({ stored: { [PAGES_COPY]: SAVED[PAGES] } });
+        expect(firstPage(app).name).toBe('Mine');
+    });
+
+    test('when the main key is unreadable', async () => {
+        const readItem = async (key) => {
+            if (key === PAGES) throw new Error('I/O');
+            return key === PAGES_COPY ? SAVED[PAGES] : null;
+        };
+        const app = await runApp({
+            prepare: ({ storage }) => storage.getItem.mockImplementation(readItem),
+        });
+        expect(firstPage(app).name).toBe('Mine');
+    });
+
+    test('when the main key is truncated and the disk is full', async () => {
+        const app = await runApp({
+            stored: { [PAGES]: SAVED[PAGES].slice(0, 40), [PAGES_COPY]: SAVED[PAGES] },
+            prepare: ({ storage }) => storage.setItem.mockRejectedValue(new Error('disk full')),
+        });
+        expect(firstPage(app).name).toBe('Mine');
+    });
+});
+
+test('an unreadable copy is not overwritten when the main key is missing', async () => {
+    const readItem = async (key) => {
+        if (key === `${PAGES}.copy`) throw new Error('I/O');
+        return null;
+    };
+    const app = await runApp({
+        prepare: ({ storage }) => storage.getItem.mockImplementation(readItem),
+    });
+    await rename(app, 'Other');
+    expect(app.storage.setItem).not.toHaveBeenCalled();
+});
+
+test('a change is written on pause, without waiting for a timer', async () => {
+    const app = await runApp();
+    app.dispatch(changeSettings({ north: 'true' }));
+    app.system.foreground.emit(false);
+    expect(JSON.parse(app.stored['luffline.settings']).state.north).toBe('true');
 });

@@ -3,11 +3,11 @@ import { BSP, TWD } from '@/channels/ids';
 import { changeSettings, chooseSource } from '@/store/settings';
 import { exp, nmea } from '../../test/lines';
 import runApp, { wait } from '../../test/runApp';
-import { searchPorts, testPort } from './link/survey';
+import { searchPorts, testPort } from '@/live/link/survey';
 
 let app;
-const status = () => app.live.link.status.get();
-const problem = () => app.live.link.problem.get();
+const status = () => app.instruments.link.status.get();
+const problem = () => app.instruments.link.problem.get();
 
 async function stream(text, seconds) {
     for (let step = 0; step < seconds * 10; step++) {
@@ -63,39 +63,39 @@ test('changing the source moves to its port, and clears values and history', asy
     await stream(exp('0,1,7'), 1);
     app.dispatch(chooseSource('nmea'));
     await wait(0);
-    const { first, end } = app.live.history.get(BSP);
-    expect([app.live.readings.channelIds(), end - first, [...app.socket.listeners.keys()]]).toEqual([[], 0, [10_110]]);
+    const { first, end } = app.instruments.history.get(BSP);
+    expect([app.instruments.readings.channelIds(), end - first, [...app.socket.listeners.keys()]]).toEqual([[], 0, [10_110]]);
 });
 
 test('Demo fills every channel at 2 Hz, keeps real data out, and leaves nothing behind', async () => {
     app.dispatch(changeSettings({ demo: true }));
-    const series = app.live.history.get(TWD);
+    const series = app.instruments.history.get(TWD);
     const updates = jest.fn();
-    app.live.readings.subscribe(BSP, updates);
+    app.instruments.readings.subscribe(BSP, updates);
     await stream(exp('0,1,99'), 2);
     expect(updates).toHaveBeenCalledTimes(4);
-    expect(app.live.readings.channelIds()).toHaveLength(CATALOGUE.length);
-    expect(app.live.readings.get(BSP).value).toBeLessThan(15);
+    expect(app.instruments.readings.channelIds()).toHaveLength(CATALOGUE.length);
+    expect(app.instruments.readings.get(BSP).value).toBeLessThan(15);
     expect(series.end - series.first).toBeGreaterThan(3600);
     expect(problem()).toEqual({ kind: 'boatHeard', sourceType: 'navigation' });
 
     app.dispatch(changeSettings({ demo: false }));
     await wait(1000);
-    expect([app.live.readings.channelIds(), series.end - series.first, app.state().channels.ids]).toEqual([[], 0, []]);
+    expect([app.instruments.readings.channelIds(), series.end - series.first, app.state().channels.ids]).toEqual([[], 0, []]);
 });
 
 test('Test shares the listener, and names why lines were dropped', () => {
-    const survey = testPort(app.live.ports, 5001, 'navigation');
+    const survey = testPort(app.instruments.ports, 5001, 'navigation');
     app.hear(`${exp('0,1,7')}#0,5,12\r\n`);
     survey.stop();
     app.hear(exp('0,1,8'));
     expect(survey.report()).toMatchObject({ packets: 1, senders: ['127.0.0.2'], channelIds: [1], drops: { noChecksum: 1 } });
-    expect(app.live.readings.get(BSP).value).toBe(8);
+    expect(app.instruments.readings.get(BSP).value).toBe(8);
 });
 
 test('the search hears both formats, skips busy ports, sends nothing and frees what it took', async () => {
     app.socket.busyPorts.add(2000);
-    const survey = searchPorts(app.live.ports, 5001);
+    const survey = searchPorts(app.instruments.ports, 5001);
     await wait(0);
     app.socket.receive(1457, nmea('IIHDT,10,T'));
     app.socket.receive(5010, exp('0,1,7,5,12'));

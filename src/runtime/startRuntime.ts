@@ -1,0 +1,48 @@
+import type { Entitlement } from '@/services';
+import { setEntitlement } from '@/store/entitlement';
+import { selectRecordedChannels } from '@/store/entitlement/selectors';
+import { selectCommandSettings, selectSettings } from '@/store/settings/selectors';
+import followRace from './followRace';
+import observeStore from './observeStore';
+import saveChannels from './saveChannels';
+import type { Runtime } from './types';
+
+function syncEntitlement({ store, services }: Runtime): void {
+    const saveEntitlement = (entitlement: Entitlement | null): void => {
+        if (entitlement) store.dispatch(setEntitlement(entitlement));
+    };
+    // An unreachable app store is normal offshore, and leaves the stored entitlement unchanged.
+    services.entitlement.getEntitlement().then(saveEntitlement, () => {});
+    services.entitlement.onChange(saveEntitlement);
+}
+
+function observeLifecycle({ services, instruments, commander, persistor }: Runtime): void {
+    services.system.onForegroundChange((inForeground) => {
+        if (inForeground) {
+            instruments.tick();
+            return;
+        }
+        commander.interrupt();
+        persistor.flush();
+    });
+}
+
+/** Connects the store to the instruments, the command sender and the services. */
+export default function startRuntime(runtime: Runtime): void {
+    const { store, instruments, commander } = runtime;
+
+    syncEntitlement(runtime);
+    saveChannels(runtime);
+    followRace(runtime);
+    observeLifecycle(runtime);
+
+    observeStore(store, selectRecordedChannels, ({ graphed, damped }) => {
+        instruments.history.keep(graphed, damped);
+    });
+    // The commander must see Demo first, or it would query the real boat for Demo's channels.
+    observeStore(store, selectCommandSettings, (settings) => commander.configure(settings));
+    observeStore(store, selectSettings, (settings) => instruments.configure(settings));
+
+    instruments.start();
+    commander.start();
+}

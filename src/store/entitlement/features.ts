@@ -1,0 +1,14 @@
+/** The cheapest tier that includes each feature. */
+export const FEATURE_TIERS = {
+    basicChannels: 'free',
+    allChannels: 'subscription',
+    pages: 'subscription',
+    gridSizes: 'subscription',
+    graphs: 'subscription',
+    comparisons: 'subscription',
+    followRace: 'subscription',
+    layoutImport: 'subscription',
+    commands: 'subscription',
+} as const;
+
+export type Feature = keyof typeof FEATURE_TIERS;
