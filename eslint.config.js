@@ -62,5 +62,5 @@ module.exports = [
             }],
         },
     },
-    { files: tests, languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly' } } },
+    { files: tests, languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly', afterEach: 'readonly' } } },
 ];

@@ -4,7 +4,7 @@ const untranspiled = [
 ];
 
 const shared = {
-    setupFilesAfterEnv: ['<rootDir>/test/jest/timers.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/timers.js', '<rootDir>/test/jest/containedErrors.js'],
     transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
 };

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import situationAt from '@/live/demo/situation';
+import situationAt from '@/sources/demo/situation';
 import { nmea } from '../test/lines';
 import readLog from './boat/readLog';
 import { expeditionLine, nmeaLines } from './boat/wire';
@@ -17,15 +17,33 @@ function save(name, text) {
 
 afterAll(() => rmSync(folder, { recursive: true }));
 
-test('prints a line for each log or list of datagrams, and names a file that is neither', () => {
-    const log = save('a.log', `${nmea('HCHDG,4.0,,,11.5,W')}$IIMTW,1`);
-    const list = save('b.json', JSON.stringify(['$IIMTW,1', '4.8,C*1E']));
-    const { stdout, stderr, status } = decode('--source', 'NMEA', '--north', 'true', log, save('c.json', '{}'), list);
-    expect(stdout.trim().split('\n').map((line) => JSON.parse(line))).toEqual([
-        { file: log, lines: 2, dropped: 1, values: { 'HDG': 352.5, 'Mag Var': -11.5 } },
-        { file: list, lines: 1, dropped: 0, values: { 'Sea Temp': 14.8 } },
-    ]);
-    expect([status, stderr]).toEqual([1, expect.stringMatching(/c\.json: .*array of strings/)]);
+function decodeJson(datagrams) {
+    return JSON.parse(decode('--source', 'nmea', save('list.json', JSON.stringify(datagrams))).stdout);
+}
+
+test('a log gives its counts, and its sent and calculated values', () => {
+    const file = save('a.log', `${nmea('HCHDG,4.0,,,11.5,W')}$IIMTW,1`);
+    const { stdout } = decode('--source', 'NMEA', '--north', 'true', file);
+    expect(JSON.parse(stdout)).toEqual({
+        file, lines: 2, dropped: 1, values: { 'HDG': 352.5, 'Course': 352.5, 'Mag Var': -11.5 }, stale: [],
+    });
+});
+
+test('each string in a .json file is one datagram', () => {
+    expect(decodeJson(['$IIMTW,1', '4.8,C*1E']).values).toEqual({ 'Sea Temp': 14.8 });
+});
+
+test('timed datagrams give the channels that are stale after the last one', () => {
+    const datagrams = [nmea('IIMTW,15,C'), { at: 10_001, from: '127.0.0.2:4000', text: nmea('SDDPT,5,0') }];
+    expect(decodeJson(datagrams).stale).toEqual(['Sea Temp']);
+});
+
+test.each([
+    ['{}', /bad\.json: .*array of strings/],
+    ['["a", { "at": "soon", "text": "b" }]', /bad\.json: datagram 2: "at" must be a time/],
+])('the file %s is refused with its cause', (text, expectedMessage) => {
+    const { status, stderr } = decode('--source', 'nmea', save('bad.json', text));
+    expect({ status, stderr }).toEqual({ status: 1, stderr: expect.stringMatching(expectedMessage) });
 });
 
 test.each([['nmea', nmeaLines], ['navigation', expeditionLine]])('a %s log is paced by its GPS times, through midnight', (sourceType, write) => {

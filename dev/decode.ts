@@ -4,28 +4,41 @@ import { parseArgs } from 'node:util';
 import * as v from 'valibot';
 import { getChannel } from '@/channels/catalogue';
 import { type North, NORTHS } from '@/channels/types';
-import Intake from '@/live/intake';
+import Pipeline from '@/instruments/Pipeline';
+import { isFresh } from '@/live/freshness';
 import { SOURCE_TYPES, type SourceType } from '@/protocols/types';
-import readLog, { type TimedText } from './boat/readLog';
+import type { Datagram } from '@/services';
+import readLog from './boat/readLog';
+import parseDatagrams, { DEFAULT_SENDER } from './parseDatagrams';
 
 const USAGE = 'Usage: npm run -s decode -- --source nmea|navigation [--north true|magnetic] FILE...';
 
-function readDatagrams(file: string): TimedText[] {
-    if (!file.toLowerCase().endsWith('.json')) return readLog(file).lines;
-    const datagrams: unknown = JSON.parse(new TextDecoder().decode(readFileSync(file)));
-    if (!v.is(v.array(v.string()), datagrams)) throw new Error('a .json file must be an array of strings, one for each datagram');
-    return datagrams.map((text) => ({ text, at: 0 }));
+function readDatagrams(file: string): Datagram[] {
+    if (file.toLowerCase().endsWith('.json')) {
+        return parseDatagrams(JSON.parse(new TextDecoder().decode(readFileSync(file))));
+    }
+    return readLog(file).lines.map((line) => ({ ...DEFAULT_SENDER, ...line }));
 }
 
-function decode(file: string, source: SourceType, north: North): object {
-    const intake = new Intake(source);
-    const { readings } = intake;
+function decodeFile(file: string, sourceType: SourceType, north: North): object {
+    const pipeline = new Pipeline(sourceType);
+    const { readings, decoder: { statistics } } = pipeline;
+    const datagrams = readDatagrams(file);
     readings.setNorth(north);
-    readDatagrams(file).forEach((datagram) => intake.receive({ address: '127.0.0.1', port: 1, ...datagram }));
+    datagrams.forEach((datagram) => pipeline.processPacket(datagram));
 
-    const numbers = readings.channelIds().filter((id) => readings.get(id)?.text === null).sort((a, b) => a - b);
-    const values = Object.fromEntries(numbers.map((id) => [getChannel(id).label, readings.get(id)?.value]));
-    return { file, lines: intake.lines, dropped: intake.dropped, values };
+    const endAt = datagrams.at(-1)?.at ?? 0;
+    const values: Record<string, number> = {};
+    const stale: string[] = [];
+    for (const channelId of readings.getChannelIds().sort((a, b) => a - b)) {
+        const reading = readings.get(channelId);
+        if (!reading || reading.text !== null) continue;
+
+        const { label } = getChannel(channelId);
+        values[label] = reading.value;
+        if (!isFresh(reading, endAt)) stale.push(label);
+    }
+    return { file, lines: statistics.lineCount, dropped: statistics.droppedCount, values, stale };
 }
 
 function main(): void {
@@ -39,7 +52,7 @@ function main(): void {
 
     files.forEach((file) => {
         try {
-            console.log(JSON.stringify(decode(file, source, north)));
+            console.log(JSON.stringify(decodeFile(file, source, north)));
         } catch (error) {
             console.error(`${file}: ${(error as Error).message}`);
             process.exitCode = 1;

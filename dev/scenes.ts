@@ -1,9 +1,9 @@
 // Ready-made set-ups, opened with ?scene=. Each is subscribed, and keeps its own storage.
 import * as v from 'valibot';
 import { getChannel } from '@/channels/catalogue';
-import situationAt from '@/live/demo/situation';
-import { MAX_WINDOW_SEC } from '@/live/history';
-import { CELL_MS } from '@/live/history/Series';
+import situationAt from '@/sources/demo/situation';
+import { MAX_WINDOW_SEC } from '@/history/RetentionPolicy';
+import { BUCKET_MS } from '@/history/Series';
 import { type Datagram, PRODUCT_ID, type SocketService } from '@/services';
 import SLICE_FORMATS from '@/store/formats';
 import pages, { addPages, deletePage } from '@/store/pages';
@@ -52,11 +52,10 @@ export const SCENES: Record<SceneName, () => Saved> = {
 function deliverPast(onDatagram: (datagram: Datagram) => void): void {
     const channels = GRAPH_CHANNELS.map(getChannel);
     const [now, wallNow] = [clock.now(), clock.wall()];
-    for (let step = MAX_WINDOW_SEC * 1000 / CELL_MS; step > 0; step--) {
-        const wall = wallNow - step * CELL_MS;
-        // Each comes from a port of its own, so that the live sender takes over at once.
+    for (let step = MAX_WINDOW_SEC * 1000 / BUCKET_MS; step > 0; step--) {
+        const wall = wallNow - step * BUCKET_MS;
         const text = expeditionLine(situationAt(wall / 1000, wall), channels);
-        onDatagram({ address: '127.0.0.1', port: step, text, at: now - step * CELL_MS });
+        onDatagram({ address: '127.0.0.1', port: 1, text, at: now - step * BUCKET_MS });
     }
 }
 

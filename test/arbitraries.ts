@@ -13,9 +13,9 @@ const field = fc.oneof(
     bytes,
 );
 
-const SENTENCES = 'MWV VWR VWT MWD MTW MDA HDG HDT HDM VHW VBW VLW VPW ROT RMC VTG GGA GLL DPT DBK DBT DBS RSA XDR VDR RMB BWC XTE';
+const SENTENCES = 'MWV VWR VWT MWD MTW MDA MMB MTA HDG HDT HDM VHW VBW VLW VPW ROT RMC VTG GGA GLL DPT DBK DBT DBS RSA XDR VDR RMB BWC XTE';
 
-const nmeaLine = fc.tuple(fc.constantFrom('II', 'GP'), fc.constantFrom(...SENTENCES.split(' ')), fc.array(field, { maxLength: 20 }))
+const nmeaLine = fc.tuple(fc.constantFrom('II', 'GP', 'WI'), fc.constantFrom(...SENTENCES.split(' ')), fc.array(field, { maxLength: 20 }))
     .map(([talker, type, fields]) => nmea(`${talker}${type},${fields}`));
 
 const expeditionLine = fc.oneof(
@@ -27,3 +27,17 @@ const expeditionLine = fc.oneof(
 export const datagrams = fc
     .tuple(fc.array(fc.oneof(nmeaLine, expeditionLine, bytes), { maxLength: 6 }), fc.integer({ min: 5, max: 400 }))
     .map(([lines, size]) => lines.join('').match(new RegExp(`[^]{1,${size}}`, 'g')) ?? []);
+
+/** Samples from -60 to 60, at uneven times, with gaps. */
+export const unevenSamples = fc
+    .array(fc.record({
+        intervalMs: fc.constantFrom(100, 100, 200, 500, 1000, 5000, 5100, 40_000),
+        value: fc.integer({ min: -60, max: 60 }),
+    }), { minLength: 1, size: 'medium' })
+    .map((steps) => {
+        let at = 0;
+        return steps.map(({ intervalMs, value }) => {
+            at += intervalMs;
+            return { at, value };
+        });
+    });

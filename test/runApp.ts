@@ -18,6 +18,6 @@ export default async function runApp({ saved = {}, stored = asStored(saved), bil
         stored,
         dispatch: store.dispatch,
         state: store.getState,
-        hear: (text, from) => services.socket.receive(store.getState().settings.listenPort, text, from),
+        receivePacket: (text, from) => services.socket.receive(store.getState().settings.listenPort, text, from),
     };
 }

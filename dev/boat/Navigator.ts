@@ -1,5 +1,5 @@
 import type { Position } from '@/channels/geo';
-import { type CourseMark, positionAt, type Race, raceAt } from '@/live/demo/course';
+import { type CourseMark, positionAt, type Race, raceAt } from '@/sources/demo/course';
 import clamp from '@/utility/clamp';
 import { USER_CHANNELS } from './wire';
 

@@ -1,5 +1,5 @@
-import situationAt from '@/live/demo/situation';
-import { DECODERS } from '@/protocols';
+import situationAt from '@/sources/demo/situation';
+import ExpeditionDecoder from '@/protocols/expedition';
 import { frameLine } from '@/protocols/expedition/messages';
 import { DEFAULT_PORTS } from '@/protocols/types';
 import { combine, type Unsubscribe } from '@/utility/Emitter';
@@ -20,11 +20,12 @@ export default async function startBoat(ports: typeof BOAT_PORTS = BOAT_PORTS): 
         return bindUdp(0);
     });
     const navigator = new Navigator();
+    const decoder = new ExpeditionDecoder();
     const send = (text: string, port: number): Promise<void> => sendUdp(socket, text, { address: LOOPBACK, port });
 
     socket.on('message', (data) => data.toString('latin1').split(/[\r\n]+/).forEach((line) => {
-        const decoded = DECODERS.navigation(line);
-        if (decoded.verdict !== 'message') return;
+        const decoded = decoder.decodeLine(line);
+        if (decoded.kind !== 'message') return;
         const answers = navigator.obey(decoded.fields, Date.now() / 1000);
         if (!answers) return;
         const ack = `ACK,${frameLine(decoded.fields.join()).checksum}`;

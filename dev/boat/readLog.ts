@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { GPS_TIME } from '@/channels/ids';
 import { SECONDS_PER_DAY } from '@/channels/units';
-import { DECODERS } from '@/protocols';
+import { createLineDecoder } from '@/protocols';
 import type { SourceType } from '@/protocols/types';
 
 export interface TimedText {
@@ -26,12 +26,13 @@ const LONGEST_STEP_SEC = 60;
 /** The lines on which the log's most talkative clock moves on. */
 function findStamps(lines: string[], sourceType: SourceType): Stamp[] {
     const clocks = new Map<string, Stamp[]>();
+    const decoder = createLineDecoder(sourceType);
     lines.forEach((text, line) => {
-        const batch = DECODERS[sourceType](text);
-        if (batch.verdict !== 'data') return;
-        const time = batch.entries.find(({ id }) => id === GPS_TIME || id === UTC);
+        const decoded = decoder.decodeLine(text);
+        if (decoded.kind !== 'data') return;
+        const time = decoded.values.find(({ channelId }) => channelId === GPS_TIME || channelId === UTC);
         if (!time) return;
-        const name = `${batch.origin}${time.id}`;
+        const name = `${decoded.sentence}${time.channelId}`;
         const stamps = clocks.get(name) ?? [];
         clocks.set(name, stamps);
         if (stamps.at(-1)?.seconds !== time.value) stamps.push({ line, seconds: time.value });

@@ -3,12 +3,12 @@ import { wrap360 } from '@/channels/angles';
 import { CATALOGUE } from '@/channels/catalogue';
 import * as id from '@/channels/ids';
 import type { Channel } from '@/channels/types';
-import { METRES_PER_MILE, SECONDS_PER_DAY } from '@/channels/units';
-import { VARIATION } from '@/live/demo/boat';
-import { isModelled, valueOf } from '@/live/demo/channels';
-import type { Situation } from '@/live/demo/situation';
+import { METRES_PER_MILE } from '@/channels/units';
+import { VARIATION } from '@/sources/demo/boat';
+import { isModelled, valueOf } from '@/sources/demo/channels';
+import { encodeDataLine } from '@/sources/demo/encode';
+import type { Situation } from '@/sources/demo/situation';
 import { checksum } from '@/protocols/checksum';
-import { frameLine } from '@/protocols/expedition/messages';
 
 /** The last has no name in Expedition. */
 export const USER_CHANNELS = new Map([[172, 'Jib Tack'], [173, 'Mast Jack'], [174, 'Keel Load'], [175, '']]);
@@ -16,18 +16,8 @@ export const USER_CHANNELS = new Map([[172, 'Jib Tack'], [173, 'Mast Jack'], [17
 const SENSORS = [id.LAT, id.LON, id.GPS_TIME, id.DEPTH, id.TRIM, id.AIR_TEMP, id.SEA_TEMP, id.BARO, ...USER_CHANNELS.keys()];
 const SENT = CATALOGUE.filter((channel) => isModelled(channel) || SENSORS.includes(channel.id));
 
-function toWire({ kind, sentIn }: Channel, value: number): string {
-    if (sentIn === 'days' || kind === 'date') return (value / SECONDS_PER_DAY).toFixed(6);
-    if (sentIn === 'nm') return (value / METRES_PER_MILE).toFixed(6);
-    return value.toFixed(kind === 'lat' || kind === 'lon' ? 6 : 2);
-}
-
 export function expeditionLine(now: Situation, channels: readonly Channel[] = SENT): string {
-    const pairs = channels.flatMap((channel) => {
-        const value = valueOf(channel, now);
-        return Number.isNaN(value) ? [] : [channel.id, toWire(channel, value)];
-    });
-    return frameLine([0, ...pairs].join()).line;
+    return encodeDataLine(now, channels);
 }
 
 export function nmeaLine(body: string): string {

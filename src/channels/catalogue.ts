@@ -1,3 +1,4 @@
+import { SHIFT } from './ids';
 import table from './table.json';
 import type { Channel, ChannelKind } from './types';
 
@@ -26,14 +27,34 @@ const SHAPES: Record<ChannelKind, Shape> = {
     plain: { decimals: 1, digits: 2 },
 };
 
+function createChannel(row: Row): Channel {
+    return { ...SHAPES[row.kind], ...row };
+}
+
 /** Expedition's standard channels, in the order of their ids. */
-export const CATALOGUE: readonly Channel[] = (table as Row[]).map((row) => ({ ...SHAPES[row.kind], ...row }));
+export const CATALOGUE: readonly Channel[] = (table as Row[]).map(createChannel);
+
+/** The channels that only the phone produces. */
+const LOCAL_CHANNELS: readonly Channel[] = [
+    createChannel({
+        id: SHIFT, label: 'Shift', name: 'Wind shift: lift or header', kind: 'angle', unit: '°', decimals: 0,
+    }),
+];
+
+export const BUILT_IN_CHANNELS = [...CATALOGUE, ...LOCAL_CHANNELS];
+
+const CHANNELS_BY_ID = new Map(BUILT_IN_CHANNELS.map((channel) => [channel.id, channel]));
+
+function createUnknownChannel(id: number): Channel {
+    const label = `Channel ${id}`;
+    return { id, label, name: label, unit: '', kind: 'plain', decimals: 2, digits: 2 };
+}
 
 export function getChannel(id: number): Channel {
-    return CATALOGUE[id] ?? { id, label: `Channel ${id}`, name: `Channel ${id}`, unit: '', kind: 'plain', decimals: 2, digits: 2 };
+    return CHANNELS_BY_ID.get(id) ?? createUnknownChannel(id);
 }
 
 /** Whether only the boat knows what the channel is: a user channel, or an id beyond the table. */
 export function isUserChannel(id: number): boolean {
-    return (id >= FIRST_USER_ID && id <= LAST_USER_ID) || id >= CATALOGUE.length;
+    return (id >= FIRST_USER_ID && id <= LAST_USER_ID) || !CHANNELS_BY_ID.has(id);
 }

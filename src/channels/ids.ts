@@ -5,6 +5,8 @@ export const AWS = 3;
 export const TWA = 4;
 export const TWS = 5;
 export const TWD = 6;
+export const COURSE = 9;
+export const LEEWAY = 10;
 export const SET = 11;
 export const DRIFT = 12;
 export const HDG = 13;
@@ -22,6 +24,7 @@ export const LON = 49;
 export const COG = 50;
 export const SOG = 51;
 export const POLAR_PERCENT = 58;
+export const OPP_TRACK = 79;
 export const XTE = 91;
 export const VMC = 92;
 export const MAG_VAR = 93;
@@ -37,6 +40,9 @@ export const BELOW_LINE = 207;
 export const TARG_TWA = 237;
 export const TARG_BSP = 238;
 export const TRIP_LOG = 275;
+
+// Channels that Expedition lacks. An id on the wire has at most nine digits.
+export const SHIFT = 1_000_000_000;
 
 /** Open to everyone, in the order of the first page. */
 export const FREE_CHANNELS: readonly number[] = [TWS, TWD, HDG, BSP];

@@ -34,20 +34,6 @@ export interface Channel {
     sentIn?: 'nm' | 'days';
 }
 
-/** A channel's latest value. */
-export interface Reading {
-    /** Always finite, in the unit of the channel's kind. */
-    readonly value: number;
-    /** On the timeline of `ClockService.now`. A derived value is as old as its oldest input. */
-    readonly at: number;
-    /** When the packet that gave this value came. Later than `at` for a derived value. */
-    readonly arrivedAt: number;
-    /** What a bearing is measured from; null for other kinds. */
-    readonly north: North | null;
-    /** A sail's name; null for numbers. */
-    readonly text: string | null;
-}
-
 export const SPEED_UNITS = ['kn', 'm/s', 'km/h', 'mph'] as const;
 export type SpeedUnit = typeof SPEED_UNITS[number];
 

@@ -1,11 +1,12 @@
 import type { Channel, DepthUnit, North, SpeedUnit, UnitChoices } from './types';
 
 export const METRES_PER_MILE = 1852;
+export const SECONDS_PER_HOUR = 3600;
 export const SECONDS_PER_DAY = 86_400;
 
 export const KNOTS_PER: Record<SpeedUnit, number> = {
     'kn': 1,
-    'm/s': 3600 / METRES_PER_MILE,
+    'm/s': SECONDS_PER_HOUR / METRES_PER_MILE,
     'km/h': 1000 / METRES_PER_MILE,
     'mph': 1609.344 / METRES_PER_MILE,
 };

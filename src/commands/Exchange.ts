@@ -1,4 +1,4 @@
-import type { HeardMessage } from '@/live/types';
+import type { ReceivedMessage } from '@/live/types';
 import { frameLine } from '@/protocols/expedition/messages';
 import type { ClockService, Endpoint, SocketService } from '@/services';
 
@@ -53,7 +53,7 @@ export default class Exchange {
         this.keep((debt) => debt.request !== request);
     }
 
-    receive(message: HeardMessage): void {
+    receive(message: ReceivedMessage): void {
         if (message.kind !== 'ack') return;
         this.keep(() => true);
         const paid = this.debts.find(({ checksum, address }) => checksum === message.checksum && isFromTarget(message.address, address));

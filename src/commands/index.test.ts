@@ -31,36 +31,36 @@ test('with no reply a timer is retried once, less the time that has passed, then
     expect(app.outcomes()).toEqual(['failed 2 noReply']);
 
     app.dispatch(sendCommand(app.state().history.records[0], () => {}));
-    app.hear('#ACK,53*40\r\n');
+    app.receivePacket('#ACK,53*40\r\n');
     expect([app.lines(), app.outcomes()]).toEqual([['G,5.00', 'G,4.97', 'G,5.00'], ['acked 3']]);
 });
 
 test.each([0, 1])('the checksum of attempt %d acknowledges a retried timer', async (attempt) => {
     await app.press('timerSet', 300);
     await wait(2000);
-    app.hear(ack(app.socket.sent[attempt].text));
+    app.receivePacket(ack(app.socket.sent[attempt].text));
     expect(app.outcomes()).toEqual(['acked 2']);
 });
 
 test('a ping that needed its retry says so', async () => {
     await app.press('pingPort');
     await wait(1600);
-    app.hear(exp('ACK,13'));
+    app.receivePacket(exp('ACK,13'));
     expect(app.outcomes()).toEqual(['acked 2 late']);
 });
 
 test('data, our own echo, a wrong checksum, a stranger and an ACK after the end confirm nothing', async () => {
     await app.press('pingPort');
-    [exp('0,1,7'), exp('L,P'), exp('ACK,10'), '#ACK,13*00\r\n'].forEach((text) => app.hear(text));
-    app.hear(exp('ACK,13'), { address: '127.0.0.22', port: 5000 });
+    [exp('0,1,7'), exp('L,P'), exp('ACK,10'), '#ACK,13*00\r\n'].forEach((text) => app.receivePacket(text));
+    app.receivePacket(exp('ACK,13'), { address: '127.0.0.22', port: 5000 });
     await wait(3000);
-    app.hear(exp('ACK,13'));
+    app.receivePacket(exp('ACK,13'));
     expect([app.outcomes(), app.instruments.readings.get(1).value]).toEqual([['failed 2 noReply'], 7]);
 });
 
 test('a duplicate ACK is not kept for the next command', async () => {
     await app.press('pingPort');
-    app.hear(exp('ACK,13'));
+    app.receivePacket(exp('ACK,13'));
     app.socket.reply(exp('ACK,13'));
     await app.press('pingPort');
     expect(app.outcomes()).toEqual(['acked 1', 'unacked 1']);
@@ -69,16 +69,16 @@ test('a duplicate ACK is not kept for the next command', async () => {
 test('the second ACK of a retried command confirms no other', async () => {
     await app.press('pingPort');
     await wait(1600);
-    app.hear(exp('ACK,13'));
+    app.receivePacket(exp('ACK,13'));
     await app.press('pingPort');
-    app.hear(exp('ACK,13'));
+    app.receivePacket(exp('ACK,13'));
     expect(app.outcomes()).toEqual(['acked 2 late', 'unacked 1']);
 });
 
 test('where checksums collide, one ACK settles the oldest', async () => {
     await app.press('timerSet', 300);
     await app.press('markPrev');
-    app.hear(exp('ACK,53'));
+    app.receivePacket(exp('ACK,53'));
     expect(app.outcomes()).toEqual(['acked 1', 'unacked 1']);
 });
 
@@ -104,12 +104,12 @@ test.each([['mob', 'markNext'], ['pingPort', 'pingStbd']])('an unacknowledged %s
 describe('Kill Timer', () => {
     const TIMER_PACKET = exp('0,204,0.002');
 
-    beforeEach(() => app.hear(TIMER_PACKET));
+    beforeEach(() => app.receivePacket(TIMER_PACKET));
 
     test('clears the countdown when it is acknowledged', async () => {
         await app.press('timerKill');
         expect(app.instruments.readings.get(TIME_TO_GUN)).toBeDefined();
-        app.hear(exp('ACK,7A'));
+        app.receivePacket(exp('ACK,7A'));
         expect(app.instruments.readings.get(TIME_TO_GUN)).toBeUndefined();
     });
 
@@ -121,16 +121,16 @@ describe('Kill Timer', () => {
 
     test('clears a countdown that an in-flight packet restored', async () => {
         await app.press('timerKill');
-        app.hear(exp('ACK,7A') + TIMER_PACKET);
+        app.receivePacket(exp('ACK,7A') + TIMER_PACKET);
         await wait(2000);
         expect(app.instruments.readings.get(TIME_TO_GUN)).toBeUndefined();
     });
 
     test('keeps a countdown that is restarted afterwards', async () => {
         await app.press('timerKill');
-        app.hear(exp('ACK,7A'));
+        app.receivePacket(exp('ACK,7A'));
         await wait(1500);
-        app.hear(TIMER_PACKET);
+        app.receivePacket(TIMER_PACKET);
         await wait(1000);
         expect(app.instruments.readings.get(TIME_TO_GUN)).toBeDefined();
     });
@@ -139,9 +139,9 @@ describe('Kill Timer', () => {
 test('a host on its network answers for a broadcast target', async () => {
     app.dispatch(changeSettings({ targetIp: '127.0.0.255' }));
     await app.press('pingPort');
-    app.hear(exp('ACK,13'), { address: '127.0.1.2', port: 5000 });
+    app.receivePacket(exp('ACK,13'), { address: '127.0.1.2', port: 5000 });
     expect(app.outcomes()).toEqual(['unacked 1']);
-    app.hear(exp('ACK,13'));
+    app.receivePacket(exp('ACK,13'));
     expect(app.outcomes()).toEqual(['acked 1']);
 });
 

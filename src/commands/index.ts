@@ -1,9 +1,10 @@
 import { isUserChannel } from '@/channels/catalogue';
 import { TIME_TO_BURN, TIME_TO_GUN } from '@/channels/ids';
 import type Instruments from '@/instruments';
-import Intake from '@/live/intake';
-import { type HeardMessage, STALE_AFTER_MS } from '@/live/types';
-import type { Mark } from '@/protocols/expedition/messages';
+import { STALE_AFTER_MS } from '@/live/freshness';
+import type { ReceivedMessage } from '@/live/types';
+import { type Mark, readMessage } from '@/protocols/expedition/messages';
+import PacketDecoder from '@/protocols/PacketDecoder';
 import type { Endpoint, SocketService } from '@/services';
 import ObservableValue from '@/utility/ObservableValue';
 import Emitter, { combine, type Unsubscribe } from '@/utility/Emitter';
@@ -30,7 +31,7 @@ export default class Commander {
     private readonly socket: SocketService;
     private readonly instruments: Instruments;
     private readonly exchange: Exchange;
-    private readonly messages = new Emitter<HeardMessage>();
+    private readonly messages = new Emitter<ReceivedMessage>();
     private settings: CommandSettings = { target: null, ackEnabled: true, ackTimeoutMs: 0, demo: false, queriesEnabled: false };
     private deliveries: Delivery[] = [];
     private names = new NameQueries();
@@ -46,8 +47,11 @@ export default class Commander {
 
     /** Expedition may answer among the data or straight back to the command socket, so both are read. */
     start(): void {
-        const replies = new Intake('navigation', undefined, this.receive);
-        this.socket.onReply((datagram) => replies.receive(datagram));
+        const decoder = new PacketDecoder('navigation');
+        this.socket.onReply((packet) => decoder.decodePacket(packet).forEach((line) => {
+            const message = line.kind === 'message' && readMessage(line.fields);
+            if (message) this.receive({ ...message, address: packet.address });
+        }));
         this.instruments.messages.subscribe(this.receive);
         this.instruments.ticks.subscribe(this.tick);
     }
@@ -114,10 +118,10 @@ export default class Commander {
     /** Expedition stops sending a killed timer, so its readings are removed now, and again if only in-flight packets restored them. */
     private clearTimerReadings(): void {
         const { readings, clock } = this.instruments;
-        const inFlightUntil = clock.now() + IN_FLIGHT_MS;
-        TIMER_CHANNEL_IDS.forEach((id) => readings.forget(id));
+        readings.clear(TIMER_CHANNEL_IDS);
         after(2 * IN_FLIGHT_MS, () => {
-            TIMER_CHANNEL_IDS.filter((id) => !readings.getSince(id, inFlightUntil)).forEach((id) => readings.forget(id));
+            const isRestarted = readings.getFresh(TIME_TO_GUN, clock.now(), IN_FLIGHT_MS);
+            if (!isRestarted) readings.clear(TIMER_CHANNEL_IDS);
         });
     }
 
@@ -135,10 +139,10 @@ export default class Commander {
 
     private tick = (): void => {
         if (this.instruments.clock.now() - this.markHeardAt > STALE_AFTER_MS) this.activeMark.set(null);
-        this.askInBackground(() => this.names.next(this.instruments.readings.channelIds()));
+        this.askInBackground(() => this.names.next(this.instruments.readings.getChannelIds()));
     };
 
-    private receive = (message: HeardMessage): void => {
+    private receive = (message: ReceivedMessage): void => {
         this.exchange.receive(message);
         this.messages.emit(message);
 

@@ -21,7 +21,7 @@ describe('Next Mark', () => {
             const fate = text.startsWith('#M,NEXT') ? fates.shift() ?? 'done' : 'query';
             if (fate !== 'query' && fate !== 'lost') mark++;
             const answer = { query: ack(text) + activeMark(mark), done: ack(text) + activeMark(mark), ackOnly: ack(text) }[fate];
-            if (answer) setTimeout(() => app.hear(answer), 20);
+            if (answer) setTimeout(() => app.receivePacket(answer), 20);
         };
     }
 
@@ -75,25 +75,25 @@ describe('channel names', () => {
             if (id) app.socket.reply(ack(text) + exp(`S,CHANNELNAME,${id},${names[id]},`));
         };
         app.dispatch(noteChannels([{ id: 174, name: 'Ram' }]));
-        app.hear(exp('0,172,1,173,1,174,1'));
+        app.receivePacket(exp('0,172,1,173,1,174,1'));
         await wait(200_000);
         expect([172, 173, 174].map(label)).toEqual(['Jib Tack', 'User 1', 'Ram']);
         expect([app.lines().length, app.outcomes()]).toEqual([4, []]);
     });
 
     test('never confirm a command whose checksum they share, and wait while it does', async () => {
-        app.hear(exp('0,177,1,178,1'));
+        app.receivePacket(exp('0,177,1,178,1'));
         await wait(1000);
         expect(app.socket.sent.at(-1).text).toBe('#S,GETCHANNELNAME,177*53\r\n');
         await app.press('timerSet', 300);
-        app.hear(exp('ACK,53'));
+        app.receivePacket(exp('ACK,53'));
         await wait(1400);
         expect([app.outcomes(), app.lines().at(-1)]).toEqual([['unacked 1'], 'G,5.00']);
     });
 
     test('are not asked for without a subscription', async () => {
         app.dispatch(setEntitlement({ ...app.state().entitlement, active: false }));
-        app.hear(exp('0,172,1'));
+        app.receivePacket(exp('0,172,1'));
         await wait(5000);
         expect(app.lines()).toEqual([]);
     });

@@ -1,12 +1,20 @@
 import { useMemo } from 'react';
 import type { Channel } from '@/channels/types';
-import watchFigure, { type FigureOptions, type FigureView } from '@/live/figure';
+import createFigureQuery, { type FigureOptions, type FigureView } from '@/instruments/figure';
+import { NO_COMPARISON } from '@/instruments/figure/comparison';
 import { useAppSelector } from '@/store';
 import { selectUnits } from '@/store/settings/selectors';
 import useLive from './useLive';
+import useObservable from './useObservable';
+import useRuntime from './useRuntime';
 
-/** A channel's live value as it is to be shown. */
+/** A channel's live figure. While the app is paused it cannot update, so it is marked as stale. */
 export default function useFigure(channel: Channel, options?: FigureOptions): FigureView {
     const units = useAppSelector(selectUnits);
-    return useLive(useMemo(() => watchFigure(channel, units, options), [channel, units, options]));
+    const isVisible = useObservable(useRuntime().isVisible);
+    const figure = useLive(useMemo(
+        () => createFigureQuery(channel, units, options),
+        [channel, units, options],
+    ));
+    return isVisible ? figure : { ...figure, ...NO_COMPARISON, isStale: true };
 }

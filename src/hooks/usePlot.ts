@@ -1,27 +1,22 @@
-import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
-import Plot, { EMPTY_FRAME, type Frame, type PlotOptions } from '@/live/plot';
-import ObservableValue, { type Observable } from '@/utility/ObservableValue';
-import { combine } from '@/utility/Emitter';
-import sameFields from '@/utility/sameFields';
-import { InSightContext } from './useLive';
-import useObservable from './useObservable';
+import { useMemo } from 'react';
+import Plot, { type Frame, type PlotOptions } from '@/history/plot';
 import useRuntime from './useRuntime';
+import useView, { type ViewSource } from './useView';
 
-/** A graph's picture: new twice a second in the shortest window, and once in the others. `options` must keep its identity. */
+/** A graph's frame, redrawn once a second, or twice in the 1-minute window. Memoize `options`. */
 export default function usePlot(options: PlotOptions): Frame {
     const { history, ticks, clock } = useRuntime().instruments;
-    const isInSight = useContext(InSightContext);
-    const series = useSyncExternalStore(history.changes.subscribe, () => history.get(options.channel.id));
-    const plot = useMemo(() => series && new Plot(series, options), [series, options]);
-    const draw = useCallback(() => plot?.draw(clock.now()) ?? EMPTY_FRAME, [plot, clock]);
-    const ticksPerFrame = options.windowMin === 1 ? 1 : 2;
 
-    return useObservable(useMemo((): Observable<Frame> => {
-        const frame = new ObservableValue(draw(), sameFields);
-        let count = 0;
-        const redraw = (): void => {
-            if (isInSight && count++ % ticksPerFrame === 0) frame.set(draw());
+    return useView(useMemo((): ViewSource<Frame> => {
+        const plot = new Plot(history, options);
+        const ticksPerFrame = options.windowMin === 1 ? 1 : 2;
+        let tickCount = 0;
+        return {
+            read: () => plot.draw(clock.now()),
+            subscribe: (refresh) => ticks.subscribe(() => {
+                tickCount++;
+                if (tickCount % ticksPerFrame === 0) refresh();
+            }),
         };
-        return { get: frame.get, subscribe: (listener) => combine([frame.subscribe(listener), ticks.subscribe(redraw)]) };
-    }, [draw, ticks, ticksPerFrame, isInSight]));
+    }, [history, ticks, clock, options]));
 }

@@ -1,117 +1,122 @@
 import { TIME_TO_GUN } from '@/channels/ids';
-import type { ClockService, Datagram, Services, WifiService } from '@/services';
-import ObservableValue from '@/utility/ObservableValue';
-import Emitter, { combine, type Unsubscribe } from '@/utility/Emitter';
-import { every } from '@/utility/timers';
-import Demo from '@/live/demo';
-import History from '@/live/history';
-import Intake from '@/live/intake';
-import LinkMonitor, { describePortError } from '@/live/link/LinkMonitor';
-import Ports from '@/live/link/Ports';
-import Countdown from '@/live/race/Countdown';
-import PhaseTracker from '@/live/race/PhaseTracker';
+import History from '@/history';
 import Readings from '@/live/Readings';
-import type { HeardMessage, LiveSettings } from '@/live/types';
+import type { ReceivedMessage } from '@/live/types';
+import Countdown from '@/race/Countdown';
+import PhaseTracker from '@/race/PhaseTracker';
+import type { ClockService, Services, WifiService } from '@/services';
+import SourcePool from '@/sources/SourcePool';
+import Emitter, { combine, type Unsubscribe } from '@/utility/Emitter';
+import { containErrors } from '@/utility/errors';
+import { every } from '@/utility/timers';
+import createBackfill from './createBackfill';
+import Link, { type Receivers } from './Link';
+import Receiver from './Receiver';
+import type { InstrumentSettings } from './types';
 
-const TICK_MS = 500;
-const COUNTDOWN_MS = 50;
-const WIFI_POLL_MS = 2000;
+const TICK_INTERVAL_MS = 500;
+const COUNTDOWN_INTERVAL_MS = 50;
+const WIFI_POLL_INTERVAL_MS = 2000;
 
-/** Everything that the boat is saying now. None of it is saved, and none passes through the store. */
+/** A change to any of these may mean another boat, so it clears the readings and the history. */
+const SOURCE_SETTINGS = ['sourceType', 'listenPort', 'demo'] as const;
+
+/** The boat's live data. None of it is stored, and none passes through Redux. */
 export default class Instruments {
     readonly clock: ClockService;
-    readonly ports: Ports;
+    readonly sources: SourcePool;
     readonly readings = new Readings();
     readonly history = new History(this.readings);
     readonly countdown = new Countdown(this.readings);
     readonly race = new PhaseTracker();
-    readonly link = new LinkMonitor();
-    readonly messages = new Emitter<HeardMessage>();
+    readonly link = new Link();
+    readonly messages = new Emitter<ReceivedMessage>();
     /** Twice a second, for whatever changes with time alone. */
     readonly ticks = new Emitter();
-    /** The address that data last came from. */
-    readonly dataFrom = new ObservableValue<string | null>(null);
 
     private readonly wifi: WifiService;
-    private settings: LiveSettings | null = null;
-    private intake = new Intake('navigation');
-    private stopListening?: Unsubscribe;
-    private stopDemo?: Unsubscribe;
+    private settings: InstrumentSettings | null = null;
+    private receivers: Receivers | null = null;
 
-    constructor({ socket, wifi, clock }: Pick<Services, 'socket' | 'wifi' | 'clock'>) {
-        this.clock = clock;
-        this.wifi = wifi;
-        this.ports = new Ports(socket);
+    constructor(services: Services) {
+        this.clock = services.clock;
+        this.wifi = services.wifi;
+        this.sources = new SourcePool(services);
+        this.ticks.subscribe(this.updateLink);
+        this.ticks.subscribe(() => this.race.updatePhase(this.readings, this.clock.now()));
     }
 
-    /** Starts watching the link. The result stops that, the listener and Demo. */
-    start(): Unsubscribe {
+    start(): void {
         this.pollWifi();
-        return combine([every(TICK_MS, this.tick), every(WIFI_POLL_MS, this.pollWifi), () => {
-            this.stopListening?.();
-            this.stopDemo?.();
-            this.settings = null;
-        }]);
+        every(WIFI_POLL_INTERVAL_MS, this.pollWifi);
+        every(TICK_INTERVAL_MS, () => this.ticks.emit());
     }
 
-    configure(settings: LiveSettings): void {
-        const before = this.settings;
-        const { sourceType, listenPort, demo, north } = settings;
-        const isNewSource = sourceType !== before?.sourceType || demo !== before.demo;
-        const isNewPort = listenPort !== before?.listenPort;
+    configure(settings: InstrumentSettings): void {
+        const isNewSource = SOURCE_SETTINGS.some((key) => settings[key] !== this.settings?.[key]);
         this.settings = settings;
+        this.readings.setNorth(settings.north);
+        if (isNewSource || !this.receivers) this.receivers = this.replaceReceivers(settings);
 
-        if (north !== before?.north) this.readings.setNorth(north);
-        if (!isNewSource && !isNewPort) return;
+        const { boatSelector } = this.receivers.network.pipeline.processor;
+        boatSelector.preferredAddress = settings.preferredAddress;
+        this.updateLink();
+    }
 
-        // Another port may be another boat. During Demo real packets are still read, but into readings nobody sees.
-        this.stopDemo?.();
+    /** Notifies when a channel's figure may have changed, which for the timer is between packets. */
+    subscribeToChannel(channelId: number, listener: () => void): Unsubscribe {
+        const unsubscribe = this.readings.subscribe(channelId, listener);
+        if (channelId !== TIME_TO_GUN) return unsubscribe;
+        return combine([unsubscribe, every(COUNTDOWN_INTERVAL_MS, listener)]);
+    }
+
+    private replaceReceivers(settings: InstrumentSettings): Receivers {
+        // The new receivers subscribe first, so that a source in use by both stays open.
+        const receivers = this.createReceivers(settings);
+        this.receivers?.network.close();
+        this.receivers?.displayed.close();
+
+        const { pipeline, subscription } = receivers.displayed;
+        const resetDerivedState = (): void => {
+            this.race.setPhase(null);
+            this.history.reset(createBackfill(subscription.source, pipeline.decoder.sourceType));
+        };
         this.readings.clear();
-        this.race.enter(null);
-        this.link.reset();
-        this.intake = new Intake(sourceType, demo ? new Readings() : this.readings, (message) => this.messages.emit(message));
-        this.stopDemo = demo ? new Demo(this.readings, this.clock).start(this.history) : undefined;
-        if (isNewPort) this.listen(listenPort);
-        this.tick();
+        resetDerivedState();
+        pipeline.processor.boatChanged.subscribe(resetDerivedState);
+
+        const { messages } = receivers.network.pipeline.processor;
+        messages.subscribe((message) => this.messages.emit(message));
+        return receivers;
     }
 
-    /** Calls back whenever a channel's figure may have changed, which for the countdown is also between packets. */
-    watch(channelId: number, listener: () => void): Unsubscribe {
-        const stop = this.readings.subscribe(channelId, listener);
-        return channelId === TIME_TO_GUN ? combine([stop, every(COUNTDOWN_MS, listener)]) : stop;
-    }
-
-    /** Brings everything that depends on the time up to date. Call it on waking, too. */
-    tick = (): void => {
-        const now = this.clock.now();
-        this.reviewLink(now);
-        this.race.review(this.readings, now);
-        this.ticks.emit();
-    };
-
-    private listen(port: number): void {
-        this.stopListening?.();
-        this.link.portProblem = null;
-        this.stopListening = this.ports.listen(port, this.receive, (error) => {
-            this.link.portProblem = error && describePortError(error, port, this.intake.sourceType);
-            this.reviewLink(this.clock.now());
+    /** During Demo the network is still decoded, into readings that are not displayed. */
+    private createReceivers({ sourceType, listenPort, demo }: InstrumentSettings): Receivers {
+        const options = {
+            pool: this.sources,
+            readings: this.readings,
+            isWifiConnected: () => this.link.isWifiConnected,
+            onLinkChange: this.updateLink,
+        };
+        const network = new Receiver({
+            ...options,
+            config: { kind: 'udp', port: listenPort },
+            sourceType,
+            readings: demo ? new Readings() : this.readings,
         });
+        const displayed = demo
+            ? new Receiver({ ...options, config: { kind: 'demo' }, sourceType: 'navigation' })
+            : network;
+        return { network, displayed };
     }
 
-    private receive = (datagram: Datagram): void => {
-        const isNews = this.link.countPacket(datagram.at);
-        this.intake.receive(datagram);
-        if (isNews) this.reviewLink(this.clock.now());
+    private updateLink = (): void => {
+        if (this.receivers) this.link.updateStatus(this.receivers, this.clock.now());
     };
-
-    private reviewLink(now: number): void {
-        this.link.review(now, this.intake, this.settings?.demo ?? false);
-        this.dataFrom.set(this.intake.dataFrom);
-    }
 
     private pollWifi = async (): Promise<void> => {
-        // When the phone cannot say, the status does not blame the Wi-Fi.
-        this.link.reportWifi(await this.wifi.isConnected().catch(() => true));
-        this.reviewLink(this.clock.now());
+        // If Android gives no answer, the status does not report a Wi-Fi fault.
+        this.link.isWifiConnected = await this.wifi.isConnected().catch(() => true);
+        containErrors(this.updateLink);
     };
 }

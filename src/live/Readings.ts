@@ -1,112 +1,133 @@
-import { changeNorth, wrap180, wrap360 } from '@/channels/angles';
-import { getChannel, MAX_CHANNELS } from '@/channels/catalogue';
+import { MAX_CHANNELS } from '@/channels/catalogue';
 import { MAG_VAR } from '@/channels/ids';
-import type { ChannelKind, North, Reading } from '@/channels/types';
+import type { North } from '@/channels/types';
 import Emitter, { type Unsubscribe } from '@/utility/Emitter';
+import convertNorth from './convertNorth';
+import { isFresh } from './freshness';
+import type { Reading } from './types';
 
-/** `north`: the same value, measured from another north. */
-export type Change = 'value' | 'north' | 'cleared';
-
-interface Slot extends Reading {
-    value: number;
-    at: number;
-    arrivedAt: number;
-    north: North | null;
-    text: string | null;
-    kind: ChannelKind;
-    /** A bearing as it was sent, NaN where it was not. */
-    true: number;
-    magnetic: number;
+interface PendingChanges {
+    samples: Reading[];
+    changedIds: Set<number>;
+    addedIds: number[];
 }
 
-/** The latest value of every channel. Bearings are given in the chosen north wherever that is possible. */
+function createPendingChanges(): PendingChanges {
+    return { samples: [], changedIds: new Set(), addedIds: [] };
+}
+
+/**
+ * The latest reading of every channel, with bearings in the display north where the variation is
+ * known. Changes are published together by `commit`, so no subscriber sees half a packet.
+ */
 export default class Readings {
-    /** Channels that get their first value. */
-    readonly sightings = new Emitter<number>();
-    /** Degrees east, or null while unknown. It changes too slowly to go stale. */
-    variation: number | null = null;
+    /** Every reading that was set since the previous commit, in order. */
+    readonly samples = new Emitter<readonly Reading[]>();
+    readonly channelAdded = new Emitter<number>();
 
-    private readonly slots = new Map<number, Slot>();
-    private readonly watchers = new Map<number, Emitter<Change>>();
+    private readonly latest = new Map<number, Reading>();
+    /** Each bearing before conversion, for when the north or the variation changes. */
+    private readonly originalBearings = new Map<number, Reading>();
+    private readonly subscribers = new Map<number, Emitter>();
     private north: North = 'magnetic';
+    private pending = createPendingChanges();
 
-    /** Read the result at once: the next value reuses it. */
-    get(id: number): Reading | undefined {
-        return this.slots.get(id);
+    get(channelId: number): Reading | undefined {
+        return this.latest.get(channelId);
     }
 
-    /** The reading, unless it dates from before `since`. */
-    getSince(id: number, since: number): Reading | undefined {
-        const slot = this.slots.get(id);
-        return slot && slot.at >= since ? slot : undefined;
+    /** The reading, unless it is invalidated or older than `maxAgeMs`. */
+    getFresh(channelId: number, now: number, maxAgeMs?: number): Reading | undefined {
+        const reading = this.latest.get(channelId);
+        return reading && isFresh(reading, now, maxAgeMs) ? reading : undefined;
     }
 
-    channelIds(): number[] {
-        return [...this.slots.keys()];
+    getChannelIds(): number[] {
+        return [...this.latest.keys()];
     }
 
-    subscribe(id: number, listener: (change: Change) => void): Unsubscribe {
-        const watchers = this.watchers.get(id) ?? new Emitter<Change>();
-        this.watchers.set(id, watchers);
-        return watchers.subscribe(listener);
+    getNorth(): North {
+        return this.north;
     }
 
-    /** Takes a value as a batch holds it. False if there is no room for another channel. */
-    set(id: number, value: number, magnetic: number, at: number, arrivedAt: number, text: string | null = null): boolean {
-        const known = this.slots.get(id);
-        const slot = known ?? this.open(id);
-        if (!slot) return false;
-
-        slot.at = at;
-        slot.arrivedAt = arrivedAt;
-        slot.text = text;
-        if (slot.kind === 'bearing') {
-            slot.true = value;
-            slot.magnetic = magnetic;
-            this.orient(slot);
-        } else {
-            slot.value = slot.kind === 'windAngle' ? wrap180(value) : value;
-        }
-        if (id === MAG_VAR && value !== this.variation) {
-            this.variation = value;
-            this.setNorth(this.north);
-        }
-        this.watchers.get(id)?.emit('value');
-        if (!known) this.sightings.emit(id);
-        return true;
+    /** Degrees east, or null if unknown. It changes too slowly to become stale. */
+    getVariation(): number | null {
+        return this.latest.get(MAG_VAR)?.value ?? null;
     }
 
+    hasCapacityFor(channelId: number): boolean {
+        return this.latest.size < MAX_CHANNELS || this.latest.has(channelId);
+    }
+
+    /** The channels that have changed since the previous commit. */
+    getChangedIds(): ReadonlySet<number> {
+        return this.pending.changedIds;
+    }
+
+    subscribe(channelId: number, listener: () => void): Unsubscribe {
+        const emitter = this.subscribers.get(channelId) ?? new Emitter();
+        this.subscribers.set(channelId, emitter);
+        return emitter.subscribe(listener);
+    }
+
+    /** A provisional reading is shown, but is not published as a sample. */
+    set(original: Reading, isProvisional: boolean = false): void {
+        const { channelId } = original;
+        const previous = this.latest.get(channelId);
+        const reading = this.store(original);
+
+        if (!isProvisional) this.pending.samples.push(reading);
+        if (!previous) this.pending.addedIds.push(channelId);
+        if (channelId === MAG_VAR && reading.value !== previous?.value) this.convertBearings();
+    }
+
+    invalidate(channelId: number): void {
+        const original = this.originalBearings.get(channelId) ?? this.latest.get(channelId);
+        if (original && !original.isInvalidated) this.store({ ...original, isInvalidated: true });
+    }
+
+    remove(channelId: number): void {
+        this.originalBearings.delete(channelId);
+        if (this.latest.delete(channelId)) this.pending.changedIds.add(channelId);
+    }
+
+    commit(): void {
+        const { samples, changedIds, addedIds } = this.pending;
+        if (changedIds.size === 0) return;
+        this.pending = createPendingChanges();
+
+        this.samples.emit(samples);
+        for (const channelId of changedIds) this.subscribers.get(channelId)?.emit();
+        for (const channelId of addedIds) this.channelAdded.emit(channelId);
+    }
+
+    /** Removes the readings of `channelIds`, and commits. */
+    clear(channelIds: readonly number[] = this.getChannelIds()): void {
+        channelIds.forEach((channelId) => this.remove(channelId));
+        this.commit();
+    }
+
+    /** Sets the display north, and commits. */
     setNorth(north: North): void {
+        if (north === this.north) return;
         this.north = north;
-        this.slots.forEach((slot, id) => {
-            if (slot.kind !== 'bearing') return;
-            this.orient(slot);
-            this.watchers.get(id)?.emit('north');
-        });
+        this.convertBearings();
+        this.commit();
     }
 
-    forget(id: number): void {
-        if (this.slots.delete(id)) this.watchers.get(id)?.emit('cleared');
+    private convertBearings(): void {
+        this.originalBearings.forEach((original) => this.store(original));
     }
 
-    clear(): void {
-        this.variation = null;
-        this.channelIds().forEach((id) => this.forget(id));
-    }
-
-    private open(id: number): Slot | null {
-        if (this.slots.size >= MAX_CHANNELS) return null;
-        const { kind } = getChannel(id);
-        const slot: Slot = { value: NaN, at: NaN, arrivedAt: NaN, north: null, text: null, kind, true: NaN, magnetic: NaN };
-        this.slots.set(id, slot);
-        return slot;
-    }
-
-    private orient(slot: Slot): void {
-        const { north, variation } = this;
-        const other = north === 'true' ? 'magnetic' : 'true';
-        const sentIn = Number.isNaN(slot[north]) ? other : north;
-        slot.north = variation === null ? sentIn : north;
-        slot.value = wrap360(changeNorth(slot[sentIn], sentIn, slot.north, variation ?? 0));
+    private store(original: Reading): Reading {
+        const { channelId } = original;
+        let reading = original;
+        if (original.north !== null) {
+            this.originalBearings.set(channelId, original);
+            reading = convertNorth(original, this.north, this.getVariation());
+        }
+        this.latest.set(channelId, reading);
+        this.pending.changedIds.add(channelId);
+        return reading;
     }
 }

@@ -1,40 +1,41 @@
-import type { North } from '@/channels/types';
+import type { ChannelValue } from '@/protocols/DataLine';
 import type { Message } from '@/protocols/expedition/messages';
 import type { SourceType } from '@/protocols/types';
 import type { SocketFault } from '@/services';
-import type History from './history';
-import type Countdown from './race/Countdown';
-import type Readings from './Readings';
 
-/** A value older than this is shown grey, and a link this silent is lost. */
-export const STALE_AFTER_MS = 10_000;
-
-/** A source silent for longer gives way to another, is no input for a derived value, and breaks a graph's line. */
-export const SILENT_AFTER_MS = 5000;
-
-/** A link or a countdown this silent is shown as late. */
-export const LATE_AFTER_MS = 2000;
-
-/** Demo's updates a second. */
-export const DEMO_RATE = 2;
-
-export interface LiveSettings {
-    sourceType: SourceType;
-    listenPort: number;
-    demo: boolean;
-    north: North;
+interface OriginBase {
+    /** Identifies the source among those of one channel. */
+    readonly id: string;
+    /** Lower is better. Every sensor is better than every calculation. */
+    readonly priority: number;
 }
 
-export interface LiveData {
-    readings: Readings;
-    history: History;
-    countdown: Countdown;
+export interface SensorOrigin extends OriginBase {
+    readonly kind: 'sensor';
+    readonly address: string;
+    /** The talker and sentence, such as "GPRMC". Empty for Expedition. */
+    readonly sentence: string;
 }
 
-/** Something to show that follows from some channels and the time. */
-export interface Watch<View> {
-    channelIds: readonly number[];
-    read(live: LiveData, now: number): View;
+/** An `estimate` is a calculation in which GPS replaces a missing log or compass. */
+export interface CalculationOrigin extends OriginBase {
+    readonly kind: 'calculation' | 'estimate';
+    readonly inputIds: readonly number[];
+}
+
+export type Origin = SensorOrigin | CalculationOrigin;
+
+/** One value of one channel. Times are on the timeline of `ClockService.now`. */
+export interface Reading extends ChannelValue {
+    /** A sail's name; null for numbers. */
+    readonly text: string | null;
+    /** When it was measured. A calculated value is as old as its oldest input. */
+    readonly at: number;
+    /** When the packet that produced it arrived. */
+    readonly arrivedAt: number;
+    readonly origin: Origin;
+    /** Whether its source has since reported no bottom or no fix. */
+    readonly isInvalidated: boolean;
 }
 
 export interface PortProblem {
@@ -61,8 +62,9 @@ export interface LinkStatus {
     onWifi: boolean;
     packetsPerSecond: number;
     /** The error counter. */
-    dropped: number;
+    droppedCount: number;
+    /** The exceptions that the app has contained. */
+    exceptionCount: number;
 }
 
-/** A message, and the address it came from. */
-export type HeardMessage = Message & { address: string };
+export type ReceivedMessage = Message & { address: string };

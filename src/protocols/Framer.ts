@@ -1,52 +1,73 @@
 export const MAX_LINE_LENGTH = 16 * 1024;
 
-/** The rest of a cut line follows at once. Anything later belongs to another line. */
-const TAIL_LIFE_MS = 5000;
+/** Text that arrives later than this does not continue a partial line. */
+const PARTIAL_LINE_TIMEOUT_MS = 5000;
 
 const LINE_END = /[\r\n\0]+/;
-const ENDS_IN_CHECKSUM = /\*X?[0-9A-F]{2}$/i;
-const LINE_STARTS = '$!#';
+const CHECKSUM_SUFFIX = /\*X?[0-9A-F]{2}$/i;
+const START_CHARACTERS = '$!#';
 
-function isFinished(tail: string): boolean {
-    const isOpenTagBlock = tail[0] === '\\' && tail.indexOf('\\', 1) < 0;
-    return !isOpenTagBlock && ENDS_IN_CHECKSUM.test(tail.trimEnd().slice(-4));
+export interface FramedText {
+    /** The completed lines, some of which may be empty. An overlong line appears once. */
+    lines: string[];
+    /** Whether an earlier partial line was discarded because its end was lost. */
+    hasLostLine: boolean;
 }
 
-/** Cuts one sender's datagrams into lines. Bridges cut anywhere, so an unfinished tail waits for the next one. */
+export function startsNewLine(text: string): boolean {
+    return START_CHARACTERS.includes(text[0]);
+}
+
+function endsInChecksum(text: string): boolean {
+    const isOpenTagBlock = text[0] === '\\' && text.indexOf('\\', 1) < 0;
+    return !isOpenTagBlock && CHECKSUM_SUFFIX.test(text.trimEnd().slice(-4));
+}
+
+/** Splits one stream of packets into lines. A packet may end anywhere in a line. */
 export default class Framer {
-    private tail = '';
-    private tailAt = 0;
+    private partialLine = '';
+    private lastReceivedAt = 0;
+    /** Whether the rest of an overlong line is being discarded. */
     private isSkipping = false;
+    /** Without line ends, a line without a checksum is completed by the start of the next. */
+    private usesLineEnds = false;
 
-    /** The lines that this datagram completes, some of them empty. A line over the limit comes out once, cut short. */
-    push(text: string, at: number): string[] {
-        if (text === '') return [];
-        const lines = text.split(LINE_END);
-        if (this.tail !== '' || this.isSkipping) this.joinTail(lines, at);
+    splitLines(text: string, at: number): FramedText {
+        if (text === '') return { lines: [], hasLostLine: false };
 
-        const last = lines[lines.length - 1];
-        if (last === '') {
-            lines.pop();
-        } else if (!isFinished(last)) {
-            this.isSkipping = last.length > MAX_LINE_LENGTH;
-            this.tailAt = at;
-            if (!this.isSkipping) this.tail = lines.pop() ?? '';
+        const framed = { lines: text.split(LINE_END), hasLostLine: false };
+        if (framed.lines.length > 1) this.usesLineEnds = true;
+        if (this.partialLine !== '' || this.isSkipping) this.resolvePartialLine(framed, at);
+        this.lastReceivedAt = at;
+
+        const lastLine = framed.lines[framed.lines.length - 1];
+        if (lastLine.length > MAX_LINE_LENGTH) {
+            this.isSkipping = true;
+        } else if (lastLine === '' || !endsInChecksum(lastLine)) {
+            this.partialLine = lastLine;
+            framed.lines.pop();
         }
-        return lines;
+        return framed;
     }
 
-    private joinTail(lines: string[], at: number): void {
-        const startsAfresh = LINE_STARTS.includes(lines[0][0]) && !this.tail.endsWith('\\');
-        if (startsAfresh || at - this.tailAt > TAIL_LIFE_MS) {
-            lines.unshift(this.tail);
-            this.isSkipping = false;
-        } else if (this.isSkipping) {
-            lines[0] = '';
-            this.tailAt = at;
-            this.isSkipping = lines.length === 1;
+    private resolvePartialLine(framed: FramedText, at: number): void {
+        const { lines } = framed;
+        const { partialLine } = this;
+        this.partialLine = '';
+
+        const hasExpired = at - this.lastReceivedAt > PARTIAL_LINE_TIMEOUT_MS;
+        const followsTagBlock = partialLine.endsWith('\\');
+        const isContinued = !hasExpired && (followsTagBlock || !startsNewLine(lines[0]));
+
+        if (this.isSkipping) {
+            this.isSkipping = isContinued && lines.length === 1;
+            if (isContinued) lines[0] = '';
+        } else if (isContinued) {
+            lines[0] = partialLine + lines[0];
+        } else if (hasExpired || this.usesLineEnds) {
+            framed.hasLostLine = partialLine.trim() !== '';
         } else {
-            lines[0] = this.tail + lines[0];
+            lines.unshift(partialLine);
         }
-        this.tail = '';
     }
 }

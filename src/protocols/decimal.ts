@@ -1,7 +1,9 @@
-// Padding in front is harmless. A space behind is refused: it is one flipped bit away from a final zero.
-const DECIMAL = /^ *[-+]?(?:\d{1,30}(?:\.\d*)?|\.\d+)$/;
+export const DECIMAL_PATTERN = '[-+]?(?:\\d{1,30}(?:\\.\\d*)?|\\.\\d+)';
 
-/** The number, or NaN unless the text is wholly a decimal number. */
-export default function parseDecimal(text: string): number {
-    return DECIMAL.test(text) ? +text : NaN;
+// A trailing space is rejected, because it is one flipped bit away from a trailing zero.
+const PADDED_DECIMAL = new RegExp(`^ *${DECIMAL_PATTERN}$`);
+
+/** The number in `text`, or null unless the whole of `text` is a decimal number. */
+export default function parseDecimal(text: string): number | null {
+    return PADDED_DECIMAL.test(text) ? Number(text) : null;
 }

@@ -1,7 +1,12 @@
-import decodeExpedition from './expedition';
-import decodeNmea from './nmea';
-import type { Decoded, SourceType } from './types';
+import ExpeditionDecoder from './expedition';
+import NmeaDecoder from './nmea';
+import type { LineDecoder, SourceType } from './types';
 
-export const DECODERS: Record<SourceType, (line: string) => Decoded> = { navigation: decodeExpedition, nmea: decodeNmea };
+export const OTHER_SOURCE: Record<SourceType, SourceType> = {
+    navigation: 'nmea',
+    nmea: 'navigation',
+};
 
-export const OTHER_SOURCE: Record<SourceType, SourceType> = { navigation: 'nmea', nmea: 'navigation' };
+export function createLineDecoder(sourceType: SourceType): LineDecoder {
+    return sourceType === 'nmea' ? new NmeaDecoder() : new ExpeditionDecoder();
+}

@@ -1,4 +1,4 @@
-import type Batch from './Batch';
+import type DataLine from './DataLine';
 
 /** `navigation` is Expedition's format, whoever sends it. */
 export const SOURCE_TYPES = ['navigation', 'nmea'] as const;
@@ -6,8 +6,19 @@ export type SourceType = typeof SOURCE_TYPES[number];
 
 export const DEFAULT_PORTS: Record<SourceType, number> = { navigation: 5001, nmea: 10110 };
 
-export const DROP_CAUSES = ['noChecksum', 'badChecksum', 'malformed', 'otherFormat', 'overLimit'] as const;
+export const DROP_CAUSES = [
+    'noChecksum', 'badChecksum', 'malformed', 'otherFormat', 'overLimit',
+] as const;
 export type DropCause = typeof DROP_CAUSES[number];
 
-/** What a line turned out to be. `ignored` is a good line of a kind we don't use. */
-export type Decoded = Batch | { verdict: 'message'; fields: string[] } | { verdict: 'ignored' | DropCause };
+export type DecodedLine =
+    | DataLine
+    | { kind: 'message'; fields: string[] }
+    /** A valid line of a type that the app does not use. */
+    | { kind: 'ignored' }
+    | { kind: 'dropped'; cause: DropCause };
+
+/** Decodes the lines of one sender. */
+export interface LineDecoder {
+    decodeLine(line: string): DecodedLine;
+}

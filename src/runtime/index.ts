@@ -3,6 +3,7 @@ import Commander from '@/commands';
 import Instruments from '@/instruments';
 import type { Services } from '@/services';
 import { createAppStore } from '@/store';
+import FrameScheduler from '@/utility/FrameScheduler';
 import ObservableValue from '@/utility/ObservableValue';
 import startRuntime from './startRuntime';
 import type { Runtime } from './types';
@@ -20,6 +21,7 @@ export default function createRuntime(services: Services): Runtime {
         commander,
         store,
         persistor: persistStore(store, null, () => startRuntime(runtime)),
+        frameScheduler: new FrameScheduler(),
         isVisible: new ObservableValue(true),
     };
     services.system.onForegroundChange((inForeground) => runtime.isVisible.set(inForeground));

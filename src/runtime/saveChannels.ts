@@ -5,7 +5,7 @@ import type { Runtime } from './types';
 export default function saveChannels({ store, instruments, commander }: Runtime): void {
     const addedIds = new Set<number>();
 
-    instruments.readings.sightings.subscribe((channelId) => {
+    instruments.readings.channelAdded.subscribe((channelId) => {
         if (!store.getState().settings.demo) addedIds.add(channelId);
     });
     instruments.ticks.subscribe(() => {

@@ -1,7 +1,7 @@
 import type { Entitlement } from '@/services';
 import { setEntitlement } from '@/store/entitlement';
 import { selectRecordedChannels } from '@/store/entitlement/selectors';
-import { selectCommandSettings, selectSettings } from '@/store/settings/selectors';
+import { selectCommandSettings, selectInstrumentSettings } from '@/store/settings/selectors';
 import followRace from './followRace';
 import observeStore from './observeStore';
 import saveChannels from './saveChannels';
@@ -19,7 +19,7 @@ function syncEntitlement({ store, services }: Runtime): void {
 function observeLifecycle({ services, instruments, commander, persistor }: Runtime): void {
     services.system.onForegroundChange((inForeground) => {
         if (inForeground) {
-            instruments.tick();
+            instruments.ticks.emit();
             return;
         }
         commander.interrupt();
@@ -36,12 +36,12 @@ export default function startRuntime(runtime: Runtime): void {
     followRace(runtime);
     observeLifecycle(runtime);
 
-    observeStore(store, selectRecordedChannels, ({ graphed, damped }) => {
-        instruments.history.keep(graphed, damped);
+    observeStore(store, selectRecordedChannels, (channels) => {
+        instruments.history.setRecordedChannels(channels);
     });
     // The commander must see Demo first, or it would query the real boat for Demo's channels.
     observeStore(store, selectCommandSettings, (settings) => commander.configure(settings));
-    observeStore(store, selectSettings, (settings) => instruments.configure(settings));
+    observeStore(store, selectInstrumentSettings, (settings) => instruments.configure(settings));
 
     instruments.start();
     commander.start();

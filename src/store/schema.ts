@@ -9,7 +9,7 @@ export function wholeNumber({ min, max }: Limits): v.GenericSchema<number> {
     return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
 
-export const ChannelIdSchema = wholeNumber({ min: 0, max: 999_999_999 });
+export const ChannelIdSchema = wholeNumber({ min: 0, max: Number.MAX_SAFE_INTEGER });
 
 /** The state of an entity adapter, in which every id has its entity. */
 export function entities<Entity extends { id: string | number }>(

@@ -19,40 +19,40 @@ const BUTTONS = {
     'Prev Mark': '#M,PREV*53',
 };
 
-test('every button is in view on a small phone and sends its own bytes', async ({ sailor, page, boat }) => {
+test('every button is in view on a small phone and sends its own bytes', async ({ app, page, boat }) => {
     await page.setViewportSize({ width: 360, height: 640 });
     boat.answer = (text) => [ack(text)];
-    await sailor.launch({ subscribed: true, settings: boat.target });
-    await sailor.tap('Commands');
+    await app.launch({ subscribed: true, settings: boat.target });
+    await app.tap('Commands');
     for (const name of [...Object.keys(BUTTONS), 'Custom', MOB]) {
-        await expect(sailor.button(name)).toBeInViewport({ ratio: 0.99 });
-        expect((await sailor.button(name).boundingBox()).height).toBeGreaterThanOrEqual(60);
+        await expect(app.button(name)).toBeInViewport({ ratio: 0.99 });
+        expect((await app.button(name).boundingBox()).height).toBeGreaterThanOrEqual(60);
     }
-    await sailor.tap(...Object.keys(BUTTONS), 'Custom');
-    await sailor.type('Time to the gun', '0:05');
-    await expect(sailor.text('The timer runs from 0:10 to 60:00.')).toBeVisible();
-    await sailor.type('Time to the gun', ' 2:30 ');
+    await app.tap(...Object.keys(BUTTONS), 'Custom');
+    await app.type('Time to the gun', '0:05');
+    await expect(app.text('The timer runs from 0:10 to 60:00.')).toBeVisible();
+    await app.type('Time to the gun', ' 2:30 ');
     await expect.poll(boat.commands).toEqual([...Object.values(BUTTONS), '#G,2.50*51'].map((line) => `${line}\r\n`));
     await expect(page.getByRole('status')).toHaveText('Set Timer 2:30: Acknowledged');
 });
 
-test('an unanswered timer is retried once and fails, and its row resends it after a restart', async ({ sailor, page, boat }) => {
+test('an unanswered timer is retried once and fails, and its row resends it after a restart', async ({ app, page, boat }) => {
     const row = page.getByTestId('history-row');
-    await sailor.launch({ subscribed: true, settings: boat.target });
-    await sailor.tap('Commands');
-    await sailor.button('Set Timer 5:00').dblclick();
-    await sailor.tap('History');
+    await app.launch({ subscribed: true, settings: boat.target });
+    await app.tap('Commands');
+    await app.button('Set Timer 5:00').dblclick();
+    await app.tap('History');
     await expect(row).toHaveText(/Set Timer 5:00\d\d:\d\d:\d\d · 2 attempts.*failed/s);
     expect(boat.commands()).toEqual(['#G,5.00*53\r\n', expect.stringMatching(/^#G,4\.9[678]\*/)]);
 
     boat.answer = (text) => [ack(text)];
-    await sailor.restart();
-    await sailor.tap('Commands', 'History');
+    await app.restart();
+    await app.tap('Commands', 'History');
     await row.tap();
     await expect(row).toHaveText(/3 attempts.*acked/);
     expect(boat.commands()[2]).toBe('#G,5.00*53\r\n');
-    await sailor.tap('Clear', 'Clear');
-    await expect(sailor.text('No commands yet')).toBeVisible();
+    await app.tap('Clear', 'Clear');
+    await expect(app.text('No commands yet')).toBeVisible();
 });
 
 test.describe('a bounced tap', () => {
@@ -62,97 +62,97 @@ test.describe('a bounced tap', () => {
         await page.waitForTimeout(300);
     }
 
-    test('that closes a dialog does not send the command under it', async ({ sailor, page, boat }) => {
+    test('that closes a dialog does not send the command under it', async ({ app, page, boat }) => {
         await page.setViewportSize({ width: 360, height: 640 });
-        await sailor.launch({ subscribed: true, settings: boat.target });
-        await sailor.tap('Commands', 'Custom');
-        await tapTwice(page, sailor.button('Cancel'));
+        await app.launch({ subscribed: true, settings: boat.target });
+        await app.tap('Commands', 'Custom');
+        await tapTwice(page, app.button('Cancel'));
         expect(boat.commands()).toEqual([]);
     });
 
-    test('that opens Commands does not send the command under it', async ({ sailor, page, boat }) => {
+    test('that opens Commands does not send the command under it', async ({ app, page, boat }) => {
         await page.setViewportSize({ width: 915, height: 412 });
-        await sailor.launch({ subscribed: true, settings: boat.target });
-        await tapTwice(page, sailor.button('Commands'));
+        await app.launch({ subscribed: true, settings: boat.target });
+        await tapTwice(page, app.button('Commands'));
         expect(boat.commands()).toEqual([]);
     });
 });
 
-test('Commands shows the DEMO badge in Demo', async ({ sailor }) => {
-    await sailor.launch({ subscribed: true, settings: { demo: true } });
-    await sailor.tap('Commands');
-    await expect(sailor.text(/^DEMO$/)).toBeVisible();
+test('Commands shows the DEMO badge in Demo', async ({ app }) => {
+    await app.launch({ subscribed: true, settings: { demo: true } });
+    await app.tap('Commands');
+    await expect(app.text(/^DEMO$/)).toBeVisible();
 });
 
-test('with an NMEA source the screen is disabled and says why', async ({ sailor }) => {
-    await sailor.launch({ subscribed: true, settings: { sourceType: 'nmea' } });
-    await sailor.tap('Commands');
-    await expect(sailor.text('Commands need the navigation software')).toBeVisible();
-    for (const name of [...Object.keys(BUTTONS), 'Custom', MOB]) await expect(sailor.button(name)).toBeDisabled();
+test('with an NMEA source the screen is disabled and says why', async ({ app }) => {
+    await app.launch({ subscribed: true, settings: { sourceType: 'nmea' } });
+    await app.tap('Commands');
+    await expect(app.text('Commands need the navigation software')).toBeVisible();
+    for (const name of [...Object.keys(BUTTONS), 'Custom', MOB]) await expect(app.button(name)).toBeDisabled();
 });
 
-test('under data lock only MOB goes, after a full hold by a sliding finger', async ({ sailor, page, boat }) => {
+test('under data lock only MOB goes, after a full hold by a sliding finger', async ({ app, page, boat }) => {
     const banner = page.getByTestId('mob-banner').last();
     boat.answer = (text) => [ack(text)];
     boat.broadcast(exp('0,48,50.5,49,-1.25'));
-    await sailor.launch({ subscribed: true, settings: { ...boat.target, dataLock: true } });
-    await sailor.tap('Commands', 'Ping Port', 'Custom', MOB);
+    await app.launch({ subscribed: true, settings: { ...boat.target, dataLock: true } });
+    await app.tap('Commands', 'Ping Port', 'Custom', MOB);
     await page.waitForTimeout(1200);
     expect(boat.commands()).toEqual([]);
 
-    await sailor.hold(sailor.button(MOB), 1500, { dx: 60, dy: -140 });
+    await app.hold(app.button(MOB), 1500, { dx: 60, dy: -140 });
     await expect(banner).toContainText('Expedition acknowledged');
     expect(boat.commands()).toEqual(['#M,MOB*02\r\n']);
     await expect(page.locator('html')).toHaveAttribute('data-buzzes', '1');
 
     boat.broadcast(exp('0,48,50.501,49,-1.25'));
     boat.answer = () => [];
-    await sailor.restart();
+    await app.restart();
     await expect(banner).toContainText('111m180°T');
-    await sailor.tap('Resend');
-    await expect(sailor.text('Expedition will mark where the boat is now')).toBeVisible();
-    await sailor.tap('Resend MOB');
+    await app.tap('Resend');
+    await expect(app.text('Expedition will mark where the boat is now')).toBeVisible();
+    await app.tap('Resend MOB');
     await expect(banner).toContainText('NOT DELIVERED');
     await expect(banner).toContainText('50°30.000\'N 001°15.000\'W');
-    await sailor.flip('Data lock');
-    await sailor.tap('Dismiss', 'Dismiss');
+    await app.flip('Data lock');
+    await app.tap('Dismiss', 'Dismiss');
     await expect(banner).toHaveCount(0);
 });
 
-test('Demo logs a command and sends nothing; a free user gets the upgrade prompt', async ({ sailor, page, boat }) => {
-    await sailor.launch({ settings: { ...boat.target, demo: true } });
-    await sailor.tap('Commands', 'Ping Port', 'Buy');
+test('Demo logs a command and sends nothing; a free user gets the upgrade prompt', async ({ app, page, boat }) => {
+    await app.launch({ settings: { ...boat.target, demo: true } });
+    await app.tap('Commands', 'Ping Port', 'Buy');
     await expect(page.getByRole('alertdialog')).toHaveCount(0);
-    await sailor.tap('Ping Port', 'History');
+    await app.tap('Ping Port', 'History');
     await expect(page.getByTestId('history-row')).toContainText('nothing was sent');
     expect(boat.received).toEqual([]);
 });
 
-test('a whole start is sailed with the simulated boat', async ({ sailor, page }) => {
-    const stop = await startBoat({ navigation: sailor.listenPort, commands: sailor.listenPort - 1, nmea: await freePort() });
+test('a whole start is sailed with the simulated boat', async ({ app, page }) => {
+    const stop = await startBoat({ navigation: app.listenPort, commands: app.listenPort - 1, nmea: await freePort() });
     const timer = page.getByTestId('start-panel').getByTestId('figure').first();
     try {
-        await sailor.launch({ subscribed: true });
-        await sailor.tap('Commands', 'Ping Port', 'Set target', /^Use 127\.0\.0\.1/);
-        await expect(sailor.control('textbox', 'Target port')).toHaveValue(String(sailor.listenPort - 1));
-        await sailor.tap('Test');
+        await app.launch({ subscribed: true });
+        await app.tap('Commands', 'Ping Port', 'Set target', /^Use 127\.0\.0\.1/);
+        await expect(app.control('textbox', 'Target port')).toHaveValue(String(app.listenPort - 1));
+        await app.tap('Test');
         await expect(page.getByTestId('test-report')).toContainText('Two-way');
 
-        await sailor.tap('Back', 'Custom', '9', ':', '4', '0', 'Set timer');
+        await app.tap('Back', 'Custom', '9', ':', '4', '0', 'Set timer');
         await expect(timer).toHaveText(/^9:3\d$/);
-        await sailor.tap('Sync');
+        await app.tap('Sync');
         await expect(timer).toHaveText(/^9:5\d$/);
-        await sailor.tap('Prev Mark');
+        await app.tap('Prev Mark');
         await expect(page.getByRole('status')).toHaveText('Prev Mark: Acknowledged');
-        await sailor.tap('Next Mark');
-        await expect(sailor.text('Mark · Leeward')).toBeVisible();
-        await sailor.tap('Kill Timer');
+        await app.tap('Next Mark');
+        await expect(app.text('Mark · Leeward')).toBeVisible();
+        await app.tap('Kill Timer');
         await expect(timer).toHaveText('—');
 
-        await sailor.back();
-        await sailor.tile(0).tap();
-        await sailor.pickChannel('Jib Tack');
-        await expect(sailor.tile(0)).toHaveText(/^Jib Tack\d/);
+        await app.back();
+        await app.tile(0).tap();
+        await app.pickChannel('Jib Tack');
+        await expect(app.tile(0)).toHaveText(/^Jib Tack\d/);
     } finally {
         stop();
     }

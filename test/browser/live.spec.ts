@@ -4,118 +4,124 @@ import { COLOURS, expect, test } from './fixtures';
 
 const FOUR = exp('0,1,7.42,5,14.26,6,359.6,13,47');
 
-test('a fresh install without a network shows four dashes and a red status', async ({ sailor, page }) => {
-    await sailor.launch({ query: 'wifi=off' });
+test('a fresh install without a network shows four dashes and a red status', async ({ app, page }) => {
+    await app.launch({ query: 'wifi=off' });
     await expect(page.getByTestId(/^tile-/)).toHaveText(['TWSkn—', 'TWD°M—', 'HDG°M—', 'BSPkn—']);
     await expect(page.getByTestId('link-status')).toHaveText('Not on Wi-Fi');
     await expect(page.getByTestId('link-dot')).toHaveCSS('background-color', COLOURS.red);
-    await expect(sailor.text('No data — check Wi-Fi and broadcast port, or try Demo')).toBeVisible();
+    await expect(app.text('No data — check Wi-Fi and broadcast port, or try Demo')).toBeVisible();
 });
 
-test('Demo moves the four tiles, and offers to go live when a boat is heard', async ({ sailor, page, boat }) => {
-    await sailor.launch();
+test('Demo moves the four tiles, and offers to go live when a boat is heard', async ({ app, page, boat }) => {
+    await app.launch();
     await page.getByTestId('link-status').tap();
-    await sailor.flip('Demo');
-    await sailor.back();
+    await app.flip('Demo');
+    await app.back();
     await expect(page.getByTestId('link-status')).toContainText('DEMO');
     await Promise.all([0, 1, 2, 3].map(async (slot) => {
-        await expect(sailor.figure(slot)).toHaveText(/\d/);
-        await expect(sailor.figure(slot)).not.toHaveText(await sailor.figure(slot).textContent());
+        await expect(app.figure(slot)).toHaveText(/\d/);
+        await expect(app.figure(slot)).not.toHaveText(await app.figure(slot).textContent());
     }));
 
     boat.broadcast(FOUR);
-    await sailor.tap('Go live');
+    await app.tap('Go live');
     await expect(page.getByTestId('figure')).toHaveText(['14.3', '000', '047', '7.4']);
 });
 
-test('a bad checksum is dropped and counted once', async ({ sailor, page, boat }) => {
-    await sailor.launch();
+test('a bad checksum is dropped and counted once', async ({ app, page, boat }) => {
+    await app.launch();
     boat.broadcast(exp('0,5,12'));
-    await expect(sailor.figure(0)).toHaveText('12.0');
+    await expect(app.figure(0)).toHaveText('12.0');
     await boat.say('#0,1,9.10,5,11.0*10\r\n');
     await page.getByTestId('link-status').tap();
     await expect(page.getByTestId('error-counter')).toHaveText('1');
-    await sailor.back();
-    await expect(sailor.figure(3)).toHaveText('—');
+    await app.back();
+    await expect(app.figure(3)).toHaveText('—');
 });
 
-test('when the broadcast stops the tiles turn grey and the status red, until it resumes', async ({ sailor, page, boat }) => {
+test('when the broadcast stops the tiles turn grey and the status red, until it resumes', async ({ app, page, boat }) => {
     const dot = page.getByTestId('link-dot');
-    await sailor.launch();
+    await app.launch();
     boat.broadcast(FOUR);
     await expect(dot).toHaveCSS('background-color', COLOURS.green);
     boat.fallSilent();
     await expect(dot).toHaveCSS('background-color', COLOURS.amber);
     await expect(dot).toHaveCSS('background-color', COLOURS.red, { timeout: 15_000 });
-    await expect(sailor.figure(0)).toHaveCSS('color', COLOURS.grey);
-    await expect(sailor.tile(0)).toContainText(/1\d s old/);
+    await expect(app.figure(0)).toHaveCSS('color', COLOURS.grey);
+    await expect(app.tile(0)).toContainText(/1\d s old/);
     boat.broadcast(FOUR);
-    await expect(sailor.figure(0)).toHaveCSS('color', COLOURS.white);
+    await expect(app.figure(0)).toHaveCSS('color', COLOURS.white);
 });
 
 /** Broadcasts `value` as TWS and returns the bounding rectangle of the rendered text. */
-async function measureFigureText(sailor, boat, value) {
+async function measureFigureText(app, boat, value) {
     boat.broadcast(exp(`0,5,${value}`));
-    await expect(sailor.figure(0)).toHaveText(value);
-    return sailor.figure(0).evaluate((element) => {
+    await expect(app.figure(0)).toHaveText(value);
+    return app.figure(0).evaluate((element) => {
         const range = document.createRange();
         range.selectNodeContents(element);
         return range.getBoundingClientRect().toJSON();
     });
 }
 
-test('a figure keeps its font size from 9.9 to 10.0', async ({ sailor, boat }) => {
-    await sailor.launch();
-    const shortText = await measureFigureText(sailor, boat, '9.9');
-    const longText = await measureFigureText(sailor, boat, '10.0');
+test('a figure keeps its font size from 9.9 to 10.0', async ({ app, boat }) => {
+    await app.launch();
+    const shortText = await measureFigureText(app, boat, '9.9');
+    const longText = await measureFigureText(app, boat, '10.0');
     expect(longText.height).toBe(shortText.height);
 });
 
-test('a long figure shrinks to fit its tile', async ({ sailor, boat }) => {
-    await sailor.launch();
-    const textBounds = await measureFigureText(sailor, boat, '-123456.7');
-    const tileBounds = await sailor.tile(0).boundingBox();
+test('a long figure shrinks to fit its tile', async ({ app, boat }) => {
+    await app.launch();
+    const textBounds = await measureFigureText(app, boat, '-123456.7');
+    const tileBounds = await app.tile(0).boundingBox();
     expect(textBounds.width).toBeLessThan(tileBounds.width - 16);
 });
 
-test('NMEA on the navigation port offers the switch, and then gives true wind', async ({ sailor, page, boat }) => {
-    await sailor.launch();
+test('NMEA on the navigation port offers the switch, and then gives true wind', async ({ app, page, boat }) => {
+    await app.launch();
     boat.broadcast(nmea('IIHDT,200.0,T') + nmea('IIVHW,,T,,M,6.0,N,,K') + nmea('IIMWV,30.0,R,16.0,N,A'));
-    await sailor.tap('Switch to NMEA 0183');
+    await app.tap('Switch to NMEA 0183');
     await expect(page.getByTestId(/^tile-/)).toHaveText(['TWSkn11.2', 'TWD°T246', 'HDG°T200', 'BSPkn6.0']);
 });
 
-test('a port in use suggests another, and a typed port is checked', async ({ sailor, page, boat }) => {
-    await sailor.launch({ settings: { listenPort: boat.port } });
+test('a port in use suggests another, and a typed port is checked', async ({ app, page, boat }) => {
+    await app.launch({ settings: { listenPort: boat.port } });
     boat.broadcast(FOUR);
-    await expect(sailor.text(`Port ${boat.port} is in use`)).toContainText(`try port ${sailor.listenPort}`);
-    await sailor.tap('Change port');
-    await sailor.type('Listen port', '70000');
-    await expect(sailor.text('Enter a whole number from 1 to 65535.')).toBeVisible();
-    await sailor.control('textbox', 'Listen port').fill(` ${sailor.listenPort} `);
-    await sailor.back();
+    await expect(app.text(`Port ${boat.port} is in use`)).toContainText(`try port ${app.listenPort}`);
+    await app.tap('Change port');
+    await app.type('Listen port', '70000');
+    await expect(app.text('Enter a whole number from 1 to 65535.')).toBeVisible();
+    await app.control('textbox', 'Listen port').fill(` ${app.listenPort} `);
+    await app.back();
     await expect(page.getByTestId('figure')).toHaveText(['14.3', '000', '047', '7.4']);
 });
 
-test('Test reports what arrives, and why lines are dropped', async ({ sailor, page, boat }) => {
-    await sailor.launch();
+test('Test reports what arrives, and why lines are dropped', async ({ app, page, boat }) => {
+    await app.launch();
     boat.broadcast(`${FOUR}#0,17,<b>4</b>\r\n`);
     await page.getByTestId('link-status').tap();
-    await sailor.tap('Test');
-    await expect(sailor.button('Test')).toBeEnabled();
+    await app.tap('Test');
+    await expect(app.button('Test')).toBeEnabled();
     for (const fact of [/Packets[1-9]/, 'Senders127.0.0.1', 'BSP, TWS, TWD, HDG', 'with no checksum', '#0,17,<b>4</b>', 'Receive-only']) {
         await expect(page.getByTestId('test-report')).toContainText(fact);
     }
 });
 
-test('a new subscriber finds the boat and has a live Helm page in six taps', async ({ sailor, boat }) => {
+test('a new subscriber finds the boat and has a live Helm page in six taps', async ({ app, boat }) => {
     const other = await openPeer(1456);
-    await sailor.launch({ subscribed: true });
+    await app.launch({ subscribed: true });
     boat.broadcast(nmea('IIVHW,,T,88,M,6.25,N,,K'), 1457);
-    await sailor.tap('Find my boat');
-    await expect(sailor.text(/Skipped.*1456/)).toBeVisible();
+    await app.tap('Find my boat');
+    await expect(app.text(/Skipped.*1456/)).toBeVisible();
     other.close();
-    await sailor.tap(/^NMEA 0183, port 1457/, 'Settings', 'Pages', 'Add page', /^Helm/);
-    await expect(sailor.title()).toHaveText('Helm');
-    await expect(sailor.figure(0)).toHaveText('6.25');
+    await app.tap(/^NMEA 0183, port 1457/, 'Settings', 'Pages', 'Add page', /^Helm/);
+    await expect(app.title()).toHaveText('Helm');
+    await expect(app.figure(0)).toHaveText('6.25');
+});
+
+test('true wind that is estimated from SOG is marked GPS', async ({ app, boat }) => {
+    await app.launch({ settings: { sourceType: 'nmea' } });
+    boat.broadcast(nmea('GPVTG,100,T,,M,6,N,,K,A') + nmea('IIMWV,30,R,15,N,A'));
+    await expect(app.tile(0)).toHaveText('TWSGPSkn10.3');
 });

@@ -26,22 +26,22 @@ function poorControls() {
 }
 
 for (const [user, tour, saved] of [['a subscriber', tourSubscribed, { subscribed: true, pages: TOUR_PAGES }], ['a free user', tourFree, {}]]) {
-    test(`at night every screen of ${user} is red on black, with named controls of 48 dp`, async ({ sailor, page }) => {
+    test(`at night every screen of ${user} is red on black, with named controls of 48 dp`, async ({ app, page }) => {
         await page.setViewportSize({ width: 360, height: 640 });
-        await sailor.launch({ ...saved, settings: { palette: 'night', demo: tour === tourSubscribed } });
-        await tour(sailor, async (screen) => {
+        await app.launch({ ...saved, settings: { palette: 'night', demo: tour === tourSubscribed } });
+        await tour(app, async (screen) => {
             expect([screen, await page.evaluate(coloursBesidesRed), await page.evaluate(poorControls)]).toEqual([screen, [], []]);
         });
     });
 }
 
-test('each palette sets the figures and the system bars', async ({ sailor, page }) => {
-    await sailor.launch({ settings: { demo: true } });
+test('each palette sets the figures and the system bars', async ({ app, page }) => {
+    await app.launch({ settings: { demo: true } });
     for (const [name, colour, icons] of [['Sunlight', '0, 0, 0', 'dark'], ['Night', '240, 0, 0', 'dark'], ['Dark', '255, 255, 255', 'light']]) {
-        await sailor.tap('Settings', /^Palette/);
-        await sailor.choose(new RegExp(`^${name}`));
-        await sailor.tap('Back', 'Back');
-        await expect(sailor.figure(0)).toHaveCSS('color', `rgb(${colour})`);
+        await app.tap('Settings', /^Palette/);
+        await app.choose(new RegExp(`^${name}`));
+        await app.tap('Back', 'Back');
+        await expect(app.figure(0)).toHaveCSS('color', `rgb(${colour})`);
         await expect(page.locator('html')).toHaveAttribute('data-bar-icons', icons);
     }
 });

@@ -1,49 +1,49 @@
 import { layoutOf } from '../../dev/scenes';
 import { exp } from '../lines';
 import { expect, test } from './fixtures';
-import Sailor from './Sailor';
+import AppDriver from './AppDriver';
 
-test('a tile is damped, shows its side and compares with its target', async ({ sailor, page, boat }) => {
+test('a tile is damped, shows its side and compares with its target', async ({ app, page, boat }) => {
     let count = 0;
     boat.broadcast(() => exp(`0,4,${count++ % 2 ? -25 : -65},237,42,204,0.002`));
-    await sailor.launch({ subscribed: true });
-    await sailor.tile(0).tap();
-    await sailor.pickChannel('Time to Gun');
+    await app.launch({ subscribed: true });
+    await app.tile(0).tap();
+    await app.pickChannel('Time to Gun');
     await expect(page.getByText(/Damping|Decimal places/)).toHaveCount(0);
-    await sailor.pickChannel('TWA');
-    await sailor.choose('0–180 P/S');
-    await sailor.type('Damping, s', '30');
-    await sailor.flip('Show against target');
-    await expect(sailor.tile(0)).toHaveText('TWA°P45Targ 42+3');
+    await app.pickChannel('TWA');
+    await app.choose('0–180 P/S');
+    await app.type('Damping, s', '30');
+    await app.flip('Show against target');
+    await expect(app.tile(0)).toHaveText('TWA°P45Targ 42+3');
 });
 
-test('a locked display follows the race from the Start template to Helm', async ({ sailor, boat }) => {
-    await sailor.launch({ subscribed: true });
-    await sailor.tap('Settings', 'Pages', 'Add page', /^Start/, 'Settings', 'Pages', 'Add page', /^Helm/, 'Settings');
-    await sailor.flip('Follow the race');
-    await sailor.back();
-    await sailor.flip('Page lock');
+test('a locked display follows the race from the Start template to Helm', async ({ app, boat }) => {
+    await app.launch({ subscribed: true });
+    await app.tap('Settings', 'Pages', 'Add page', /^Start/, 'Settings', 'Pages', 'Add page', /^Helm/, 'Settings');
+    await app.flip('Follow the race');
+    await app.back();
+    await app.flip('Page lock');
 
     const gun = Date.now() + 100_000;
     boat.broadcast(() => exp(`0,4,40,204,${(gun - Date.now()) * 1e4}`));
-    await expect(sailor.title()).toHaveText('Start');
-    await expect(sailor.figure(0)).toHaveText(/^1:3/);
+    await expect(app.title()).toHaveText('Start');
+    await expect(app.figure(0)).toHaveText(/^1:3/);
     boat.fallSilent();
-    await expect(sailor.tile(0)).toContainText(/\d s old/);
-    await expect(sailor.figure(0)).not.toHaveText(await sailor.figure(0).textContent());
+    await expect(app.tile(0)).toContainText(/\d s old/);
+    await expect(app.figure(0)).not.toHaveText(await app.figure(0).textContent());
 
     boat.broadcast(exp('0,4,40,1,7,204,-0.0001'));
-    await expect(sailor.title()).toHaveText('Helm');
-    await expect(sailor.figure(0)).toBeInViewport();
+    await expect(app.title()).toHaveText('Helm');
+    await expect(app.figure(0)).toBeInViewport();
 });
 
-test('a shared layout is added on another phone, behind what it has', async ({ sailor, browser }) => {
+test('a shared layout is added on another phone, behind what it has', async ({ app, browser }) => {
     const pages = layoutOf({ name: 'Bow', tiles: [{ slot: 0, channelId: 172, decimals: 1 }] });
-    await sailor.launch({ subscribed: true, pages, channels: { ids: [172], entities: { 172: { id: 172, name: 'Tack Load', unit: 't' } } } });
-    await sailor.tap('Settings', 'Share or import', 'Share my pages');
-    const message = await sailor.control('textbox', 'What Android was given').inputValue();
+    await app.launch({ subscribed: true, pages, channels: { ids: [172], entities: { 172: { id: 172, name: 'Tack Load', unit: 't' } } } });
+    await app.tap('Settings', 'Share or import', 'Share my pages');
+    const message = await app.control('textbox', 'What Android was given').inputValue();
 
-    const crew = new Sailor(await browser.newPage(), sailor.listenPort);
+    const crew = new AppDriver(await browser.newPage(), app.listenPort);
     const paste = (text) => crew.control('textbox', 'Paste a shared layout here').fill(text);
     await crew.launch();
     await crew.tap('Settings', 'Share or import');

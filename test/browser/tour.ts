@@ -13,68 +13,68 @@ export const TOUR_PAGES = layoutOf(
 );
 
 /** Visits every screen of a subscriber who has TOUR_PAGES and Demo on, and calls `look` at each. */
-export async function tourSubscribed(sailor, look) {
+export async function tourSubscribed(app, look) {
     await look('helm');
-    await sailor.tile(0).tap();
-    await sailor.control('textbox', 'Search channels').fill('wind');
+    await app.tile(0).tap();
+    await app.control('textbox', 'Search channels').fill('wind');
     await look('tile-editor');
-    await sailor.back();
+    await app.back();
     for (const name of ['grid', 'graphs', 'strips']) {
-        await sailor.swipe('left');
+        await app.swipe('left');
         await look(name);
     }
-    await sailor.editPages();
+    await app.editPages();
     await look('page-editor');
-    await sailor.tap('Delete page');
+    await app.tap('Delete page');
     await look('prompt');
-    await sailor.tap('Cancel', 'Add page');
+    await app.tap('Cancel', 'Add page');
     await look('templates');
-    await sailor.tap('Done', 'Commands', 'Ping Port');
+    await app.tap('Done', 'Commands', 'Ping Port');
     await look('commands');
-    await sailor.tap('Custom', '7', '7', 'Set timer');
+    await app.tap('Custom', '7', '7', 'Set timer');
     await look('custom-timer');
-    await sailor.back();
-    await sailor.hold(sailor.button('MOB · hold 1 s'), 1300);
-    await expect(sailor.text('NOT DELIVERED')).toBeVisible();
+    await app.back();
+    await app.hold(app.button('MOB · hold 1 s'), 1300);
+    await expect(app.text('NOT DELIVERED')).toBeVisible();
     await look('mob');
-    await sailor.tap('History');
+    await app.tap('History');
     await look('history');
-    await sailor.tap('Back', 'Back');
+    await app.tap('Back', 'Back');
     await look('display-mob');
-    await sailor.tap('Settings');
+    await app.tap('Settings');
     await look('settings');
     for (const name of ['Units', 'Share or import', 'Palette', 'App pinning', 'Subscription']) {
-        await sailor.tap(new RegExp(`^${name}`));
+        await app.tap(new RegExp(`^${name}`));
         await look(name);
-        await sailor.back();
+        await app.back();
     }
     for (const [parent, ...children] of [['About', 'Privacy policy'], ['Connection', 'Find my boat', 'Setup guide']]) {
-        await sailor.tap(new RegExp(`^${parent}`));
+        await app.tap(new RegExp(`^${parent}`));
         await look(parent);
         for (const name of children) {
-            await sailor.tap(name);
+            await app.tap(name);
             await look(name);
-            await sailor.back();
+            await app.back();
         }
-        await sailor.back();
+        await app.back();
     }
 }
 
 /** Visits the empty and locked states that a free user meets on first launch. */
-export async function tourFree(sailor, look) {
+export async function tourFree(app, look) {
     await look('first-launch');
-    await sailor.tile(0).tap();
+    await app.tile(0).tap();
     await look('tile-editor');
-    await sailor.back();
-    await sailor.editPages();
+    await app.back();
+    await app.editPages();
     await look('page-editor');
-    await sailor.tap('Add page');
+    await app.tap('Add page');
     await look('upgrade');
-    await sailor.tap('Not now', 'Done', 'Commands');
+    await app.tap('Not now', 'Done', 'Commands');
     await look('commands');
-    await sailor.tap('History');
+    await app.tap('History');
     await look('history');
-    await sailor.tap('Back', 'Back');
-    await sailor.flip('Page lock');
+    await app.tap('Back', 'Back');
+    await app.flip('Page lock');
     await look('page-lock');
 }

@@ -12,8 +12,8 @@ const UPWIND_TIME = '04:05';
 
 const NUMBERS_PAGE = { name: 'Numbers', cols: 3, rows: 5, tiles: NUMBER_CHANNELS.map((id, slot) => newTile(slot, id)) };
 
-function launchDemo(sailor, pageDraft, palette = 'dark') {
-    return sailor.launch({ subscribed: true, pages: layoutOf(pageDraft), settings: { demo: true, palette } });
+function launchDemo(app, pageDraft, palette = 'dark') {
+    return app.launch({ subscribed: true, pages: layoutOf(pageDraft), settings: { demo: true, palette } });
 }
 
 async function saveScreenshot(page) {
@@ -22,32 +22,32 @@ async function saveScreenshot(page) {
     await page.screenshot({ path: resolve(OUTPUT_DIRECTORY, project.name, `${title}.png`) });
 }
 
-test('1-helm', async ({ sailor, page }) => {
+test('1-helm', async ({ app, page }) => {
     await page.clock.install();
-    await launchDemo(sailor, draftFromTemplate('helm', 'Helm'));
+    await launchDemo(app, draftFromTemplate('helm', 'Helm'));
     await page.clock.fastForward(UPWIND_TIME);
     await page.clock.runFor(4000);
     await saveScreenshot(page);
 });
 
-test('2-graphs', async ({ sailor, page }) => {
-    await launchDemo(sailor, draftFromTemplate('wind', 'Wind'));
+test('2-graphs', async ({ app, page }) => {
+    await launchDemo(app, draftFromTemplate('wind', 'Wind'));
     await saveScreenshot(page);
 });
 
-test('3-commands', async ({ sailor, page }) => {
-    await launchDemo(sailor, NUMBERS_PAGE);
-    await sailor.tap('Commands');
+test('3-commands', async ({ app, page }) => {
+    await launchDemo(app, NUMBERS_PAGE);
+    await app.tap('Commands');
     await expect(page.getByTestId('start-panel')).toBeVisible();
     await saveScreenshot(page);
 });
 
-test('4-sunlight', async ({ sailor, page }) => {
-    await launchDemo(sailor, NUMBERS_PAGE, 'sunlight');
+test('4-sunlight', async ({ app, page }) => {
+    await launchDemo(app, NUMBERS_PAGE, 'sunlight');
     await saveScreenshot(page);
 });
 
-test('5-night', async ({ sailor, page }) => {
-    await launchDemo(sailor, draftFromTemplate('navigator', 'Navigator'), 'night');
+test('5-night', async ({ app, page }) => {
+    await launchDemo(app, draftFromTemplate('navigator', 'Navigator'), 'night');
     await saveScreenshot(page);
 });

@@ -1,5 +1,5 @@
 import { CATALOGUE, getChannel } from '@/channels/catalogue';
-import openIntake, { expectValues } from '../../../test/intake';
+import createPipeline, { expectValues } from '../../../test/pipeline';
 import { exp } from '../../../test/lines';
 import { readMessage } from './messages';
 
@@ -10,20 +10,24 @@ test.each([
     ['0,146,0.5,0,40348.25', { 'GPS Time': 43_200, 'UTC': 21_600 }],
     ['0,0,133485444000000000', { UTC: 3600 }],
     ['0,13,058.52,18,-0.0000,6,360.0,2,200', { HDG: 58.52, Heel: 0, TWD: 0, AWA: -160 }],
-    ['0,18,-200,128,-7.5', { 'Heel': -200, 'Line Bias': -7.5 }],
+    ['0,18,-200,128,-7.5', { 'Heel': null, 'Line Bias': -7.5 }],
+    ['0,5,646,17,42949672.9,13,6553.5', { TWS: null, Depth: null, HDG: null }],
+    ['0,172,42949672.9', { 'User 0': 42_949_672.9 }],
+    ['0,48,0,49,0,51,0', { Lat: null, Lon: null, SOG: null }],
+    ['0,163,0,164,0', { 'Port End Lat': null }],
     ['0, 1, 6.5,', { BSP: 6.5 }],
 ])('reads #%s', (body, values) => {
-    const intake = openIntake('navigation');
-    intake.feed(exp(body));
-    expectValues(intake, values);
-    expect(intake.dropped).toBe(0);
+    const pipeline = createPipeline('navigation');
+    pipeline.receiveText(exp(body));
+    expectValues(pipeline, values);
+    expect(pipeline.statistics.droppedCount).toBe(0);
 });
 
 test.each(['0,1,6.5,5', '0,1.5,6', '0,-1,6', '0,,6', '0,1,6,5,1e3', `0,1,${'9'.repeat(400)}`])('drops the whole of #%s', (body) => {
-    const intake = openIntake('navigation');
-    intake.feed(exp(body));
-    expect(intake.readings.channelIds()).toEqual([]);
-    expect(intake.dropped).toBe(1);
+    const pipeline = createPipeline('navigation');
+    pipeline.receiveText(exp(body));
+    expect(pipeline.readings.getChannelIds()).toEqual([]);
+    expect(pipeline.statistics.droppedCount).toBe(1);
 });
 
 test('the table holds every standard channel under its id, and names those beyond it', () => {
@@ -33,9 +37,9 @@ test('the table holds every standard channel under its id, and names those beyon
 });
 
 test('a sail name reaches its channel as text', () => {
-    const intake = openIntake('navigation');
-    intake.feed(exp('S,N,A2'));
-    expect(intake.reading('Next Sail').text).toBe('A2');
+    const pipeline = createPipeline('navigation');
+    pipeline.receiveText(exp('S,N,A2'));
+    expect(pipeline.getReading('Next Sail').text).toBe('A2');
 });
 
 test.each([

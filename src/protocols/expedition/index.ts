@@ -1,39 +1,74 @@
-import Batch from '../Batch';
+import { CATALOGUE } from '@/channels/catalogue';
+import { DEPTH, LAT, MAG_VAR } from '@/channels/ids';
 import { checksumFault } from '../checksum';
+import DataLine, { FIX_CHANNEL_IDS, isValidPosition } from '../DataLine';
 import parseDecimal from '../decimal';
-import type { Decoded } from '../types';
-import { fromWire } from './units';
+import type { DecodedLine, LineDecoder } from '../types';
+import convertFromWire from './units';
 
 const WHOLE_NUMBER = /^ *\d{1,9}$/;
 
-function readPairs(fields: string[]): Decoded {
-    const out = new Batch('#', 0);
-    for (let index = 1; index < fields.length; index += 2) {
-        const id = fields[index];
-        const text = fields[index + 1];
-        if (text === undefined && id.trim() === '') break;
-        if (text === undefined || !WHOLE_NUMBER.test(id)) return { verdict: 'malformed' };
+/** In Expedition's table, each longitude has the id after its latitude. */
+const LATITUDE_IDS = CATALOGUE.filter(({ kind }) => kind === 'lat').map(({ id }) => id);
 
-        const value = parseDecimal(text);
-        if (Number.isNaN(value) && text.trim() !== '') return { verdict: 'malformed' };
-        fromWire(+id, value, out);
+/** The non-empty values by channel id, or null if any pair is malformed. */
+function parsePairs(fields: string[]): Map<number, number> | null {
+    const values = new Map<number, number>();
+    for (let index = 1; index < fields.length; index += 2) {
+        const idText = fields[index];
+        const valueText = fields[index + 1];
+        if (valueText === undefined) return idText.trim() === '' ? values : null;
+        if (!WHOLE_NUMBER.test(idText)) return null;
+
+        const value = parseDecimal(valueText);
+        if (value !== null) values.set(Number(idText), value);
+        else if (valueText.trim() !== '') return null;
     }
-    return out;
+    return values;
 }
 
-/** Reads `#<boat>,<id>,<value>,…*CS`. Any other checked line is a message. */
-export default function decodeExpedition(line: string): Decoded {
-    const start = line.indexOf('#');
-    if (start < 0) return { verdict: 'malformed' };
-    const star = line.lastIndexOf('*');
-    if (star < start) return { verdict: 'noChecksum' };
+function addWireValue(line: DataLine, channelId: number, value: number): void {
+    const channel = CATALOGUE[channelId];
+    // A variation of exactly 0 means that the sender does not know it.
+    if (channelId === MAG_VAR && value === 0) return;
 
-    // The sum covers the hash, and with the rare *X ending the asterisk too.
-    const marker = line[star + 1];
-    const fault = checksumFault(line, start, marker === 'X' || marker === 'x' ? star + 1 : star);
-    if (fault) return { verdict: fault };
+    if (!channel) line.addValue(channelId, value);
+    else if (channelId === DEPTH) line.addDepth(value);
+    else if (channel.kind === 'bearing') line.addBearing(channelId, value, 'magnetic');
+    else line.addValue(channelId, convertFromWire(channel, value));
+}
 
-    const fields = line.slice(start + 1, star).split(',');
-    if (!WHOLE_NUMBER.test(fields[0])) return { verdict: 'message', fields };
-    return +fields[0] === 0 ? readPairs(fields) : { verdict: 'ignored' };
+function createDataLine(values: Map<number, number>): DataLine {
+    const line = new DataLine('', 0);
+    values.forEach((value, channelId) => addWireValue(line, channelId, value));
+
+    for (const latId of LATITUDE_IDS) {
+        const lat = values.get(latId);
+        const lon = values.get(latId + 1);
+        if (lat === undefined || lon === undefined || isValidPosition(lat, lon)) continue;
+        line.markUnavailable(latId === LAT ? FIX_CHANNEL_IDS : [latId, latId + 1]);
+    }
+    return line;
+}
+
+/** Decodes `#<boat>,<id>,<value>,…*CS`. Any other line with a valid checksum is a message. */
+export default class ExpeditionDecoder implements LineDecoder {
+    decodeLine(line: string): DecodedLine {
+        const startIndex = line.indexOf('#');
+        if (startIndex < 0) return { kind: 'dropped', cause: 'malformed' };
+        const starIndex = line.lastIndexOf('*');
+        if (starIndex < startIndex) return { kind: 'dropped', cause: 'noChecksum' };
+
+        // The checksum covers the hash, and with the rare *X suffix the asterisk too.
+        const hasXSuffix = line[starIndex + 1]?.toUpperCase() === 'X';
+        const cause = checksumFault(line, startIndex, hasXSuffix ? starIndex + 1 : starIndex);
+        if (cause) return { kind: 'dropped', cause };
+
+        const fields = line.slice(startIndex + 1, starIndex).split(',');
+        if (!WHOLE_NUMBER.test(fields[0])) return { kind: 'message', fields };
+        if (Number(fields[0]) !== 0) return { kind: 'ignored' };
+
+        const values = parsePairs(fields);
+        return values ? createDataLine(values) : { kind: 'dropped', cause: 'malformed' };
+    }
 }

@@ -15,7 +15,7 @@ export type Message =
 /** Expedition's own limit for a channel's name. */
 export const MAX_NAME_LENGTH = 27;
 
-const SAIL_CHANNELS = new Map([['A', 269], ['M', 270], ['N', 271], ['E', 404]]);
+export const SAIL_CHANNELS = new Map([['A', 269], ['M', 270], ['N', 271], ['E', 404]]);
 
 function tidyName(name: string = ''): string {
     return name.replace(/[^\x20-\x7e\xa0-\xff]/g, '').trim().slice(0, MAX_NAME_LENGTH);

@@ -1,4 +1,4 @@
-import openIntake, { expectValues } from '../../../test/intake';
+import createPipeline, { expectValues } from '../../../test/pipeline';
 import { nmea } from '../../../test/lines';
 
 test.each([
@@ -38,26 +38,82 @@ test.each([
     ['GPBWC,120000,,,,,45.0,T,47.0,M,0.5,N,TOP', { 'Mark Brg': 45, 'Mark Range': 926 }],
     ['GPXTE,A,A,0.2,R,K', { XTE: -200 }],
     ['GPXTE,V,V,0.2,R,N', { XTE: null }],
+    ['IIVWR,330,L,10,N,,,,', { AWA: -30 }],
+    ['SDDPT,4.2,32.767', { Depth: 4.2 }],
+    ['WIMMB,29.92,I,,B', { Baro: 1013.2 }],
+    ['WIXDR,C,17.5,C,0,C,31.0,C,1,P,1009.1,H,0', { 'Air Temp': 17.5, 'Baro': 1009.1 }],
+    ['WIXDR,C,5.0,C,WCHR', { 'Air Temp': null }],
     ['PGRMC,A,218.8,100,,,,,,A,3,1,2,4,30', { Lat: null, SOG: null }],
 ])('reads %s', (body, values) => {
-    const intake = openIntake('nmea');
-    intake.feed(nmea(body));
-    expectValues(intake, values);
-    expect(intake.dropped).toBe(0);
+    const pipeline = createPipeline('nmea');
+    pipeline.receiveText(nmea(body));
+    expectValues(pipeline, values);
+    expect(pipeline.statistics.droppedCount).toBe(0);
 });
 
 test.each([
     'IIHDT,1e2,T', 'IIHDT,0x10,T', 'IIHDT,Infinity,T', 'IIHDT,34 ,T', 'IIHDT,1.2.3,T', 'IIHDT,-,T',
     'IIHDT,100,M', 'IIMWV,30,X,10,N,A', 'IIMWV,30,R,10,Q,A', 'IIVWR,30,N,10,N,,,,',
 ])('drops the whole of %s', (body) => {
-    const intake = openIntake('nmea');
-    intake.feed(nmea(body));
-    expect(intake.readings.channelIds()).toEqual([]);
-    expect(intake.drops).toEqual({ malformed: 1 });
+    const pipeline = createPipeline('nmea');
+    pipeline.receiveText(nmea(body));
+    expect(pipeline.readings.getChannelIds()).toEqual([]);
+    expect(pipeline.statistics.dropCounts).toEqual({ malformed: 1 });
 });
 
 test('a tag block with a wrong checksum drops its sentence', () => {
-    const intake = openIntake('nmea');
-    intake.feed(`\\s:MUX7*00\\${nmea('IIHDT,10,T')}`);
-    expect(intake.drops).toEqual({ badChecksum: 1 });
+    const pipeline = createPipeline('nmea');
+    pipeline.receiveText(`\\s:MUX7*00\\${nmea('IIHDT,10,T')}`);
+    expect(pipeline.statistics.dropCounts).toEqual({ badChecksum: 1 });
+});
+
+test.each([
+    ['IIHDT,6553.5,T', 'HDG'],
+    ['IIHDG,375.5,20,W,,', 'HDG'],
+    ['IIHDG,100,,,187.7,E', 'Mag Var'],
+    ['IIVHW,100,T,,M,1273.9,N,,K', 'BSP'],
+    ['IIVWR,6553.5,L,10,N,,,,', 'AWA'],
+    ['IIMWV,30,R,-1,N,A', 'AWS'],
+    ['IIMWD,375.5,T,375.5,M,10,N,,M', 'TWD'],
+    ['IIMTW,382.2,C', 'Sea Temp'],
+    ['IIMTA,-273.15,C', 'Air Temp'],
+    ['WIMMB,0,I,0,B', 'Baro'],
+    ['IIXDR,A,187.7,D,ROLL', 'Heel'],
+    ['IIRSA,187.7,A,,V', 'Rudder'],
+    ['IIVLW,2319096.8,N,1,N', 'Log BSP'],
+    ['GPGLL,9100.00,N,18100.00,E', 'Lat'],
+    ['GPGLL,5075.00,N,00118.00,W', 'Lon'],
+    ['GPRMC,996161,A,5045.00,N,00118.00,W,5,90,080127,,,A', 'GPS Time'],
+])('%s gives no %s', (body, label) => {
+    const pipeline = createPipeline('nmea');
+    pipeline.receiveText(nmea(body));
+    expect(pipeline.getValue(label)).toBeNull();
+});
+
+test.each([
+    'GPRMB,A,0.10,R,001,002,5046.000,N,00119.000,W,1.30,53.0,4.9',
+    'GPRMB,A,0.10,R,001,002,5046.000,N,00119.000,W,44,140625,,,A',
+    'GPBWC,120000,5046.000,N,00119.000,W,45.0,T,,M,140625,N,TOP',
+    'GPRMC,120000,A,5045.00,N,00118.00,W,5,90,N,,K',
+    'GPGLL,5045.00,N,00118.00,W,120000,05.2,204',
+    'SDDPT,4.2,0.5,C',
+    'IIHDT,100,T,5.2,N',
+    'IIMWV,30,R,1',
+    'IIXDR,A,1.5,D,PTCH,$IIXDR,A,2,D,ROLL',
+])('drops the spliced sentence %s', (body) => {
+    const pipeline = createPipeline('nmea');
+    pipeline.receiveText(nmea(body));
+    expect(pipeline.statistics.dropCounts).toEqual({ malformed: 1 });
+});
+
+test.each([
+    ['Depth', 'SDDPT,5,0', 'SDDPT,,0'],
+    ['Depth', 'SDXDR,D,5,M,XDHI', 'SDXDR,D,,M,XDHI'],
+    ['Lat', 'GPGGA,120000,5045.00,N,00118.00,W,1', 'GPGGA,120001,,,,,0'],
+    ['Lat', 'GPGLL,5045.00,N,00118.00,W', 'GPGLL,0000.00,N,00000.00,E'],
+    ['SOG', 'GPVTG,90,T,,M,5,N,,K,A', 'GPVTG,,,,,,,,,N'],
+])('%s from %s is invalidated by %s', (label, ...bodies) => {
+    const pipeline = createPipeline('nmea');
+    pipeline.streamLines(1, bodies);
+    expect(pipeline.getReading(label).isInvalidated).toBe(true);
 });

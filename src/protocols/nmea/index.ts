@@ -1,50 +1,54 @@
-import Batch from '../Batch';
-import { checksumFault } from '../checksum';
-import type { Decoded, DropCause } from '../types';
+import DataLine from '../DataLine';
+import type { DecodedLine, LineDecoder } from '../types';
+import ChecksumPolicy from './ChecksumPolicy';
+import parseFrame from './frame';
 import Sentence from './Sentence';
-import { DBK, DBS, DBT, DPT } from './sentences/depth';
-import { HDG, HDM, HDT, ROT } from './sentences/heading';
-import { BWC, RMB, XTE } from './sentences/mark';
-import { GGA, GLL, RMC, VTG } from './sentences/position';
-import { MDA, MTW, RSA, XDR } from './sentences/sensors';
-import { VBW, VDR, VHW, VLW, VPW } from './sentences/water';
-import { MWD, MWV, VWR, VWT } from './sentences/wind';
+import findSentenceType from './sentences';
+import type { SenderState } from './types';
 
-/** Where two sentences carry the same channel, the earlier one here is the better. */
-const SENTENCES = new Map(Object.entries({
-    MWV, VWR, VWT, MWD, MTW, MDA,
-    HDG, HDT, HDM, VHW, VBW, VLW, VPW, ROT,
-    RMC, VTG, GGA, GLL,
-    DPT, DBK, DBT, DBS,
-    RSA, XDR, VDR,
-    RMB, BWC, XTE,
-}).map(([type, read], rank) => [type, { read, rank }]));
+const VALID_HEADER = /^[A-Z0-9]{4,8}$/;
+const MAX_HEADER_LENGTH = 8;
 
-/** Where the sentence starts, behind a tag block or a logger's time stamp. */
-function findStart(line: string): number | DropCause {
-    const tagEnd = line[0] === '\\' ? line.indexOf('\\', 1) : -1;
-    const tagStar = tagEnd < 0 ? -1 : line.lastIndexOf('*', tagEnd);
-    const fault = tagStar > 0 && checksumFault(line.slice(0, tagEnd), 1, tagStar);
-    if (fault) return fault;
-    const offset = line.slice(tagEnd + 1).search(/[$!]/);
-    return offset < 0 ? 'malformed' : tagEnd + 1 + offset;
+function getHeader(body: string): string {
+    const commaIndex = body.indexOf(',');
+    return commaIndex > 0 && commaIndex <= MAX_HEADER_LENGTH ? body.slice(0, commaIndex) : '';
 }
 
-export default function decodeNmea(line: string): Decoded {
-    const start = line[0] === '$' || line[0] === '!' ? 0 : findStart(line);
-    if (typeof start === 'string') return { verdict: start };
-    const star = line.indexOf('*', start);
-    const fault = star < 0 ? 'noChecksum' : checksumFault(line, start + 1, star);
-    if (fault) return { verdict: fault };
+export default class NmeaDecoder implements LineDecoder {
+    private readonly checksumPolicy = new ChecksumPolicy();
+    private readonly state: SenderState = { depthOffset: { metres: 0, sentence: '' } };
 
-    const body = line.slice(start + 1, star).toUpperCase();
-    const type = SENTENCES.get(body.slice(2, 5));
-    // A leading P marks a maker's private sentence, whatever follows it.
-    if (!type || body[5] !== ',' || body[0] === 'P') return { verdict: 'ignored' };
+    decodeLine(line: string): DecodedLine {
+        const frame = parseFrame(line);
+        if (typeof frame === 'string') return { kind: 'dropped', cause: frame };
 
-    const fields = body.split(',');
-    const sentence = new Sentence(fields);
-    const out = new Batch(fields[0], type.rank);
-    type.read(sentence, out);
-    return sentence.isMalformed ? { verdict: 'malformed' } : out;
+        const { body, hasChecksum, checksumError } = frame;
+        const header = getHeader(body);
+        if (hasChecksum) this.checksumPolicy.recordChecksum(header);
+        if (checksumError) return { kind: 'dropped', cause: checksumError };
+        if (!hasChecksum && !this.acceptWithoutChecksum(header, body)) {
+            return { kind: 'dropped', cause: 'noChecksum' };
+        }
+        return this.decodeBody(header, body);
+    }
+
+    private acceptWithoutChecksum(header: string, body: string): boolean {
+        const isWellFormed = findSentenceType(header)?.shape.test(body) ?? true;
+        return VALID_HEADER.test(header)
+            && isWellFormed
+            && this.checksumPolicy.acceptWithoutChecksum(header, body.split(',').length);
+    }
+
+    private decodeBody(header: string, body: string): DecodedLine {
+        const type = findSentenceType(header);
+        if (!type) return { kind: 'ignored' };
+
+        const sentence = new Sentence(body.split(','));
+        const isValid = type.shape.test(body) && (type.isValid?.(sentence) ?? true);
+        if (!isValid) return { kind: 'dropped', cause: 'malformed' };
+
+        const dataLine = new DataLine(header, type.priority);
+        type.decode(sentence, dataLine, this.state);
+        return dataLine;
+    }
 }

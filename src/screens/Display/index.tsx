@@ -7,11 +7,12 @@ import { Fill } from '@/components/Layout';
 import { SafeGround } from '@/components/Screen';
 import { hideToast } from '@/components/Toasts';
 import useBack from '@/hooks/useBack';
-import { InSightContext } from '@/hooks/useLive';
+import { IsCoveredContext } from '@/hooks/useIsRendering';
 import { useAppSelector } from '@/store';
 import { after } from '@/utility/timers';
 import MobBanner from '../Commands/components/MobBanner';
 import { MODAL_ROUTES } from '../types';
+import BoatChoiceBanner from './components/BoatChoiceBanner';
 import LinkBanner from './components/LinkBanner';
 import Pager from './components/Pager';
 import StorageBanner from './components/StorageBanner';
@@ -26,7 +27,9 @@ export default function Display(): ReactElement {
     const navigation = useNavigation();
     const ifUnlocked = useIfUnlocked('display');
     const isFocused = useIsFocused();
-    const isInSight = useNavigationState(({ routes }) => routes.slice(1).every(({ name }) => MODAL_ROUTES.includes(name)));
+    const isCovered = useNavigationState(({ routes }) => (
+        routes.slice(1).some(({ name }) => !MODAL_ROUTES.includes(name))
+    ));
     const pageLock = useAppSelector((state) => state.settings.pageLock);
     const [isToolbarRequested, setToolbarRequested] = useState(false);
     const hasToolbar = !pageLock || isToolbarRequested;
@@ -58,7 +61,7 @@ export default function Display(): ReactElement {
     }), [ifUnlocked, navigation]);
 
     return (
-        <InSightContext value={isInSight}>
+        <IsCoveredContext value={isCovered}>
             <SafeGround>
                 <GestureDetector gesture={twoFingerTap}>
                     <Fill collapsable={false}>
@@ -67,12 +70,13 @@ export default function Display(): ReactElement {
                         <ErrorBoundary fallback={null}>
                             <StorageBanner />
                             <LinkBanner />
+                            <BoatChoiceBanner />
                         </ErrorBoundary>
                         <ErrorBoundary><Pager onEdit={handleEdit} /></ErrorBoundary>
                     </Fill>
                 </GestureDetector>
                 {hasToolbar && <Toolbar />}
             </SafeGround>
-        </InSightContext>
+        </IsCoveredContext>
     );
 }

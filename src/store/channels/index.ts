@@ -2,7 +2,7 @@ import { createEntityAdapter, createSlice, type PayloadAction } from '@reduxjs/t
 import * as v from 'valibot';
 import { CATALOGUE, MAX_CHANNELS } from '@/channels/catalogue';
 import { NameSchema } from '../pages/types';
-import type { SliceFormat } from '../persistence/format';
+import { keepState, type SliceFormat } from '../persistence/format';
 import { ChannelIdSchema, entities } from '../schema';
 
 export const MAX_UNIT_LENGTH = 8;
@@ -21,7 +21,8 @@ export const ChannelsSchema = entities(KnownChannelSchema);
 
 export const CHANNELS_FORMAT: SliceFormat<v.InferOutput<typeof ChannelsSchema>> = {
     schema: ChannelsSchema,
-    migrations: [],
+    // Version 2 allows the ids of the phone's own channels.
+    migrations: [keepState],
 };
 
 export type KnownChannel = v.InferOutput<typeof KnownChannelSchema>;

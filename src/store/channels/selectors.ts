@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { CATALOGUE, getChannel } from '@/channels/catalogue';
+import { BUILT_IN_CHANNELS, getChannel } from '@/channels/catalogue';
 import type { Channel } from '@/channels/types';
 import type { AppState } from '../types';
 import { channelAdapter, type KnownChannel } from '.';
@@ -22,6 +22,6 @@ export const selectChannel = createSelector(
 export const selectEveryChannel = createSelector(
     [(state: AppState) => state.channels],
     ({ ids, entities }): Channel[] => (
-        [...new Set([...CATALOGUE.map(({ id }) => id), ...ids])].map((id) => withNames(id, entities[id]))
+        [...new Set([...BUILT_IN_CHANNELS.map(({ id }) => id), ...ids])].map((id) => withNames(id, entities[id]))
     ),
 );

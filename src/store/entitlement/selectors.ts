@@ -1,6 +1,8 @@
 // What a free user may see is decided here and nowhere else. A lapse only hides: nothing stored is changed.
 import { createSelector } from '@reduxjs/toolkit';
 import { FREE_CHANNELS } from '@/channels/ids';
+import type { RecordedChannels } from '@/history/RetentionPolicy';
+import { getComparisonInputs } from '@/instruments/figure/comparison';
 import { selectAllPages, selectAllSeries, selectAllTiles, selectPageCount, selectTile } from '../pages/selectors';
 import type { Page, Tile } from '../pages/types';
 import type { AppState } from '../types';
@@ -39,12 +41,17 @@ export const selectShownTile = createSelector(
     ),
 );
 
+function getDampedChannelIds({ channelId, dampingSec, compared }: Tile): number[] {
+    if (channelId === null || dampingSec === 0) return [];
+    return compared ? [channelId, ...getComparisonInputs(channelId)] : [channelId];
+}
+
 /** The channels whose samples must be kept. */
 export const selectRecordedChannels = createSelector(
     [selectAllSeries, selectAllTiles, (state: AppState) => selectHasFeature(state, 'graphs')],
-    (series, tiles, hasGraphs): { graphed: number[]; damped: number[] } => ({
+    (series, tiles, hasGraphs): RecordedChannels => ({
         graphed: hasGraphs ? series.map(({ channelId }) => channelId) : [],
-        damped: tiles.flatMap(({ channelId, dampingSec }) => (dampingSec > 0 ? channelId ?? [] : [])),
+        damped: tiles.flatMap(getDampedChannelIds),
     }),
 );
 

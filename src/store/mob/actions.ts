@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { currentFix } from '@/live/race/fix';
+import { getPosition } from '@/race/fix';
 import { sendCommand } from '../history/actions';
 import type { CommandRecord } from '../history/types';
 import type { AppThunk } from '../types';
@@ -17,7 +17,7 @@ export function raiseMob(onChange: (record: CommandRecord) => void, previousReco
             id: nanoid(10), type: 'mob', argSec: null, sentAt: at, state: 'unacked', attempts: 0, note: null, cause: null,
         };
         if (!selectHasAlarm(getState(), record.id)) {
-            dispatch(addAlarm({ at, position: currentFix(instruments.readings, clock.now()), demo: getState().settings.demo, record }));
+            dispatch(addAlarm({ at, position: getPosition(instruments.readings, clock.now()), demo: getState().settings.demo, record }));
         }
         dispatch(sendCommand(record, onChange));
     };

@@ -9,13 +9,13 @@ const ignore = () => {};
 
 test('the time and position of the press survive a resend, a cleared history and a restart', async () => {
     const app = await runWithTarget();
-    app.hear(exp('0,48,50.5,49,-1.25'));
+    app.receivePacket(exp('0,48,50.5,49,-1.25'));
     const at = Date.now();
     app.dispatch(raiseMob(ignore));
     await wait(4000);
-    app.hear(exp('0,48,50.6,49,-1.3'));
+    app.receivePacket(exp('0,48,50.6,49,-1.3'));
     app.dispatch(raiseMob(ignore, app.state().mob.alarms[0].record));
-    app.hear(exp('ACK,02'));
+    app.receivePacket(exp('ACK,02'));
     app.dispatch(clearHistory());
     await wait(100);
 
@@ -25,7 +25,7 @@ test('the time and position of the press survive a resend, a cleared history and
 
 test('it is saved without a target, and a stale fix is no fix', async () => {
     const app = await runWithTarget({ targetIp: '' });
-    app.hear(exp('0,48,50.5,49,-1.25'));
+    app.receivePacket(exp('0,48,50.5,49,-1.25'));
     await wait(11_000);
     app.dispatch(raiseMob(ignore));
     expect(app.state().mob.alarms).toMatchObject([{ position: null, record: { state: 'failed', note: 'noTarget' } }]);
@@ -38,7 +38,7 @@ test('resending a dismissed MOB saves a new alarm at the current position', asyn
     const [record] = app.state().history.records;
     app.dispatch(dismissAlarm(record.id));
 
-    app.hear(exp('0,48,50.6,49,-1.3'));
+    app.receivePacket(exp('0,48,50.6,49,-1.3'));
     app.dispatch(raiseMob(ignore, record));
     expect(app.state().mob.alarms).toMatchObject([{ position: { lat: 50.6, lon: -1.3 } }]);
 });

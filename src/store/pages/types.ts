@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { MAX_DAMPING_SEC, MAX_TREND_SEC } from '@/live/history';
-import { PHASES } from '@/live/race/PhaseTracker';
+import { MAX_DAMPING_SEC, MAX_TREND_SEC } from '@/history/RetentionPolicy';
+import { PHASES } from '@/race/PhaseTracker';
 import { MAX_NAME_LENGTH } from '@/protocols/expedition/messages';
-import type { SliceFormat } from '../persistence/format';
+import { keepState, type SliceFormat } from '../persistence/format';
 import { ChannelIdSchema, entities, type Limits, wholeNumber } from '../schema';
 
 export const MAX_PAGES = 100;
@@ -74,4 +74,8 @@ export type GraphSeries = v.InferOutput<typeof SeriesSchema>;
 export type Layout = v.InferOutput<typeof LayoutSchema>;
 export type PageDraft = v.InferOutput<typeof PageDraftSchema>;
 
-export const PAGES_FORMAT: SliceFormat<Layout> = { schema: LayoutSchema, migrations: [] };
+export const PAGES_FORMAT: SliceFormat<Layout> = {
+    schema: LayoutSchema,
+    // Version 2 allows the ids of the phone's own channels.
+    migrations: [keepState],
+};

@@ -83,12 +83,12 @@ test('a failed write is told, and tried again with the latest change', async () 
 
 test('a channel is saved at its first sighting, and its values never', async () => {
     const app = await runApp();
-    app.hear(exp('0,175,1.84'));
+    app.receivePacket(exp('0,175,1.84'));
     await wait(1000);
 
     const next = await runApp({ stored: app.stored });
-    expect([next.state().channels.ids, next.instruments.readings.channelIds()]).toEqual([[175], []]);
-    next.hear(exp('0,175,1.85'));
+    expect([next.state().channels.ids, next.instruments.readings.getChannelIds()]).toEqual([[175], []]);
+    next.receivePacket(exp('0,175,1.85'));
     await wait(1000);
     expect(next.storage.setItem).not.toHaveBeenCalled();
 });

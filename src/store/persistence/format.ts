@@ -3,6 +3,9 @@ import * as v from 'valibot';
 /** Converts a slice's stored state from one version to the next. */
 export type Migration = (state: unknown) => unknown;
 
+/** For a version that only allows new values, which an older release must not read as damage. */
+export const keepState: Migration = (state) => state;
+
 /** How one slice is stored. */
 export interface SliceFormat<State> {
     schema: v.GenericSchema<unknown, State>;

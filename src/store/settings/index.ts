@@ -15,9 +15,14 @@ const settings = createSlice({
             if (state.listenPort === DEFAULT_PORTS[state.sourceType]) state.listenPort = DEFAULT_PORTS[payload];
             state.sourceType = payload;
         },
+        /** Commands must not go to a boat that is not displayed, so another target is cleared. */
+        chooseBoat(state, { payload: address }: PayloadAction<string>) {
+            state.boatAddress = address;
+            if (state.targetIp !== address) state.targetIp = '';
+        },
     },
 });
 
-export const { changeSettings, chooseSource } = settings.actions;
+export const { changeSettings, chooseSource, chooseBoat } = settings.actions;
 
 export default settings;

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { UnitChoices } from '@/channels/types';
 import type { CommandSettings } from '@/commands/types';
+import type { InstrumentSettings } from '@/instruments/types';
 import { selectHasFeature } from '../entitlement/selectors';
 import type { AppState } from '../types';
 import type { Settings } from './types';
@@ -14,6 +15,13 @@ export const selectUnits = createSelector(
         (state: AppState) => state.settings.north,
     ],
     (speedUnit, depthUnit, north): UnitChoices => ({ speedUnit, depthUnit, north }),
+);
+
+export const selectInstrumentSettings = createSelector(
+    [selectSettings],
+    ({ sourceType, listenPort, demo, north, boatAddress, targetIp }): InstrumentSettings => (
+        { sourceType, listenPort, demo, north, preferredAddress: boatAddress || targetIp }
+    ),
 );
 
 export const selectCommandSettings = createSelector(

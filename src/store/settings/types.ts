@@ -19,6 +19,8 @@ export const TargetIpSchema = v.union([v.literal(''), v.pipe(v.string(), v.ipv4(
 export const SettingsSchema = v.object({
     sourceType: v.optional(v.picklist(SOURCE_TYPES), 'navigation'),
     listenPort: v.optional(wholeNumber(PORT_LIMITS), DEFAULT_PORTS.navigation),
+    /** The Expedition sender that the user chose among several. */
+    boatAddress: v.optional(TargetIpSchema, ''),
     targetIp: v.optional(TargetIpSchema, ''),
     targetPort: v.optional(wholeNumber(PORT_LIMITS), DEFAULT_PORTS.navigation),
     ackEnabled: v.optional(v.boolean(), true),

@@ -1,31 +1,50 @@
-import { DEPTH } from '@/channels/ids';
 import { METRES_PER } from '@/channels/units';
-import type Batch from '../../Batch';
 import type Sentence from '../Sentence';
-import { either } from '../Sentence';
+import { defineShape, matchQuantity, NUMBER } from '../shape';
+import type { SentenceType } from '../types';
 
-function sounding(sentence: Sentence): number {
-    const imperial = either(sentence.measure(1, 'F') * METRES_PER.ft, sentence.measure(5, 'F') * METRES_PER.fm);
-    return either(sentence.measure(3, 'M'), imperial);
+/** A larger offset is a gateway's "not available" code. */
+const MAX_OFFSET_METRES = 30;
+
+/** Feet, metres and fathoms. */
+const SOUNDING_SHAPE = defineShape([matchQuantity('F')], [matchQuantity('M'), matchQuantity('F')]);
+
+function getSounding(sentence: Sentence): number | null {
+    return sentence.getNumber(3)
+        ?? sentence.getNumber(1, METRES_PER.ft)
+        ?? sentence.getNumber(5, METRES_PER.fm);
 }
 
-/** Depth below the transducer, and the boat's offset to its waterline or keel. */
-export function DPT(sentence: Sentence, out: Batch): void {
-    const offset = sentence.number(2);
-    out.add(DEPTH, sentence.number(1));
-    out.depthOffset = Number.isNaN(offset) ? 'own' : offset;
+function addOffset(metres: number | null, offsetMetres: number): number | null {
+    return metres === null ? null : metres + offsetMetres;
 }
 
-/** Depth below the transducer. It keeps the datum that DPT last gave. */
-export function DBT(sentence: Sentence, out: Batch): void {
-    out.add(DEPTH, sounding(sentence));
-    out.depthOffset = 'any';
-}
+/** Depth below the transducer, and the offset to the waterline or keel. */
+export const DPT: SentenceType = {
+    shape: defineShape([NUMBER], [NUMBER, NUMBER]),
+    decode(sentence, line, state) {
+        const sentOffset = sentence.getNumber(2);
+        if (sentOffset !== null && Math.abs(sentOffset) <= MAX_OFFSET_METRES) {
+            state.depthOffset = { metres: sentOffset, sentence: line.sentence };
+        }
+        const isOwnOffset = state.depthOffset.sentence === line.sentence;
+        line.addDepth(addOffset(sentence.getNumber(1), isOwnOffset ? state.depthOffset.metres : 0));
+    },
+};
+
+/** Depth below the transducer. The last DPT offset applies, so that a failover keeps the datum. */
+export const DBT: SentenceType = {
+    shape: SOUNDING_SHAPE,
+    decode(sentence, line, state) {
+        line.addDepth(addOffset(getSounding(sentence), state.depthOffset.metres));
+    },
+};
 
 /** Depth below the keel. */
-export function DBK(sentence: Sentence, out: Batch): void {
-    out.add(DEPTH, sounding(sentence));
-}
+export const DBK: SentenceType = {
+    shape: SOUNDING_SHAPE,
+    decode: (sentence, line) => line.addDepth(getSounding(sentence)),
+};
 
 /** Depth below the surface. */
 export const DBS = DBK;

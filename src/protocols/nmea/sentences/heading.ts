@@ -1,24 +1,55 @@
-import { HDG as HEADING, MAG_VAR, ROT as RATE_OF_TURN } from '@/channels/ids';
-import type Batch from '../../Batch';
+import { wrap360 } from '@/channels/angles';
+import isPossibleValue from '@/channels/bounds';
+import * as id from '@/channels/ids';
 import type Sentence from '../Sentence';
+import { defineShape, EAST_WEST, matchLetter, NUMBER, STATUS } from '../shape';
+import type { SentenceType } from '../types';
 
-/** The compass's reading, its deviation and the variation. */
-export function HDG(sentence: Sentence, out: Batch): void {
-    const magnetic = sentence.number(1) + (sentence.signed(2, 'E', 'W') || 0);
-    const variation = sentence.signed(4, 'E', 'W');
-    out.add(MAG_VAR, variation);
-    out.add(HEADING, magnetic + variation, magnetic);
+/** A variation or deviation in degrees east. Null for 0, which devices send when they have none. */
+export function getCorrection(sentence: Sentence, index: number): number | null {
+    const degrees = sentence.getSigned(index, 'W');
+    return degrees && isPossibleValue(id.MAG_VAR, degrees) ? degrees : null;
 }
 
-export function HDT(sentence: Sentence, out: Batch): void {
-    out.add(HEADING, sentence.measure(1, 'T'));
-}
+/** The compass reading, its deviation and the variation. */
+export const HDG: SentenceType = {
+    shape: defineShape([NUMBER], [EAST_WEST, EAST_WEST]),
+    decode(sentence, line) {
+        const variation = getCorrection(sentence, 4);
+        line.addValue(id.MAG_VAR, variation);
 
-export function HDM(sentence: Sentence, out: Batch): void {
-    out.add(HEADING, NaN, sentence.measure(1, 'M'));
-}
+        const compass = sentence.getNumber(1);
+        if (compass === null || !isPossibleValue(id.HDG, compass)) return;
+        const deviation = getCorrection(sentence, 2) ?? 0;
+        line.addBearing(id.HDG, wrap360(compass + deviation), 'magnetic', variation);
+    },
+};
+
+export const HDT: SentenceType = {
+    shape: defineShape([NUMBER], [matchLetter('T')]),
+    decode: (sentence, line) => line.addBearing(id.HDG, sentence.getNumber(1), 'true'),
+};
+
+export const HDM: SentenceType = {
+    shape: defineShape([NUMBER], [matchLetter('M')]),
+    decode: (sentence, line) => line.addBearing(id.HDG, sentence.getNumber(1), 'magnetic'),
+};
 
 /** Rate of turn, sent in degrees a minute. */
-export function ROT(sentence: Sentence, out: Batch): void {
-    if (sentence.fields[2] !== 'V') out.add(RATE_OF_TURN, sentence.number(1) / 60);
-}
+export const ROT: SentenceType = {
+    shape: defineShape([NUMBER], [STATUS]),
+    decode(sentence, line) {
+        if (sentence.fields[2] !== 'V') line.addValue(id.ROT, sentence.getNumber(1, 1 / 60));
+    },
+};
+
+/** Rudder angle: the starboard or only rudder, or else the port one. */
+export const RSA: SentenceType = {
+    shape: defineShape([NUMBER], [STATUS, NUMBER, STATUS]),
+    decode(sentence, line) {
+        const getAngle = (index: number): number | null => (
+            sentence.fields[index + 1] === 'V' ? null : sentence.getNumber(index)
+        );
+        line.addValue(id.RUDDER, getAngle(1) ?? getAngle(3));
+    },
+};

@@ -1,42 +1,84 @@
-import { COG, GPS_TIME, LAT, LON, MAG_VAR, SOG } from '@/channels/ids';
+import * as id from '@/channels/ids';
 import { KNOTS_PER } from '@/channels/units';
-import type Batch from '../../Batch';
+import type DataLine from '../../DataLine';
+import { FIX_CHANNEL_IDS, isValidPosition } from '../../DataLine';
 import type Sentence from '../Sentence';
-import { either } from '../Sentence';
-import { knotsOrKilometres } from './water';
+import {
+    defineShape, EAST_WEST, matchQuantity, MODE, NUMBER, POSITION, SPEED, STATUS, TEXT,
+    TRUE_AND_MAGNETIC,
+} from '../shape';
+import type { SentenceType } from '../types';
+import addBearingPair from './bearing';
+import { getCorrection } from './heading';
 
-function fix(sentence: Sentence, out: Batch, latIndex: number, timeIndex: number): void {
-    out.add(LAT, sentence.coordinate(latIndex, 'N', 'S'));
-    out.add(LON, sentence.coordinate(latIndex + 2, 'E', 'W'));
-    out.add(GPS_TIME, sentence.time(timeIndex));
+interface FixFields {
+    latIndex: number;
+    timeIndex: number;
+    isVoid: boolean;
+}
+
+/** Adds the position and time, or marks the fix as unavailable and returns false. */
+function addFix(sentence: Sentence, line: DataLine, fields: FixFields): boolean {
+    const lat = sentence.getCoordinate(fields.latIndex, 'S');
+    const lon = sentence.getCoordinate(fields.latIndex + 2, 'W');
+    const hasPosition = lat !== null && lon !== null;
+    if (fields.isVoid || (hasPosition && !isValidPosition(lat, lon))) {
+        line.markUnavailable(FIX_CHANNEL_IDS);
+        return false;
+    }
+    if (hasPosition) {
+        line.addValue(id.LAT, lat);
+        line.addValue(id.LON, lon);
+    }
+    line.addValue(id.GPS_TIME, sentence.getTime(fields.timeIndex));
+    return true;
 }
 
 /** Position, track and variation. */
-export function RMC(sentence: Sentence, out: Batch): void {
-    if (sentence.isVoid(2, 12)) return;
-    out.add(MAG_VAR, sentence.signed(10, 'E', 'W'));
-    fix(sentence, out, 3, 1);
-    out.add(SOG, sentence.number(7));
-    out.add(COG, sentence.number(8));
-}
+export const RMC: SentenceType = {
+    shape: defineShape([NUMBER, STATUS, POSITION, NUMBER, NUMBER, NUMBER], [EAST_WEST, MODE, MODE]),
+    decode(sentence, line) {
+        const isVoid = sentence.isVoid(2, 12);
+        if (!addFix(sentence, line, { latIndex: 3, timeIndex: 1, isVoid })) return;
+        line.addValue(id.MAG_VAR, getCorrection(sentence, 10));
+        line.addValue(id.SOG, sentence.getNumber(7));
+        line.addBearing(id.COG, sentence.getNumber(8), 'true');
+    },
+};
 
 /** Course and speed over the ground. The oldest form has four numbers and no letters. */
-export function VTG(sentence: Sentence, out: Batch): void {
-    if (sentence.fields[9] === 'N') return;
-    if (sentence.fields.length === 5 && sentence.fields[2] !== 'T') {
-        out.add(COG, sentence.number(1), sentence.number(2));
-        out.add(SOG, either(sentence.number(3), sentence.number(4) * KNOTS_PER['km/h']));
-        return;
-    }
-    out.add(COG, sentence.measure(1, 'T'), sentence.measure(3, 'M'));
-    out.add(SOG, knotsOrKilometres(sentence, 5));
-}
+export const VTG: SentenceType = {
+    shape: defineShape([`(?:${TRUE_AND_MAGNETIC}${SPEED}|${NUMBER.repeat(4)}$)`], [SPEED, MODE]),
+    decode(sentence, line) {
+        if (sentence.fields[9] === 'N') {
+            line.markUnavailable([id.COG, id.SOG]);
+        } else if (sentence.fields.length === 5) {
+            const knots = sentence.getNumber(3) ?? sentence.getNumber(4, KNOTS_PER['km/h']);
+            addBearingPair(line, id.COG, sentence.getNumber(1), sentence.getNumber(2));
+            line.addValue(id.SOG, knots);
+        } else {
+            addBearingPair(line, id.COG, sentence.getNumber(1), sentence.getNumber(3));
+            line.addValue(id.SOG, sentence.getSpeed(5, 'N') ?? sentence.getSpeed(7, 'K'));
+        }
+    },
+};
 
-/** Position. Quality 0 is no fix. */
-export function GGA(sentence: Sentence, out: Batch): void {
-    if (sentence.number(6) !== 0) fix(sentence, out, 2, 1);
-}
+const ALTITUDE = matchQuantity('MF');
 
-export function GLL(sentence: Sentence, out: Batch): void {
-    if (!sentence.isVoid(6, 7)) fix(sentence, out, 1, 5);
-}
+/** Position. A quality of 0 is no fix. */
+export const GGA: SentenceType = {
+    shape: defineShape(
+        [NUMBER, POSITION, NUMBER],
+        [NUMBER, NUMBER, ALTITUDE, ALTITUDE, NUMBER, TEXT],
+    ),
+    decode(sentence, line) {
+        addFix(sentence, line, { latIndex: 2, timeIndex: 1, isVoid: sentence.getNumber(6) === 0 });
+    },
+};
+
+export const GLL: SentenceType = {
+    shape: defineShape([POSITION], [NUMBER, STATUS, MODE]),
+    decode(sentence, line) {
+        addFix(sentence, line, { latIndex: 1, timeIndex: 5, isVoid: sentence.isVoid(6, 7) });
+    },
+};

@@ -1,43 +1,53 @@
-import { BSP, DRIFT, HDG, LOG_BSP, SET, TRIP_LOG, VMG } from '@/channels/ids';
-import { KNOTS_PER, METRES_PER_MILE } from '@/channels/units';
-import type Batch from '../../Batch';
-import type Sentence from '../Sentence';
-import { either } from '../Sentence';
+import * as id from '@/channels/ids';
+import { METRES_PER_MILE } from '@/channels/units';
+import { defineShape, matchQuantity, NUMBER, SPEED, STATUS, TRUE_AND_MAGNETIC } from '../shape';
+import type { SentenceType } from '../types';
+import addBearingPair from './bearing';
 
-/** A speed given in knots and then in metres a second. */
-export function knotsOrMetres(sentence: Sentence, index: number): number {
-    return either(sentence.measure(index, 'N'), sentence.measure(index + 2, 'M') * KNOTS_PER['m/s']);
-}
-
-/** A speed given in knots and then in kilometres an hour. */
-export function knotsOrKilometres(sentence: Sentence, index: number): number {
-    return either(sentence.measure(index, 'N'), sentence.measure(index + 2, 'K') * KNOTS_PER['km/h']);
-}
+const MILES = matchQuantity('N');
 
 /** Heading and speed through the water. */
-export function VHW(sentence: Sentence, out: Batch): void {
-    out.add(HDG, sentence.measure(1, 'T'), sentence.measure(3, 'M'));
-    out.add(BSP, knotsOrKilometres(sentence, 5));
-}
+export const VHW: SentenceType = {
+    shape: defineShape([TRUE_AND_MAGNETIC], [SPEED, SPEED]),
+    decode(sentence, line) {
+        addBearingPair(line, id.HDG, sentence.getNumber(1), sentence.getNumber(3));
+        line.addValue(id.BSP, sentence.getSpeed(5, 'N') ?? sentence.getSpeed(7, 'K'));
+    },
+};
 
 /** Speed through the water, from a two-axis log. */
-export function VBW(sentence: Sentence, out: Batch): void {
-    if (sentence.fields[3] !== 'V') out.add(BSP, sentence.number(1));
-}
+export const VBW: SentenceType = {
+    shape: defineShape(
+        [NUMBER, NUMBER, STATUS],
+        [NUMBER + NUMBER + STATUS, NUMBER + STATUS, NUMBER + STATUS],
+    ),
+    decode(sentence, line) {
+        if (sentence.fields[3] !== 'V') line.addValue(id.BSP, sentence.getNumber(1));
+    },
+};
 
 /** Total and trip distance through the water. */
-export function VLW(sentence: Sentence, out: Batch): void {
-    out.add(LOG_BSP, sentence.measure(1, 'N') * METRES_PER_MILE);
-    out.add(TRIP_LOG, sentence.measure(3, 'N') * METRES_PER_MILE);
-}
+export const VLW: SentenceType = {
+    shape: defineShape([MILES], [MILES, MILES, MILES]),
+    decode(sentence, line) {
+        line.addValue(id.LOG_BSP, sentence.getNumber(1, METRES_PER_MILE));
+        line.addValue(id.TRIP_LOG, sentence.getNumber(3, METRES_PER_MILE));
+    },
+};
 
 /** Speed made good to windward. */
-export function VPW(sentence: Sentence, out: Batch): void {
-    out.add(VMG, knotsOrMetres(sentence, 1));
-}
+export const VPW: SentenceType = {
+    shape: defineShape([SPEED], [SPEED]),
+    decode(sentence, line) {
+        line.addValue(id.VMG, sentence.getSpeed(1, 'N') ?? sentence.getSpeed(3, 'M'));
+    },
+};
 
 /** Set and drift. */
-export function VDR(sentence: Sentence, out: Batch): void {
-    out.add(SET, sentence.measure(1, 'T'), sentence.measure(3, 'M'));
-    out.add(DRIFT, sentence.measure(5, 'N'));
-}
+export const VDR: SentenceType = {
+    shape: defineShape([TRUE_AND_MAGNETIC, SPEED]),
+    decode(sentence, line) {
+        addBearingPair(line, id.SET, sentence.getNumber(1), sentence.getNumber(3));
+        line.addValue(id.DRIFT, sentence.getSpeed(5, 'N'));
+    },
+};

@@ -1,48 +1,51 @@
-import { AWA, AWS, TWA, TWD, TWS } from '@/channels/ids';
-import { KNOTS_PER } from '@/channels/units';
-import type Batch from '../../Batch';
+import * as id from '@/channels/ids';
+import type DataLine from '../../DataLine';
 import type Sentence from '../Sentence';
-import { either } from '../Sentence';
-import { knotsOrMetres } from './water';
+import { defineShape, LEFT_RIGHT, matchQuantity, SPEED, STATUS, TRUE_AND_MAGNETIC } from '../shape';
+import type { SentenceType } from '../types';
+import addBearingPair from './bearing';
 
-const TO_KNOTS = {
-    N: (speed: number): number => speed,
-    M: (speed: number): number => speed * KNOTS_PER['m/s'],
-    K: (speed: number): number => speed * KNOTS_PER['km/h'],
-    S: (speed: number): number => speed * KNOTS_PER.mph,
+/** Wind angle and speed. R is apparent and T is true; both are measured from the bow. */
+export const MWV: SentenceType = {
+    shape: defineShape([matchQuantity('RT'), SPEED], [STATUS]),
+    decode(sentence, line) {
+        const reference = sentence.fields[2];
+        if (reference === '' || sentence.fields[5] === 'V') return;
+        line.addValue(reference === 'R' ? id.AWA : id.TWA, sentence.getNumber(1));
+        line.addValue(reference === 'R' ? id.AWS : id.TWS, sentence.getSpeed(3));
+    },
 };
 
-/** Wind angle and speed. R is apparent and T true; both are measured from the bow. */
-export function MWV(sentence: Sentence, out: Batch): void {
-    if (sentence.fields[5] === 'V') return;
-    const reference = sentence.fields[2];
-    const angle = sentence.number(1);
-    const speed = sentence.converted(3, TO_KNOTS);
-    if (reference === 'R' || reference === 'T') {
-        out.add(reference === 'R' ? AWA : TWA, angle);
-        out.add(reference === 'R' ? AWS : TWS, speed);
-    } else if (reference) {
-        sentence.refuse(either(angle, speed));
-    }
+/** Some gateways send 0–360 clockwise from the bow, in which case the side adds nothing. */
+function getSidedAngle(sentence: Sentence): number | null {
+    const degrees = sentence.getNumber(1);
+    return degrees !== null && degrees > 180 ? degrees : sentence.getSigned(1, 'L');
 }
 
-function sidedWind(sentence: Sentence, out: Batch, angleId: number, speedId: number): void {
-    out.add(angleId, sentence.signed(1, 'R', 'L'));
-    out.add(speedId, either(knotsOrMetres(sentence, 3), sentence.measure(7, 'K') * KNOTS_PER['km/h']));
+/** A sentence with a wind angle and its side, then the speed in up to three units. */
+function defineSidedWind(angleId: number, speedId: number): SentenceType {
+    return {
+        shape: defineShape([LEFT_RIGHT, SPEED], [SPEED, SPEED]),
+        decode(sentence, line) {
+            const knots = sentence.getSpeed(3, 'N')
+                ?? sentence.getSpeed(5, 'M')
+                ?? sentence.getSpeed(7, 'K');
+            line.addValue(angleId, getSidedAngle(sentence));
+            line.addValue(speedId, knots);
+        },
+    };
 }
 
-/** Apparent wind, as 0–180 and a side. */
-export function VWR(sentence: Sentence, out: Batch): void {
-    sidedWind(sentence, out, AWA, AWS);
+export const VWR = defineSidedWind(id.AWA, id.AWS);
+export const VWT = defineSidedWind(id.TWA, id.TWS);
+
+/** Adds the true wind direction and speed from the eight fields that start at `index`. */
+export function addWindDirection(sentence: Sentence, line: DataLine, index: number): void {
+    addBearingPair(line, id.TWD, sentence.getNumber(index), sentence.getNumber(index + 2));
+    line.addValue(id.TWS, sentence.getSpeed(index + 4, 'N') ?? sentence.getSpeed(index + 6, 'M'));
 }
 
-/** True wind, as 0–180 and a side. */
-export function VWT(sentence: Sentence, out: Batch): void {
-    sidedWind(sentence, out, TWA, TWS);
-}
-
-/** True wind direction and speed. MDA holds the same fields further along. */
-export function MWD(sentence: Sentence, out: Batch, first: number = 1): void {
-    out.add(TWD, sentence.measure(first, 'T'), sentence.measure(first + 2, 'M'));
-    out.add(TWS, knotsOrMetres(sentence, first + 4));
-}
+export const MWD: SentenceType = {
+    shape: defineShape([TRUE_AND_MAGNETIC], [SPEED, SPEED]),
+    decode: (sentence, line) => addWindDirection(sentence, line, 1),
+};

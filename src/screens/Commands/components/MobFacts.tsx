@@ -7,9 +7,9 @@ import { Fill, Row } from '@/components/Layout';
 import { Lettering } from '@/components/Lettering';
 import useLive from '@/hooks/useLive';
 import useRuntime from '@/hooks/useRuntime';
-import { wayTo } from '@/live/race/fix';
-import type { Watch } from '@/live/types';
+import type { LiveQuery } from '@/instruments/types';
 import { t } from '@/localisation';
+import { getPosition, getRangeAndBearing } from '@/race/fix';
 import { useAppSelector } from '@/store';
 import type { MobAlarm } from '@/store/mob';
 
@@ -24,15 +24,15 @@ interface WayBack {
 /** The alarm's position, the live range and bearing to it, and the elapsed time. */
 export default function MobFacts({ alarm: { at, position, demo } }: { alarm: MobAlarm }): ReactElement {
     const { clock } = useRuntime().services;
-    const north = useAppSelector((state) => state.settings.north);
     // The Demo boat's position says nothing about the real one's, nor the other way round.
     const isSameBoat = useAppSelector((state) => state.settings.demo === demo);
 
-    const { since, range, rangeUnit, bearing, bearingUnit } = useLive(useMemo((): Watch<WayBack> => ({
+    const { since, range, rangeUnit, bearing, bearingUnit } = useLive(useMemo((): LiveQuery<WayBack> => ({
         channelIds: [LAT, LON],
         read({ readings }, now) {
             const elapsed = formatDuration(Math.max(0, Math.floor((clock.wall() - at) / 1000)));
-            const way = position && isSameBoat && wayTo(position, readings, now, north);
+            const boat = isSameBoat && getPosition(readings, now);
+            const way = position && boat && getRangeAndBearing(boat, position, readings);
             if (!way) return { since: elapsed };
             const isFar = way.metres >= METRES_PER_MILE;
             return {
@@ -43,7 +43,7 @@ export default function MobFacts({ alarm: { at, position, demo } }: { alarm: Mob
                 bearingUnit: NORTH_UNITS[way.north],
             };
         },
-    }), [at, position, isSameBoat, north, clock]));
+    }), [at, position, isSameBoat, clock]));
 
     const measure = (text: string, unit?: string): ReactElement => (
         <Row $gap={3}><Figure text={text} size={34} tone="onAlarm" /><Lettering $size={15} $tone="onAlarm">{unit}</Lettering></Row>

@@ -20,6 +20,7 @@ const DOTS = {
     live: { tone: 'green', glyph: null },
     late: { tone: 'amber', glyph: Minus },
     lost: { tone: 'red', glyph: X },
+    paused: { tone: 'stale', glyph: Minus },
 } as const;
 
 const Body = styled(Touchable)`
@@ -42,11 +43,14 @@ const Dot = styled.View<{ $tone: Tone }>`
 export default function LinkStatus(): ReactElement {
     const navigation = useNavigation();
     const ifUnlocked = useIfUnlocked('display');
-    const { health, onWifi, packetsPerSecond } = useObservable(useRuntime().instruments.link.status);
+    const { instruments, isVisible } = useRuntime();
+    const status = useObservable(instruments.link.status);
+    const { onWifi, packetsPerSecond } = status;
+    const health = useObservable(isVisible) ? status.health : 'paused';
     const { demo, sourceType, pageLock } = useAppSelector(selectSettings);
     const { tone, glyph } = DOTS[health];
 
-    const rate = t('link-rate', { rate: packetsPerSecond });
+    const rate = health === 'paused' ? t('link-paused') : t('link-rate', { rate: packetsPerSecond });
     const traffic = onWifi ? `${rate} · ${t(`source-${sourceType}-short`)}` : t('link-no-wifi');
     const open = (): void => navigation.navigate('Connection');
 

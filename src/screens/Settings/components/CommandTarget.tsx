@@ -17,7 +17,7 @@ import useSettings from '../useSettings';
 export default function CommandTarget(): ReactElement {
     const { instruments, commander } = useRuntime();
     const [{ listenPort, targetIp, targetPort, ackEnabled, ackTimeoutMs, dataLock }, change] = useSettings();
-    const sender = useObservable(instruments.dataFrom);
+    const sender = useObservable(instruments.link.senderAddress);
     const [isProbing, setProbing] = useState(false);
 
     // With "Tx on port + 1" ticked, Expedition listens on the port below the one it sends to.

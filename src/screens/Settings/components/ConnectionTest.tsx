@@ -7,8 +7,8 @@ import { Stack } from '@/components/Layout';
 import Notice from '@/components/Notice';
 import { Caption, fonts } from '@/components/Typography';
 import useRuntime from '@/hooks/useRuntime';
-import useSurvey from '@/hooks/useSurvey';
-import { testPort } from '@/live/link/survey';
+import usePortScan from '@/hooks/usePortScan';
+import { testPort } from '@/sources/discovery';
 import { t } from '@/localisation';
 import { DROP_CAUSES } from '@/protocols/types';
 import { useAppSelector } from '@/store';
@@ -37,8 +37,8 @@ export default function ConnectionTest(): ReactElement {
     const [{ listenPort, sourceType }, change] = useSettings();
     const { target, demo } = useAppSelector(selectCommandSettings);
     const [direction, setDirection] = useState<'asking' | 'twoWay' | 'silent' | 'noTarget' | 'demo'>('asking');
-    const { report, isListening, start } = useSurvey(useCallback(
-        () => testPort(instruments.ports, listenPort, sourceType),
+    const { report, isScanning, start } = usePortScan(useCallback(
+        () => testPort(instruments.sources, listenPort, sourceType),
         [instruments, listenPort, sourceType],
     ));
     const labels = useAppSelector((state) => (
@@ -55,17 +55,17 @@ export default function ConnectionTest(): ReactElement {
     const looksLike = report?.looksLike;
     return (
         <>
-            <Button variant="filled" title={t(isListening ? 'listening' : 'test')} disabled={isListening} onPress={handleTest} />
+            <Button variant="filled" title={t(isScanning ? 'listening' : 'test')} disabled={isScanning} onPress={handleTest} />
             {report && (
                 <Report $gap={4} testID="test-report">
-                    <Fact label={t('test-packets')} value={report.packets} testID="test-packets" />
-                    {report.packets === 0 && !isListening && <Caption $tone="amber">{t('test-nothing', { port: listenPort })}</Caption>}
+                    <Fact label={t('test-packets')} value={report.packetCount} testID="test-packets" />
+                    {report.packetCount === 0 && !isScanning && <Caption $tone="amber">{t('test-nothing', { port: listenPort })}</Caption>}
                     <Fact label={t('test-senders')} value={report.senders.join(', ') || t('none')} />
                     <Fact label={t('test-channels')} value={report.channelIds.length} />
                     {labels ? <Caption>{labels}{report.channelIds.length > LISTED_CHANNELS && ', …'}</Caption> : null}
-                    <Fact label={t('test-dropped')} value={report.dropped} />
-                    {DROP_CAUSES.filter((cause) => report.drops[cause]).map((cause) => (
-                        <Caption key={cause} $tone="amber">{t(`drop-${cause}`, { count: report.drops[cause] ?? 0 })}</Caption>
+                    <Fact label={t('test-dropped')} value={report.droppedCount} />
+                    {DROP_CAUSES.filter((cause) => report.dropCounts[cause]).map((cause) => (
+                        <Caption key={cause} $tone="amber">{t(`drop-${cause}`, { count: report.dropCounts[cause] ?? 0 })}</Caption>
                     ))}
                     {sourceType === 'navigation' && <Fact label={t('test-link')} value={t(`direction-${direction}`)} />}
                     {direction === 'silent' && <Caption $tone="amber">{t('direction-silent-advice')}</Caption>}

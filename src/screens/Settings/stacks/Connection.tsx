@@ -28,8 +28,14 @@ import Section from '../components/Section';
 import useSettings from '../useSettings';
 
 function ErrorCounter(): ReactElement {
-    const { dropped } = useObservable(useRuntime().instruments.link.status);
-    return <Fact label={t('error-counter')} value={dropped} tone={dropped > 0 ? 'amber' : 'text'} testID="error-counter" />;
+    const { droppedCount, exceptionCount } = useObservable(useRuntime().instruments.link.status);
+    const tone = droppedCount > 0 ? 'amber' : 'text';
+    return (
+        <>
+            <Fact label={t('error-counter')} value={droppedCount} tone={tone} testID="error-counter" />
+            {exceptionCount > 0 && <Fact label={t('app-errors')} value={exceptionCount} tone="amber" />}
+        </>
+    );
 }
 
 export default function Connection({ route }: { route: RouteProp<Routes, 'Connection'> }): ReactElement {

@@ -8,8 +8,8 @@ import Notice from '@/components/Notice';
 import { ScrollScreen } from '@/components/Screen';
 import { Caption, Prose } from '@/components/Typography';
 import useRuntime from '@/hooks/useRuntime';
-import useSurvey from '@/hooks/useSurvey';
-import { type Finding, searchPorts, USUAL_PORTS } from '@/live/link/survey';
+import usePortScan from '@/hooks/usePortScan';
+import { type DiscoveredSource, discoverSources, USUAL_PORTS } from '@/sources/discovery';
 import { t } from '@/localisation';
 import LinkRow from '../components/LinkRow';
 import LockNotice from '../components/LockNotice';
@@ -19,12 +19,12 @@ import useSettings from '../useSettings';
 export default function FindBoat(): ReactElement {
     const navigation = useNavigation();
     const ifUnlocked = useIfUnlocked();
-    const { ports } = useRuntime().instruments;
+    const { sources: pool } = useRuntime().instruments;
     const [{ listenPort }, change] = useSettings();
-    const { report, isListening, start } = useSurvey(useCallback(() => searchPorts(ports, listenPort), [ports, listenPort]), true);
-    const { findings = [], busyPorts = [] } = report ?? {};
+    const { report, isScanning, start } = usePortScan(useCallback(() => discoverSources(pool, listenPort), [pool, listenPort]), true);
+    const { sources = [], busyPorts = [] } = report ?? {};
 
-    const handleChoose = ({ sourceType, port }: Finding): void => ifUnlocked(() => {
+    const handleChoose = ({ sourceType, port }: DiscoveredSource): void => ifUnlocked(() => {
         change({ sourceType, listenPort: port, demo: false });
         navigation.dispatch(StackActions.popToTop());
     });
@@ -33,20 +33,20 @@ export default function FindBoat(): ReactElement {
         <ScrollScreen title={t('find-boat')}>
             <LockNotice />
             <Prose>{t('find-intro', { ports: USUAL_PORTS.join(', ') })}</Prose>
-            {findings.length > 0 && (
+            {sources.length > 0 && (
                 <Section title={t('find-heard')}>
-                    {findings.map((finding) => (
+                    {sources.map((source) => (
                         <LinkRow
-                            key={`${finding.sourceType}${finding.port}`}
+                            key={`${source.sourceType}${source.port}`}
                             icon={Sailboat}
-                            title={t('source-on-port', { source: t(`source-${finding.sourceType}`), port: finding.port })}
-                            detail={t('find-detail', { count: finding.channels, address: finding.address })}
-                            onPress={() => handleChoose(finding)}
+                            title={t('source-on-port', { source: t(`source-${source.sourceType}`), port: source.port })}
+                            detail={t('find-detail', { count: source.channelCount, address: source.address })}
+                            onPress={() => handleChoose(source)}
                         />
                     ))}
                 </Section>
             )}
-            {findings.length === 0 && !isListening && (
+            {sources.length === 0 && !isScanning && (
                 <Notice
                     icon={WifiOff}
                     message={t('find-nothing')}
@@ -54,7 +54,7 @@ export default function FindBoat(): ReactElement {
                 />
             )}
             {busyPorts.length > 0 && <Caption>{t('find-busy', { ports: busyPorts.join(', ') })}</Caption>}
-            <Button title={t(isListening ? 'listening' : 'find-again')} disabled={isListening} onPress={start} />
+            <Button title={t(isScanning ? 'listening' : 'find-again')} disabled={isScanning} onPress={start} />
         </ScrollScreen>
     );
 }

@@ -3,7 +3,7 @@ import Field from '@/components/Field';
 import { numberRule, textRule } from '@/components/Field/rules';
 import { useFeatureGuard, useHasFeature } from '@/components/guards';
 import Segmented from '@/components/Segmented';
-import { PHASES } from '@/live/race/PhaseTracker';
+import { PHASES } from '@/race/PhaseTracker';
 import { t } from '@/localisation';
 import { useAppDispatch } from '@/store';
 import type { Feature } from '@/store/entitlement/features';

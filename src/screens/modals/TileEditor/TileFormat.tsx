@@ -12,8 +12,8 @@ import { List } from '@/components/ListRow';
 import Segmented from '@/components/Segmented';
 import SwitchRow from '@/components/SwitchRow';
 import useRuntime from '@/hooks/useRuntime';
-import { takesDamping } from '@/live/figure';
-import { comparisonInputs } from '@/live/figure/comparison';
+import { takesDamping } from '@/instruments/figure';
+import { getComparisonInputs } from '@/instruments/figure/comparison';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { MAX_UNIT_LENGTH, noteChannels } from '@/store/channels';
@@ -98,7 +98,7 @@ export default function TileFormat({ tile, channelId, onFocus }: Props): ReactEl
                     onChange={(sided) => change({ sided })}
                 />
             )}
-            {comparisonInputs(channelId).length > 0 && (
+            {getComparisonInputs(channelId).length > 0 && (
                 <List>
                     <SwitchRow
                         title={t(channelId === TWD ? 'compare-shift' : 'compare-target')}

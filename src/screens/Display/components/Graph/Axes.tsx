@@ -2,7 +2,7 @@ import { Fragment, memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { color } from '@/components/Colors';
 import { figureWidth } from '@/components/Figure';
-import type { Tick } from '@/live/plot';
+import type { Tick } from '@/history/plot';
 import { t } from '@/localisation';
 import clamp from '@/utility/clamp';
 import { Lettering } from '@/components/Lettering';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { Size } from '@/hooks/useSize';
-import { PATH_SCALE, type Paths } from '@/live/plot/paths';
+import { PATH_SCALE, type Paths } from '@/history/plot/paths';
 
 const SHADING = 0.42;
 

@@ -4,12 +4,19 @@ import type { Channel } from '@/channels/types';
 import Figure, { figureWidth } from '@/components/Figure';
 import { Row } from '@/components/Layout';
 import useFigure from '@/hooks/useFigure';
-import { Age, Lettering, ShrinkingLettering } from '@/components/Lettering';
+import { Age, EstimateMark, Lettering, ShrinkingLettering } from '@/components/Lettering';
 import type { GraphMetrics } from './measure';
 
 interface Props {
     channel: Channel;
     trend: string | null;
+    metrics: GraphMetrics;
+}
+
+interface TitleProps {
+    label: string;
+    unit: string;
+    isEstimate: boolean;
     metrics: GraphMetrics;
 }
 
@@ -29,11 +36,12 @@ const Name = styled(Row)<{ $isStacked: boolean }>`
     flex-shrink: 1;
 `;
 
-const Title = memo(function GraphTitle({ label, unit, metrics }: { label: string; unit: string; metrics: GraphMetrics }): ReactElement {
+const Title = memo(function GraphTitle({ label, unit, isEstimate, metrics }: TitleProps): ReactElement {
     return (
         <Name $gap={5} $isStacked={metrics.isHeadingStacked}>
             <ShrinkingLettering $size={metrics.labelSize}>{label}</ShrinkingLettering>
             <Lettering $size={metrics.labelSize} $tone="secondary">{unit}</Lettering>
+            {isEstimate && <EstimateMark labelSize={metrics.labelSize} />}
         </Name>
     );
 });
@@ -43,13 +51,13 @@ const Note = memo(function GraphNote({ trend, age, size }: { trend: string | nul
 });
 
 function LiveParts({ channel, trend, metrics }: Props): ReactElement {
-    const { text, unit, isStale, age } = useFigure(channel, FIGURE_OPTIONS);
+    const { text, unit, isStale, isEstimate, age } = useFigure(channel, FIGURE_OPTIONS);
     const { isHeadingStacked, figureSize, labelSize, heading } = metrics;
     const size = Math.min(figureSize, Math.floor(heading.width * (isHeadingStacked ? 1 : 0.4) / figureWidth(text)));
     const note = <Note trend={trend} age={age} size={Math.max(13, labelSize - 3)} />;
     return (
         <>
-            <Title label={channel.label} unit={unit} metrics={metrics} />
+            <Title label={channel.label} unit={unit} isEstimate={isEstimate} metrics={metrics} />
             {!isHeadingStacked && note}
             <Figure text={text} size={size} tone={isStale ? 'stale' : 'text'} />
             {isHeadingStacked && note}

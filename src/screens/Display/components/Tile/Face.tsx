@@ -14,12 +14,18 @@ interface Props {
 
 /** The part of a tile that follows the boat. */
 export default function Face({ channel, tile, metrics }: Props): ReactElement {
-    const { text, side, unit, isStale, age, ...comparison } = useFigure(channel, tile);
+    const { text, side, unit, isStale, isEstimate, age, ...comparison } = useFigure(channel, tile);
     const size = metrics.figureSize(text);
 
     return (
         <>
-            <Heading label={tile.labelOverride ?? channel.label} unit={unit} age={metrics.isCompact ? age : null} metrics={metrics} />
+            <Heading
+                label={tile.labelOverride ?? channel.label}
+                unit={unit}
+                isEstimate={isEstimate}
+                age={metrics.isCompact ? age : null}
+                metrics={metrics}
+            />
             <Figure
                 text={text}
                 size={size}

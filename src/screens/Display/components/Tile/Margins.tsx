@@ -5,13 +5,13 @@ import styled, { useTheme } from 'styled-components/native';
 import type { Side } from '@/channels/format';
 import Figure from '@/components/Figure';
 import { Row } from '@/components/Layout';
-import type { FigureView } from '@/live/figure';
-import type { Comparison } from '@/live/figure/comparison';
+import type { FigureView } from '@/instruments/figure';
+import type { Comparison } from '@/instruments/figure/comparison';
 import { t } from '@/localisation';
-import { Age, Lettering, ShrinkingLettering } from '@/components/Lettering';
+import { Age, EstimateMark, Lettering, ShrinkingLettering } from '@/components/Lettering';
 import { SIDE_SCALE, type TileMetrics } from './measure';
 
-interface HeadingProps extends Pick<FigureView, 'age'> {
+interface HeadingProps extends Pick<FigureView, 'age' | 'isEstimate'> {
     label: string;
     unit: string;
     metrics: TileMetrics;
@@ -39,10 +39,12 @@ const Edge = styled(Row)<{ $edge: 'top' | 'bottom'; $padding: number }>`
     gap: 4px;
 `;
 
-export const Heading = memo(function TileHeading({ label, unit, age, metrics }: HeadingProps): ReactElement {
+export const Heading = memo(function TileHeading(props: HeadingProps): ReactElement {
+    const { label, unit, isEstimate, age, metrics } = props;
     return (
         <Edge $edge="top" $padding={metrics.padding}>
             <ShrinkingLettering $size={metrics.labelSize}>{label}</ShrinkingLettering>
+            {isEstimate && <EstimateMark labelSize={metrics.labelSize} />}
             {age === null
                 ? <Lettering $size={metrics.labelSize} $tone="secondary">{unit}</Lettering>
                 : <Age seconds={age} size={metrics.labelSize} />}

@@ -1,0 +1,39 @@
+import { COURSE, COURSE_WITHOUT_LEEWAY, OPPOSITE_TRACK, VMC, VMG } from './course';
+import CurrentCalculation from './CurrentCalculation';
+import { LEEWAY_FROM_HEEL, LEEWAY_FROM_WIND_ANGLE } from './leeway';
+import ShiftCalculation from './ShiftCalculation';
+import { TRUE_WIND, TRUE_WIND_FROM_SOG, TWA_FROM_TWD, TWD_FROM_COG, TWD_FROM_HDG } from './trueWind';
+import type { Calculation } from './types';
+
+/**
+ * Every calculation, each after those that produce its inputs. Where two have the same output,
+ * the earlier one has priority.
+ */
+export default function createCalculations(): Calculation[] {
+    return [
+        TRUE_WIND,
+        TWA_FROM_TWD,
+        TRUE_WIND_FROM_SOG,
+        TWD_FROM_HDG,
+        TWD_FROM_COG,
+        VMG,
+        VMC,
+        LEEWAY_FROM_HEEL,
+        LEEWAY_FROM_WIND_ANGLE,
+        COURSE,
+        COURSE_WITHOUT_LEEWAY,
+        OPPOSITE_TRACK,
+        new CurrentCalculation(),
+        new ShiftCalculation(),
+    ];
+}
+
+/** `channelIds`, and every channel that they may be calculated from. */
+export function getRequiredInputIds(channelIds: readonly number[]): Set<number> {
+    const requiredIds = new Set(channelIds);
+    for (const { inputIds, outputIds } of createCalculations().reverse()) {
+        const isRequired = outputIds.some((channelId) => requiredIds.has(channelId));
+        if (isRequired) inputIds.forEach((channelId) => requiredIds.add(channelId));
+    }
+    return requiredIds;
+}

@@ -1,0 +1,83 @@
+import { RADIANS_PER_DEGREE } from '@/channels/angles';
+import type { North } from '@/channels/types';
+import type { SampleSum } from '@/utility/SlidingWindow';
+
+/**
+ * The samples of one interval. `x` is their sum, or for angles `x` and `y` are the sums of their
+ * cosines and sines. `min` and `max` of angles are unwrapped: 359 is followed by 361, not by 1.
+ */
+export interface Bucket extends SampleSum {
+    readonly min: number;
+    readonly max: number;
+}
+
+const CAPACITY = 256;
+
+/** A fixed number of consecutive buckets, in typed arrays. */
+export default class Chunk {
+    /** The reference of its samples, if they are bearings. */
+    readonly north: North | null;
+
+    private readonly times = new Float64Array(CAPACITY);
+    private readonly counts = new Uint32Array(CAPACITY);
+    private readonly minima = new Float64Array(CAPACITY);
+    private readonly maxima = new Float64Array(CAPACITY);
+    private readonly xSums = new Float64Array(CAPACITY);
+    /** Allocated for angles only. */
+    private readonly ySums: Float64Array | null;
+    private length = 0;
+
+    constructor(isCircular: boolean, north: North | null) {
+        this.north = north;
+        this.ySums = isCircular ? new Float64Array(CAPACITY) : null;
+    }
+
+    isFull(): boolean {
+        return this.length === CAPACITY;
+    }
+
+    getLastTime(): number {
+        return this.times[this.length - 1];
+    }
+
+    startBucket(at: number): void {
+        this.times[this.length] = at;
+        this.minima[this.length] = Infinity;
+        this.maxima[this.length] = -Infinity;
+        this.length++;
+    }
+
+    addToLastBucket(value: number): void {
+        const index = this.length - 1;
+        this.counts[index]++;
+        if (value < this.minima[index]) this.minima[index] = value;
+        if (value > this.maxima[index]) this.maxima[index] = value;
+        if (this.ySums) {
+            this.xSums[index] += Math.cos(value * RADIANS_PER_DEGREE);
+            this.ySums[index] += Math.sin(value * RADIANS_PER_DEGREE);
+        } else {
+            this.xSums[index] += value;
+        }
+    }
+
+    /** The buckets from time `from` to time `to`, inclusive. */
+    getBuckets(from: number, to: number): Bucket[] {
+        const { times, counts, minima, maxima, xSums, ySums, length } = this;
+        // Most queries are for the newest few buckets, so the search starts at the end.
+        let startIndex = length;
+        while (startIndex > 0 && times[startIndex - 1] >= from) startIndex--;
+
+        const buckets: Bucket[] = [];
+        for (let index = startIndex; index < length && times[index] <= to; index++) {
+            buckets.push({
+                at: times[index],
+                count: counts[index],
+                min: minima[index],
+                max: maxima[index],
+                x: xSums[index],
+                y: ySums ? ySums[index] : 0,
+            });
+        }
+        return buckets;
+    }
+}

@@ -1,0 +1,120 @@
+import { isCircular } from '@/channels/angles';
+import { formatValue } from '@/channels/format';
+import type { Channel, UnitChoices } from '@/channels/types';
+import { unitFactor } from '@/channels/units';
+import { STALE_AFTER_MS } from '@/live/freshness';
+import clamp from '@/utility/clamp';
+import type History from '..';
+import type { Bucket } from '../Chunk';
+import type { TrendKind } from '../Trend';
+import { fitRange, type Range, roundTicks } from './axis';
+import Columns, { type Column } from './Columns';
+import { type Canvas, drawPaths, NO_PATHS, type Paths } from './paths';
+import wrapColumns from './wrapColumns';
+
+export interface PlotOptions extends Canvas {
+    channel: Channel;
+    units: UnitChoices;
+    windowMin: number;
+    trend: TrendKind | 'none';
+    trendPeriodSec: number;
+}
+
+export interface Tick {
+    label: string;
+    /** From 0 at the low end of the scale to 1 at the high end. */
+    fraction: number;
+}
+
+export interface Frame extends Paths {
+    /** The same array for as long as the scale stands. */
+    ticks: readonly Tick[];
+    /** Null without a trend, or once the channel is stale. */
+    trendValue: string | null;
+}
+
+const EMPTY_FRAME: Frame = { ...NO_PATHS, ticks: [], trendValue: null };
+
+const TICK_SPACING = 56;
+
+function extent(columns: readonly Column[]): Range {
+    let least = Infinity;
+    let most = -Infinity;
+    for (let position = 0; position < columns.length; position++) {
+        const { low, high, trend } = columns[position];
+        if (low < least) least = low;
+        if (high > most) most = high;
+        if (trend < least) least = trend;
+        if (trend > most) most = trend;
+    }
+    return [least, most];
+}
+
+/** Everything one graph draws, apart from React. */
+export default class Plot {
+    private readonly history: History;
+    private readonly options: PlotOptions;
+    private readonly isCircular: boolean;
+    private readonly columnMs: number;
+    private cache: { revision: string; columns: Columns } | null = null;
+    private range: Range | null = null;
+    private ticks: readonly Tick[] = [];
+
+    constructor(history: History, options: PlotOptions) {
+        this.history = history;
+        this.options = { ...options, length: Math.floor(options.length) };
+        this.isCircular = isCircular(options.channel.kind);
+        this.columnMs = options.windowMin * 60_000 / this.options.length;
+    }
+
+    draw(now: number): Frame {
+        const { history, options } = this;
+        if (!(options.length >= 1 && options.breadth >= 1)) return EMPTY_FRAME;
+        const newestIndex = Math.floor(now / this.columnMs);
+        const columns = this.limitToOneRotation(this.getColumns(newestIndex - options.length));
+        if (columns.length === 0) return EMPTY_FRAME;
+
+        const range = fitRange(options.channel, extent(columns), this.range);
+        if (range !== this.range) this.ticks = this.labelTicks(range);
+        this.range = range;
+
+        const { trend } = columns[columns.length - 1];
+        const isFresh = history.getBuckets(options.channel.id, now - STALE_AFTER_MS).length > 0;
+        const trendValue = isFresh && !Number.isNaN(trend) ? formatValue(options.channel, trend, options.units) : null;
+        return { ...drawPaths(columns, newestIndex, range, options), ticks: this.ticks, trendValue };
+    }
+
+    private getColumns(firstIndex: number): readonly Column[] {
+        const { channel, trend, trendPeriodSec } = this.options;
+        const revision = this.history.getRevision(channel.id);
+        if (revision !== this.cache?.revision) {
+            const trendOptions = trend === 'none'
+                ? null
+                : { kind: trend, periodSec: trendPeriodSec, isCircular: this.isCircular };
+            const getBuckets = (from: number): Bucket[] => this.history.getBuckets(channel.id, from);
+            this.cache = { revision, columns: new Columns(getBuckets, this.columnMs, trendOptions) };
+        }
+        return this.cache.columns.getColumns(firstIndex);
+    }
+
+    /** Unwrapped headings and wind angles grow by 360° with every lap, so data that spans more than that is wrapped again. */
+    private limitToOneRotation(columns: readonly Column[]): readonly Column[] {
+        if (!this.isCircular) return columns;
+        const [min, max] = extent(columns);
+        return max - min > 360 ? wrapColumns(columns, this.options.channel.kind === 'windAngle' ? -180 : 0) : columns;
+    }
+
+    private labelTicks([low, high]: Range): Tick[] {
+        const { channel, units, breadth } = this.options;
+        const factor = unitFactor(channel, units);
+        // Ticks more than 180° apart would have ambiguous labels.
+        const minTickCount = this.isCircular ? (high - low) / 180 : 0;
+        const tickCount = clamp(Math.max(breadth / TICK_SPACING, minTickCount), 1.5, 8);
+        const ticks = roundTicks(channel.kind, [low * factor, high * factor], tickCount);
+        const decimals = clamp(Math.ceil(-Math.log10(ticks[1] - ticks[0]) - 1e-6), 0, 3);
+        return ticks.map((tick) => ({
+            label: formatValue(channel, tick / factor, units, decimals),
+            fraction: (tick / factor - low) / (high - low),
+        }));
+    }
+}

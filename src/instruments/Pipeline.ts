@@ -1,0 +1,56 @@
+import createCalculations from '@/calculations';
+import CalculationRunner from '@/calculations/CalculationRunner';
+import VariationCalculator from '@/calculations/variation';
+import PacketProcessor from '@/live/PacketProcessor';
+import Readings from '@/live/Readings';
+import PacketDecoder from '@/protocols/PacketDecoder';
+import type { SourceType } from '@/protocols/types';
+import type { Datagram } from '@/services';
+
+interface Calculators {
+    variation: VariationCalculator;
+    runner: CalculationRunner;
+}
+
+/** Turns packets into readings: decoding, source selection, then calculations. */
+export default class Pipeline {
+    readonly readings: Readings;
+    readonly decoder: PacketDecoder;
+    readonly processor: PacketProcessor;
+
+    private calculators: Calculators;
+
+    constructor(sourceType: SourceType, readings: Readings = new Readings()) {
+        this.readings = readings;
+        this.decoder = new PacketDecoder(sourceType);
+        this.processor = new PacketProcessor(this.decoder, readings);
+        this.calculators = this.createCalculators();
+
+        this.processor.bearingPairs.subscribe((reading) => {
+            this.calculators.variation.implied.addSample(reading);
+        });
+        this.processor.boatChanged.subscribe(() => {
+            readings.clear();
+            this.calculators = this.createCalculators();
+        });
+    }
+
+    processPacket(packet: Datagram): void {
+        try {
+            this.processor.processPacket(packet);
+            this.calculators.variation.update(packet.at);
+            this.calculators.runner.run(packet.at);
+        } finally {
+            // The boat's own values are published even if a calculation throws.
+            this.readings.commit();
+        }
+    }
+
+    private createCalculators(): Calculators {
+        const { readings, processor } = this;
+        return {
+            variation: new VariationCalculator(readings),
+            runner: new CalculationRunner(createCalculations(), readings, processor.sourceSelector),
+        };
+    }
+}

@@ -1,0 +1,77 @@
+import { formatSided, formatValue, NO_VALUE, type Side } from '@/channels/format';
+import { TIME_TO_GUN } from '@/channels/ids';
+import type { Channel, UnitChoices } from '@/channels/types';
+import { unitLabel } from '@/channels/units';
+import RecentMean from '@/history/RecentMean';
+import { isFresh, LATE_AFTER_MS } from '@/live/freshness';
+import type { LiveQuery } from '../types';
+import createComparer, { type Comparison, getComparisonInputs, NO_COMPARISON } from './comparison';
+
+export interface FigureOptions {
+    decimals?: number;
+    dampingSec?: number;
+    sided?: boolean;
+    compared?: boolean;
+    /** Updates on the 2 Hz tick only, instead of on every packet. */
+    throttled?: boolean;
+}
+
+export interface FigureView extends Comparison {
+    text: string;
+    side: Side | null;
+    unit: string;
+    isStale: boolean;
+    /** Whether GPS replaces a missing log or compass in this value. */
+    isEstimate: boolean;
+    /** Whole seconds, once the value is old enough for its age to be shown. */
+    age: number | null;
+}
+
+const EMPTY_VIEW = {
+    text: NO_VALUE, side: null, isStale: false, isEstimate: false, age: null, ...NO_COMPARISON,
+};
+
+/** The mean of a timer or a position is a wrong value. */
+export function takesDamping({ kind }: Channel): boolean {
+    return !['duration', 'date', 'lat', 'lon', 'text'].includes(kind);
+}
+
+/** Turns a channel's readings into what a tile shows. */
+export default function createFigureQuery(
+    channel: Channel,
+    units: UnitChoices,
+    options: FigureOptions = {},
+): LiveQuery<FigureView> {
+    const { decimals = channel.decimals, dampingSec = 0, sided, compared, throttled } = options;
+    const isCountdown = channel.id === TIME_TO_GUN;
+    const isSided = sided && channel.kind === 'windAngle';
+    const mean = new RecentMean(takesDamping(channel) ? dampingSec : 0);
+    const format = (value: number): string => formatValue(channel, value, units, decimals);
+    const compare = compared ? createComparer(channel.id, format, dampingSec) : null;
+    const comparisonIds = compared ? getComparisonInputs(channel.id) : [];
+
+    return {
+        channelIds: throttled ? [] : [channel.id, ...comparisonIds],
+        read(live, now) {
+            const reading = live.readings.get(channel.id);
+            const unit = unitLabel(channel, units, reading?.north);
+            if (!reading) return { ...EMPTY_VIEW, unit };
+
+            const isStale = !isFresh(reading, now);
+            const showsAge = isCountdown ? !isFresh(reading, now, LATE_AFTER_MS) : isStale;
+            const secondsLeft = isCountdown ? live.countdown.getSecondsLeft(now) : null;
+            const value = secondsLeft ?? mean.getValue(live.history, reading);
+            const sidedValue = isSided ? formatSided(value) : null;
+            const comparison = isStale ? null : compare?.(value, live, now);
+            return {
+                text: reading.text ?? sidedValue?.text ?? format(value),
+                side: sidedValue?.side ?? null,
+                unit,
+                isStale,
+                isEstimate: reading.origin.kind === 'estimate',
+                age: showsAge ? Math.floor((now - reading.at) / 1000) : null,
+                ...comparison ?? NO_COMPARISON,
+            };
+        },
+    };
+}

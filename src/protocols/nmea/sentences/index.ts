@@ -1,0 +1,30 @@
+import type { SentenceType } from '../types';
+import { DBK, DBS, DBT, DPT } from './depth';
+import { HDG, HDM, HDT, ROT, RSA } from './heading';
+import { BWC, RMB, XTE } from './mark';
+import { GGA, GLL, RMC, VTG } from './position';
+import { XDR } from './transducers';
+import { VBW, VDR, VHW, VLW, VPW } from './water';
+import { MDA, MMB, MTA, MTW } from './weather';
+import { MWD, MWV, VWR, VWT } from './wind';
+
+type RankedSentenceType = SentenceType & { priority: number };
+
+/** Where two sentences carry the same channel, the earlier one has priority. */
+const TYPES_IN_PRIORITY_ORDER = {
+    MWV, VWR, VWT, MWD, MTW, MDA, MMB, MTA,
+    HDG, HDT, HDM, VHW, VBW, VLW, VPW, ROT,
+    RMC, VTG, GGA, GLL,
+    DPT, DBK, DBT, DBS,
+    RSA, XDR, VDR,
+    RMB, BWC, XTE,
+};
+
+const SENTENCE_TYPES = new Map(Object.entries(TYPES_IN_PRIORITY_ORDER).map(
+    ([name, type], priority) => [name, { ...type, priority }],
+));
+
+/** The type for a header such as "GPRMC". A leading P marks a proprietary sentence. */
+export default function findSentenceType(header: string): RankedSentenceType | undefined {
+    return header[0] === 'P' ? undefined : SENTENCE_TYPES.get(header.slice(2));
+}

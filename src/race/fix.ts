@@ -1,0 +1,26 @@
+import { changeNorth } from '@/channels/angles';
+import { type Leg, legBetween, type Position } from '@/channels/geo';
+import { LAT, LON } from '@/channels/ids';
+import type { North } from '@/channels/types';
+import type Readings from '@/live/Readings';
+
+/** The boat's position, or null without a fresh fix. */
+export function getPosition(readings: Readings, now: number): Position | null {
+    const lat = readings.getFresh(LAT, now);
+    const lon = readings.getFresh(LON, now);
+    return lat && lon ? { lat: lat.value, lon: lon.value } : null;
+}
+
+/** The range and bearing between two positions, in the display north if the variation is known. */
+export function getRangeAndBearing(
+    from: Position,
+    to: Position,
+    readings: Readings,
+): Leg & { north: North } {
+    const { metres, bearing } = legBetween(from, to);
+    const variation = readings.getVariation();
+    if (variation === null) return { metres, bearing, north: 'true' };
+
+    const north = readings.getNorth();
+    return { metres, bearing: changeNorth(bearing, 'true', north, variation), north };
+}
