@@ -2,6 +2,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import App from '@/App';
+import { BOUNCE_INTERVAL_MS } from '@/hooks/useBounceDetector';
 import createRuntime from '@/runtime';
 import { asStored } from '../dev/scenes';
 import createServices from './services';
@@ -30,6 +31,7 @@ export async function press(...names) {
     for (const name of names) {
         fireEvent.press(screen.getAllByRole('button', { name }).at(-1), { nativeEvent: {} });
         await layOut();
+        await wait(BOUNCE_INTERVAL_MS);
     }
 }
 

@@ -39,7 +39,13 @@ export default function Button({ title, icon, tone = 'accent', variant = 'normal
     const ink = variant === 'filled' ? 'ground' : tone;
     const isCommand = variant === 'command';
     return (
-        <Body $ground={grounds[variant]} $height={isCommand ? 60 : 48} $padding={isCommand ? 2 : 12} {...props}>
+        <Body
+            $ground={grounds[variant]}
+            $height={isCommand ? 60 : 48}
+            $padding={isCommand ? 2 : 12}
+            isMultiTouch={isCommand}
+            {...props}
+        >
             {icon && <Icon glyph={icon} tone={ink} size={title ? 16 : 24} />}
             {title !== undefined && <Words $tone={ink} $size={isCommand ? 17 : 16} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{title}</Words>}
         </Body>

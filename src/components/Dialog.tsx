@@ -46,7 +46,7 @@ export default function Dialog({ title, onClose, children }: PropsWithChildren<P
 
     return (
         <Scrim style={[StyleSheet.absoluteFill, { paddingTop: top, paddingBottom: bottom }]}>
-            <Touchable style={StyleSheet.absoluteFill} debounced aria-label={t('close')} onPress={onClose} />
+            <Touchable style={StyleSheet.absoluteFill} aria-label={t('close')} onPress={onClose} />
             <Card role="alertdialog" aria-modal aria-label={title}>
                 <ScrollView keyboardShouldPersistTaps="handled">
                     <Body $gap={12}>

@@ -37,11 +37,11 @@ export function PromptProvider({ children }: PropsWithChildren): ReactElement {
                 <Dialog title={question.title} onClose={handleClose}>
                     <Prose>{question.message}</Prose>
                     <Row>
-                        <RowButton title={t('cancel')} onPress={handleClose} />
+                        <RowButton isMultiTouch title={t('cancel')} onPress={handleClose} />
                         <RowButton
+                            isMultiTouch
                             title={question.action}
                             variant="filled"
-                            debounced
                             tone={question.isDestructive ? 'red' : 'accent'}
                             onPress={handleConfirm}
                         />

@@ -48,7 +48,9 @@ export function SafeGround({ children }: PropsWithChildren): ReactElement {
 export function Header({ title, action, onBack }: HeaderProps): ReactElement {
     return (
         <Bar $gap={0} $hasBack={onBack !== undefined}>
-            {onBack && <Button variant="plain" icon={ArrowLeft} aria-label={t('back')} onPress={onBack} />}
+            {onBack && (
+                <Button isMultiTouch variant="plain" icon={ArrowLeft} aria-label={t('back')} onPress={onBack} />
+            )}
             <Fill><Title numberOfLines={1} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{title}</Title></Fill>
             {action}
         </Bar>

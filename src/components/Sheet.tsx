@@ -1,7 +1,9 @@
-import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+    BottomSheetBackdrop, type BottomSheetBackdropProps, useBottomSheet,
+} from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { t } from '@/localisation';
@@ -9,6 +11,7 @@ import Button from './Button';
 import { InSheetContext } from './Input';
 import { Fill } from './Layout';
 import { Header } from './Screen';
+import Touchable from './Touchable';
 
 interface Props {
     title: string;
@@ -20,8 +23,22 @@ interface Props {
 const MAX_HEIGHT = 720;
 const OPENING = { duration: 180 };
 
+/** The library's own backdrop press has no bounce protection. */
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-    return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} accessibilityLabel={t('close')} />;
+    const { close } = useBottomSheet();
+    return (
+        <BottomSheetBackdrop
+            {...props}
+            appearsOnIndex={0}
+            disappearsOnIndex={-1}
+            opacity={0.6}
+            pressBehavior="none"
+            accessible={false}
+            accessibilityRole="none"
+        >
+            <Touchable style={StyleSheet.absoluteFill} aria-label={t('close')} onPress={close} />
+        </BottomSheetBackdrop>
+    );
 }
 
 /** A bottom sheet that is a route of its own, so that Back closes it. */

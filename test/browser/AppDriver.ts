@@ -1,5 +1,27 @@
 import { expect } from '@playwright/test';
+import { BOUNCE_INTERVAL_MS, BOUNCE_RADIUS_DP } from '@/hooks/useBounceDetector';
 import { asStored, SUBSCRIBED } from '../../dev/scenes';
+
+/** Runs in the page: records the last touch as the app's bounce detector does. */
+function recordTouches() {
+    const recordTouch = ({ clientX: x, clientY: y, target }) => {
+        const touch = { x, y, target, handledAt: Infinity };
+        window.lastTouch = touch;
+        setTimeout(() => setTimeout(() => Object.assign(touch, { handledAt: performance.now() })));
+    };
+    ['pointerup', 'click'].forEach((type) => document.addEventListener(type, recordTouch, true));
+}
+
+/** Runs in the page: whether a tap on `element` now could be ignored as a bounce. */
+function wouldBounce(element, { intervalMs, radius }) {
+    const { x, y, target, handledAt = -Infinity } = window.lastTouch ?? {};
+    if (performance.now() - handledAt > intervalMs) return false;
+    const box = element.getBoundingClientRect();
+    const [dx, dy] = [box.x + box.width / 2 - x, box.y + box.height / 2 - y];
+    // A sheet may still be sliding, and Playwright scrolls to an element that is out of view.
+    const canMove = element.closest('[role=dialog]') || box.top < 0 || box.bottom > window.innerHeight;
+    return element.contains(target) || Math.hypot(dx, canMove ? 0 : dy) < radius;
+}
 
 /** Drives the app through its visible controls, with real touch events. */
 export default class AppDriver {
@@ -15,6 +37,7 @@ export default class AppDriver {
             if (!sessionStorage.seeded) Object.assign(localStorage, entries);
             sessionStorage.seeded = true;
         }, stored);
+        await this.page.addInitScript(recordTouches);
         await this.page.goto(`/?${query}${subscribed ? '&billing=subscribed' : ''}`);
         await expect(this.page.getByTestId('link-status')).toBeVisible();
     }
@@ -32,20 +55,27 @@ export default class AppDriver {
     title = () => this.page.getByTestId('page-title');
     sheet = () => this.page.getByRole('dialog');
     back = () => this.page.keyboard.press('Escape');
-    flip = (name) => this.control('switch', name).tap();
+    flip = (name) => this.press(this.control('switch', name));
 
-    async tap(...names) {
-        for (const name of names) await this.button(name).tap();
+    /** Waits until the app would not ignore a tap on `locator` as a bounce of the previous tap. */
+    async waitOutBounce(locator) {
+        const limits = { intervalMs: BOUNCE_INTERVAL_MS + 30, radius: BOUNCE_RADIUS_DP + 8 };
+        while (await locator.evaluate(wouldBounce, limits)) await this.page.waitForTimeout(40);
     }
 
-    /** Taps a prompt's action after the interval in which the app would ignore it as a bounced tap. */
-    async confirmPrompt(name) {
-        await this.page.waitForTimeout(500);
-        await this.tap(name);
+    /** A deliberate tap. Use it instead of `locator.tap`. */
+    async press(locator) {
+        await this.waitOutBounce(locator);
+        await locator.tap();
+    }
+
+    async tap(...names) {
+        for (const name of names) await this.press(this.button(name));
     }
 
     choose(name, group) {
-        return (group ? this.control('radiogroup', group) : this.page).getByRole('radio', { name, exact: true }).first().tap();
+        const parent = group ? this.control('radiogroup', group) : this.page;
+        return this.press(parent.getByRole('radio', { name, exact: true }).first());
     }
 
     async type(label, text) {

@@ -48,7 +48,7 @@ test('an unanswered timer is retried once and fails, and its row resends it afte
     boat.answer = (text) => [ack(text)];
     await app.restart();
     await app.tap('Commands', 'History');
-    await row.tap();
+    await app.press(row);
     await expect(row).toHaveText(/3 attempts.*acked/);
     expect(boat.commands()[2]).toBe('#G,5.00*53\r\n');
     await app.tap('Clear', 'Clear');
@@ -150,7 +150,7 @@ test('a whole start is sailed with the simulated boat', async ({ app, page }) =>
         await expect(timer).toHaveText('—');
 
         await app.back();
-        await app.tile(0).tap();
+        await app.press(app.tile(0));
         await app.pickChannel('Jib Tack');
         await expect(app.tile(0)).toHaveText(/^Jib Tack\d/);
     } finally {

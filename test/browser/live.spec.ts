@@ -14,7 +14,7 @@ test('a fresh install without a network shows four dashes and a red status', asy
 
 test('Demo moves the four tiles, and offers to go live when a boat is heard', async ({ app, page, boat }) => {
     await app.launch();
-    await page.getByTestId('link-status').tap();
+    await app.press(page.getByTestId('link-status'));
     await app.flip('Demo');
     await app.back();
     await expect(page.getByTestId('link-status')).toContainText('DEMO');
@@ -33,7 +33,7 @@ test('a bad checksum is dropped and counted once', async ({ app, page, boat }) =
     boat.broadcast(exp('0,5,12'));
     await expect(app.figure(0)).toHaveText('12.0');
     await boat.say('#0,1,9.10,5,11.0*10\r\n');
-    await page.getByTestId('link-status').tap();
+    await app.press(page.getByTestId('link-status'));
     await expect(page.getByTestId('error-counter')).toHaveText('1');
     await app.back();
     await expect(app.figure(3)).toHaveText('—');
@@ -100,7 +100,7 @@ test('a port in use suggests another, and a typed port is checked', async ({ app
 test('Test reports what arrives, and why lines are dropped', async ({ app, page, boat }) => {
     await app.launch();
     boat.broadcast(`${FOUR}#0,17,<b>4</b>\r\n`);
-    await page.getByTestId('link-status').tap();
+    await app.press(page.getByTestId('link-status'));
     await app.tap('Test');
     await expect(app.button('Test')).toBeEnabled();
     for (const fact of [/Packets[1-9]/, 'Senders127.0.0.1', 'BSP, TWS, TWD, HDG', 'with no checksum', '#0,17,<b>4</b>', 'Receive-only']) {

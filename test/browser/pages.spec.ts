@@ -14,7 +14,7 @@ test('a 3×5 page has 15 empty slots, and shows a user channel under the name it
     await app.tap('Done');
     await expect(page.getByTestId(/^tile-/)).toHaveText(Array(15).fill('Empty'));
 
-    await app.tile(14).tap();
+    await app.press(app.tile(14));
     await expect(app.control('radio', /^User 3,/)).toContainText('1.85');
     await app.choose(/^User 3,/);
     await app.type('Name', '  Jib   Tack ');
@@ -23,7 +23,7 @@ test('a 3×5 page has 15 empty slots, and shows a user channel under the name it
     await app.restart();
     await expect(app.tile(14)).toHaveText('Jib Tackt1.846');
 
-    await app.tile(14).tap();
+    await app.press(app.tile(14));
     await app.tap('Clear', 'Done');
     await expect(app.tile(14)).toHaveText('Empty');
 });
@@ -57,9 +57,9 @@ test('pages are renamed, dragged into order, and deleted after a question', asyn
     await app.tap('Delete page', 'Cancel');
     await expect(rows).toHaveCount(3);
     await app.tap('Delete page');
-    await app.confirmPrompt('Delete');
+    await app.tap('Delete');
     await app.tap('Delete page');
-    await app.confirmPrompt('Delete');
+    await app.tap('Delete');
     await expect(rows).toHaveText([/Three/]);
     await expect(app.button('Delete page')).toBeDisabled();
 });
@@ -67,7 +67,7 @@ test('pages are renamed, dragged into order, and deleted after a question', asyn
 test('data lock opens no editor, changes no unit, and says why', async ({ app }) => {
     await app.launch();
     await app.flip('Data lock');
-    await app.tile(0).tap();
+    await app.press(app.tile(0));
     await expect(app.text('Data lock is on')).toBeVisible();
     await app.hold(app.title(), 800);
     await app.tap('Settings', 'Pages', /^Units/);
@@ -83,7 +83,7 @@ for (const [way, callToolbar] of [['a two-finger tap', (app) => app.tapWithTwoFi
         await expect(app.text('Tap with two fingers')).toBeVisible();
         await expect(page.locator('html')).toHaveAttribute('data-fullscreen', 'true');
         await app.swipe('left');
-        await app.tile(0).tap();
+        await app.press(app.tile(0));
         await expect(app.title()).toHaveText('One');
         await expect(app.text('DEMO')).toBeVisible();
         await expect(page.getByRole('toolbar').or(app.sheet())).toHaveCount(0);

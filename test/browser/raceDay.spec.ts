@@ -7,7 +7,7 @@ test('a tile is damped, shows its side and compares with its target', async ({ a
     let count = 0;
     boat.broadcast(() => exp(`0,4,${count++ % 2 ? -25 : -65},237,42,204,0.002`));
     await app.launch({ subscribed: true });
-    await app.tile(0).tap();
+    await app.press(app.tile(0));
     await app.pickChannel('Time to Gun');
     await expect(page.getByText(/Damping|Decimal places/)).toHaveCount(0);
     await app.pickChannel('TWA');

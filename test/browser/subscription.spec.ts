@@ -13,7 +13,7 @@ test('each locked choice leads a free user to the upgrade prompt, and changes no
     await app.choose('Graph, locked').then(declined);
     await app.choose('3, locked', 'Rows').then(declined);
     await app.tap('Done');
-    await app.tile(0).tap();
+    await app.press(app.tile(0));
     await app.pickChannel('Depth').then(declined);
     await app.pickChannel('BSP');
     await app.tap('Done');

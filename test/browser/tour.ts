@@ -15,7 +15,7 @@ export const TOUR_PAGES = layoutOf(
 /** Visits every screen of a subscriber who has TOUR_PAGES and Demo on, and calls `look` at each. */
 export async function tourSubscribed(app, look) {
     await look('helm');
-    await app.tile(0).tap();
+    await app.press(app.tile(0));
     await app.control('textbox', 'Search channels').fill('wind');
     await look('tile-editor');
     await app.back();
@@ -63,7 +63,7 @@ export async function tourSubscribed(app, look) {
 /** Visits the empty and locked states that a free user meets on first launch. */
 export async function tourFree(app, look) {
     await look('first-launch');
-    await app.tile(0).tap();
+    await app.press(app.tile(0));
     await look('tile-editor');
     await app.back();
     await app.editPages();

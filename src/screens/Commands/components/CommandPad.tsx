@@ -46,7 +46,6 @@ export default function CommandPad({ block, onSend, onCustom }: Props): ReactEle
         <RowButton
             key={`${type}${argSec}`}
             variant="command"
-            debounced
             title={describeCommand({ type, argSec })}
             aria-label={describeCommand({ type, argSec })}
             disabled={block === 'nmea'}

@@ -22,7 +22,7 @@ const Keypad = styled(Row)`
     flex-wrap: wrap;
 `;
 
-const Key = styled(Button).attrs({ variant: 'command', tone: 'text' })<{ $perRow: number }>`
+const Key = styled(Button).attrs({ variant: 'command', tone: 'text', isRepeatable: true })<{ $perRow: number }>`
     flex: 1 1 ${({ $perRow }) => 88 / $perRow}%;
 `;
 
@@ -61,8 +61,8 @@ export default function CustomTimer({ onSet, onClose }: Props): ReactElement {
                 <Key $perRow={perRow} icon={Delete} aria-label={t('backspace')} onPress={() => handleChange(text.slice(0, -1))} />
             </Keypad>
             <Row>
-                <RowButton title={t('cancel')} onPress={onClose} />
-                <RowButton variant="filled" title={t('set-timer')} onPress={handleSet} />
+                <RowButton isMultiTouch title={t('cancel')} onPress={onClose} />
+                <RowButton isMultiTouch variant="filled" title={t('set-timer')} onPress={handleSet} />
             </Row>
         </Dialog>
     );

@@ -34,7 +34,6 @@ export default memo(function HistoryRow({ record, onPress }: Props): ReactElemen
     return (
         <ListRow
             testID="history-row"
-            debounced
             title={describeCommand(record)}
             detail={note ? `${facts}\n${describeOutcome(record)}` : facts}
             accessibilityHint={t('history-hint')}

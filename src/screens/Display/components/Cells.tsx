@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { color } from '@/components/Colors';
 import ErrorBoundary from '@/components/ErrorBoundary';
+import Touchable from '@/components/Touchable';
 import type { Size } from '@/hooks/useSize';
 
 interface Props extends Size {
@@ -14,7 +15,7 @@ interface Props extends Size {
 }
 
 // It does not dim under a touch, as other buttons do: a drop of water can be a touch that lasts.
-const Cell = styled.Pressable`
+const Cell = styled(Touchable).attrs({ dimsWhenPressed: false })`
     position: absolute;
     overflow: hidden;
     border-color: ${color('hairline')};
@@ -27,7 +28,7 @@ export default function Cells({ cols, rows, width, height, name, children, onPre
         const [col, row] = [index % cols, Math.floor(index / cols)];
         const place = { left: col * size.width, top: row * size.height, borderLeftWidth: Math.sign(col), borderTopWidth: Math.sign(row) };
         return (
-            <Cell key={index} role="button" testID={`${name}-${index}`} style={{ ...size, ...place }} onPress={() => onPress(index)}>
+            <Cell key={index} testID={`${name}-${index}`} style={{ ...size, ...place }} onPress={() => onPress(index)}>
                 <ErrorBoundary>{children(index, size)}</ErrorBoundary>
             </Cell>
         );

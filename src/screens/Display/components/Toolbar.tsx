@@ -50,7 +50,7 @@ const Name = styled(Label)`
 function Tool({ title, icon, isOn, onPress }: ToolProps): ReactElement {
     const tone = isOn ? 'accent' : 'secondary';
     return (
-        <Body role={isOn === undefined ? 'button' : 'switch'} aria-checked={isOn} onPress={onPress}>
+        <Body isMultiTouch role={isOn === undefined ? 'button' : 'switch'} aria-checked={isOn} onPress={onPress}>
             <Icon glyph={icon} tone={tone} size={22} />
             <Name $tone={tone} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{title}</Name>
         </Body>

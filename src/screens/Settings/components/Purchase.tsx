@@ -27,9 +27,9 @@ export default function Purchase(): ReactElement {
         try {
             const outcome = await entitlement[errand](PRODUCT_ID);
             const isGranted = outcome === 'purchased' || outcome === 'restored';
-            if (outcome && outcome !== 'cancelled') showToast(isGranted ? 'success' : 'info', t(`store-${outcome}`));
+            if (outcome && outcome !== 'cancelled') showToast(isGranted ? 'success' : 'info', t(`store-${outcome}`), 'top');
         } catch (error) {
-            showToast('error', t(`store-${error instanceof StoreError ? error.fault : 'unreachable'}`));
+            showToast('error', t(`store-${error instanceof StoreError ? error.fault : 'unreachable'}`), 'top');
         }
         setBusyWith(null);
     };

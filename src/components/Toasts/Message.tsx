@@ -1,0 +1,100 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ToastConfigParams } from 'react-native-toast-message';
+import styled from 'styled-components/native';
+import { t } from '@/localisation';
+import { useAppSelector } from '@/store';
+import Button from '../Button';
+import { color, type Tone } from '../Colors';
+import Icon from '../Icon';
+import { Row } from '../Layout';
+import { Label, TIGHT_FONT_SCALE } from '../Typography';
+
+const KINDS = {
+    info: { glyph: Info, tone: 'accent' },
+    success: { glyph: CircleCheck, tone: 'green' },
+    error: { glyph: CircleAlert, tone: 'red' },
+} as const;
+
+export type ToastKind = keyof typeof KINDS;
+
+type Props = ToastConfigParams<{ onUndo?(): void }>;
+
+// A top toast covers only the title, and leaves these parts of the bar visible.
+const BACK_BUTTON_WIDTH = 52;
+const BAR_ACTION_WIDTH = 94;
+const DEMO_BADGE_WIDTH = 66;
+
+/** Only Undo takes touches. Every other touch reaches the control under the toast. */
+export const touchStyles = StyleSheet.create({
+    ignored: { pointerEvents: 'none' },
+    childrenOnly: { pointerEvents: 'box-none' },
+});
+
+const Container = styled.View`
+    width: 100%;
+    align-items: center;
+`;
+
+const Bubble = styled(Row)<{ $tone: Tone }>`
+    width: 100%;
+    max-width: 480px;
+    min-height: 44px;
+    border-radius: 8px;
+    border-width: 1px;
+    border-color: ${({ theme, $tone }) => theme[$tone]};
+    background-color: ${color('control')};
+`;
+
+const Content = styled(Row)`
+    flex: 1;
+    padding: 3px 10px;
+`;
+
+const MessageText = styled(Label)<{ $isSmall: boolean }>`
+    flex: 1;
+    font-size: ${({ $isSmall }) => ($isSmall ? 14 : 16)}px;
+`;
+
+export default function Message(params: Props): ReactElement | null {
+    const { type, position, text1, isVisible, hide, props: { onUndo } } = params;
+    const isDemo = useAppSelector((state) => state.settings.demo);
+    if (!text1) return null;
+
+    const { glyph, tone } = KINDS[type as ToastKind];
+    const isTop = position === 'top';
+    const actionsWidth = BAR_ACTION_WIDTH + (isDemo ? DEMO_BADGE_WIDTH : 0);
+    const padding = isTop
+        ? { paddingLeft: BACK_BUTTON_WIDTH, paddingRight: actionsWidth }
+        : { paddingHorizontal: 8 };
+
+    const handleUndo = (): void => {
+        hide();
+        onUndo?.();
+    };
+
+    return (
+        <Container style={[touchStyles.childrenOnly, padding]}>
+            <Bubble testID="toast" $tone={tone} $gap={0} style={touchStyles.childrenOnly}>
+                <Content
+                    collapsable={false}
+                    role="status"
+                    aria-live="polite"
+                    aria-hidden={!isVisible}
+                    style={touchStyles.ignored}
+                >
+                    {!(isTop && isDemo) && <Icon glyph={glyph} tone={tone} />}
+                    <MessageText $isSmall={isTop} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+                        {text1}
+                    </MessageText>
+                </Content>
+                {onUndo && isVisible && (
+                    <Button variant="plain" title={t('undo')} onPress={handleUndo} />
+                )}
+            </Bubble>
+        </Container>
+    );
+}
