@@ -1,3 +1,4 @@
+import { layoutOf } from '../../dev/scenes';
 import { exp, nmea } from '../lines';
 import { openPeer } from '../udp';
 import { COLOURS, expect, test } from './fixtures';
@@ -53,9 +54,9 @@ test('when the broadcast stops the tiles turn grey and the status red, until it 
     await expect(app.figure(0)).toHaveCSS('color', COLOURS.white);
 });
 
-/** Broadcasts `value` as TWS and returns the bounding rectangle of the rendered text. */
+/** Broadcasts `value` as TWS and User 0, and returns the bounding rectangle of the rendered text. */
 async function measureFigureText(app, boat, value) {
-    boat.broadcast(exp(`0,5,${value}`));
+    boat.broadcast(exp(`0,5,${value}`) + exp(`0,172,${value}`));
     await expect(app.figure(0)).toHaveText(value);
     return app.figure(0).evaluate((element) => {
         const range = document.createRange();
@@ -72,7 +73,8 @@ test('a figure keeps its font size from 9.9 to 10.0', async ({ app, boat }) => {
 });
 
 test('a long figure shrinks to fit its tile', async ({ app, boat }) => {
-    await app.launch();
+    const tiles = [{ slot: 0, channelId: 172, decimals: 1 }];
+    await app.launch({ subscribed: true, pages: layoutOf({ name: 'Load', tiles }) });
     const textBounds = await measureFigureText(app, boat, '-123456.7');
     const tileBounds = await app.tile(0).boundingBox();
     expect(textBounds.width).toBeLessThan(tileBounds.width - 16);
