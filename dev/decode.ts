@@ -21,7 +21,7 @@ function readDatagrams(file: string): Datagram[] {
 }
 
 function decodeFile(file: string, sourceType: SourceType, north: North): object {
-    const pipeline = new Pipeline(sourceType);
+    const pipeline = new Pipeline({ sourceType });
     const { readings, decoder: { statistics } } = pipeline;
     const datagrams = readDatagrams(file);
     readings.setNorth(north);

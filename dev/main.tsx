@@ -22,7 +22,8 @@ const socket = new BridgeSocket();
 
 const services: Services = {
     socket: scene === 'graphs' ? withFullHistory(socket) : socket,
-    wifi: { isConnected: async () => hasWifi },
+    tcp: socket,
+    wifi: { isConnected: async () => hasWifi, getGatewayAddress: async () => '127.0.0.1' },
     entitlement: new LocalEntitlement(
         scene ? { expiresAt: null } : account,
         readSwitch('billing', BILLING_MODES) ?? (scene && 'subscribed'),

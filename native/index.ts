@@ -6,12 +6,14 @@ import screen from './screen';
 import UdpService from './socket';
 import storage from './storage';
 import system from './system';
+import tcp from './tcp';
 import wifi from './wifi';
 
 /** The services of an Android phone. */
 const services: Services = {
     socket: new UdpService(),
     entitlement: new PlayEntitlement(),
+    tcp,
     wifi,
     storage,
     clock,

@@ -6,7 +6,7 @@ export const getChannelId = (label) => BUILT_IN_CHANNELS.find((one) => one.label
 
 /** A pipeline that is fed text and read by channel label. */
 export default function createPipeline(sourceType, north = sourceType === 'nmea' ? 'true' : 'magnetic') {
-    const pipeline = new Pipeline(sourceType);
+    const pipeline = new Pipeline({ sourceType });
     pipeline.readings.setNorth(north);
     const frameBody = sourceType === 'nmea' ? nmea : exp;
     const getReading = (label) => pipeline.readings.get(getChannelId(label));

@@ -6,6 +6,7 @@ import { combine, type Unsubscribe } from '@/utility/Emitter';
 import { every } from '@/utility/timers';
 import { bindUdp, LOOPBACK, sendUdp } from '../server/udp';
 import Navigator from './Navigator';
+import serveNmea from './serveNmea';
 import { expeditionLine, nmeaLines } from './wire';
 
 /** As Expedition set to port 5000 with "Tx on port + 1". */
@@ -19,13 +20,14 @@ export default async function startBoat(ports: typeof BOAT_PORTS = BOAT_PORTS): 
         console.warn(`UDP port ${ports.commands} is taken, so the simulated boat takes no commands`);
         return bindUdp(0);
     });
+    const tcpServer = await serveNmea(ports.nmea);
     const navigator = new Navigator();
     const decoder = new ExpeditionDecoder();
     const send = (text: string, port: number): Promise<void> => sendUdp(socket, text, { address: LOOPBACK, port });
 
     socket.on('message', (data) => data.toString('latin1').split(/[\r\n]+/).forEach((line) => {
         const decoded = decoder.decodeLine(line);
-        if (decoded.kind !== 'message') return;
+        if (decoded.kind !== 'request') return;
         const answers = navigator.obey(decoded.fields, Date.now() / 1000);
         if (!answers) return;
         const ack = `ACK,${frameLine(decoded.fields.join()).checksum}`;
@@ -33,10 +35,13 @@ export default async function startBoat(ports: typeof BOAT_PORTS = BOAT_PORTS): 
     }));
 
     let steps = 0;
-    return combine([() => socket.close(), every(STEP_MS, () => {
+    return combine([() => socket.close(), () => tcpServer?.close(), every(STEP_MS, () => {
         const wall = Date.now();
         const now = situationAt(wall / 1000, wall, navigator.raceAt(wall / 1000));
         send(expeditionLine(now), ports.navigation);
-        if (steps++ % 2 === 0) send(nmeaLines(now), ports.nmea);
+        if (steps++ % 2 !== 0) return;
+        const nmeaText = nmeaLines(now);
+        send(nmeaText, ports.nmea);
+        tcpServer?.send(nmeaText);
     })]);
 }

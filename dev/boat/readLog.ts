@@ -26,7 +26,7 @@ const LONGEST_STEP_SEC = 60;
 /** The lines on which the log's most talkative clock moves on. */
 function findStamps(lines: string[], sourceType: SourceType): Stamp[] {
     const clocks = new Map<string, Stamp[]>();
-    const decoder = createLineDecoder(sourceType);
+    const decoder = createLineDecoder({ sourceType });
     lines.forEach((text, line) => {
         const decoded = decoder.decodeLine(text);
         if (decoded.kind !== 'data') return;

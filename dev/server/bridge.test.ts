@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { WebSocket } from 'ws';
 import { freePort, openPeer } from '../../test/udp';
 import attachBridge from './bridge';
+import * as tcp from './tcp';
 import * as udp from './udp';
 
 let server;
@@ -54,4 +55,11 @@ test('nothing is sent beyond loopback', async () => {
     const { error } = await ask(await connect(), { type: 'send', address: '192.0.2.1', port: 5000, text: 'x' });
     expect([error.message, send.mock.calls]).toEqual([expect.stringContaining('BOAT_NETWORK=on'), []]);
     send.mockRestore();
+});
+
+test('no TCP connection is made beyond loopback', async () => {
+    const connectTcp = jest.spyOn(tcp, 'connectTcp').mockRejectedValue(new Error('Mock connect'));
+    const { error } = await ask(await connect(), { type: 'connect', address: '192.0.2.1', port: 5000 });
+    expect(error.message).toContain('BOAT_NETWORK=on');
+    connectTcp.mockRestore();
 });

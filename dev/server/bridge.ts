@@ -1,17 +1,22 @@
-import type { RemoteInfo, Socket } from 'node:dgram';
+import type { Socket } from 'node:dgram';
 import type { EventEmitter } from 'node:events';
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import * as v from 'valibot';
 import { type WebSocket, WebSocketServer } from 'ws';
-import type { SocketFault } from '@/services';
+import type { Endpoint, SocketFault } from '@/services';
 import type { Unsubscribe } from '@/utility/Emitter';
 import { BRIDGE_PATH, type BridgeEvent, type BridgeRequest, BridgeRequestSchema } from '../bridgeProtocol';
+import { connectTcp } from './tcp';
 import { bindUdp, LOOPBACK, sendUdp } from './udp';
 
-type Receiver = (data: Buffer, from: RemoteInfo) => void;
+type Receiver = (data: Buffer, from: Endpoint) => void;
 
-const FAULTS: Partial<Record<string, SocketFault>> = { EADDRINUSE: 'inUse', EACCES: 'notPermitted' };
+const FAULTS: Partial<Record<string, SocketFault>> = {
+    EADDRINUSE: 'inUse',
+    EACCES: 'notPermitted',
+    ECONNREFUSED: 'refused',
+};
 
 /** One real socket for each port, shared by every tab that listens to it. */
 class SharedPorts {
@@ -57,6 +62,16 @@ function serveTab(tab: WebSocket, ports: SharedPorts, onBoatNetwork: boolean): v
         listeners.delete(id);
     };
 
+    async function openConnection(id: number, endpoint: Endpoint): Promise<Unsubscribe> {
+        const socket = await connectTcp(endpoint);
+        socket.on('data', (data) => forward(id)(data, endpoint));
+        socket.on('close', () => {
+            listeners.delete(id);
+            tell({ type: 'closed', id });
+        });
+        return () => socket.destroy();
+    }
+
     async function carryOut(request: BridgeRequest): Promise<unknown> {
         if (request.type === 'close') return close(request.id);
         if (request.type === 'listen') {
@@ -64,7 +79,13 @@ function serveTab(tab: WebSocket, ports: SharedPorts, onBoatNetwork: boolean): v
             return listeners.get(request.id);
         }
         if (!onBoatNetwork && !request.address.startsWith('127.')) {
-            throw new Error('the dev server sends on loopback only; start it with BOAT_NETWORK=on');
+            throw new Error('the dev server reaches loopback only; start it with BOAT_NETWORK=on');
+        }
+        if (request.type === 'connect') {
+            const connecting = openConnection(request.id, request);
+            listeners.set(request.id, connecting);
+            connecting.catch(() => listeners.delete(request.id));
+            return connecting;
         }
         commandSocket ??= ports.open(forward(null));
         return sendUdp(await commandSocket, request.text, request);
@@ -91,7 +112,7 @@ function isOwnPage({ headers: { host = '', origin } }: IncomingMessage): boolean
     return origin === `http://${host}` && /^(127\.0\.0\.1|localhost)(:\d+)?$/.test(host);
 }
 
-/** Gives the pages of this server real UDP sockets. */
+/** Gives the pages of this server real UDP and TCP sockets. */
 export default function attachBridge(server: EventEmitter, onBoatNetwork: boolean): void {
     const ports = new SharedPorts(onBoatNetwork ? '0.0.0.0' : LOOPBACK);
     const tabs = new WebSocketServer({ noServer: true });

@@ -1,14 +1,13 @@
 import type { Datagram } from '@/services';
 import Emitter from '@/utility/Emitter';
 import clock from '../clock';
+import FreezeDetector from '../FreezeDetector';
 import type Queue from './Queue';
 import Socket from './Socket';
 
 /** After an I/O error the library stops receiving and tells nobody, so a port that is silent this long is bound afresh. */
 const SILENCE_MS = 5000;
 const SILENCE_CHECK_MS = 1000;
-/** A longer gap between packets in the background may mean that Android froze the app. */
-const FREEZE_MS = 2000;
 
 /** Keeps one port bound until it is stopped. */
 export default class Listener {
@@ -19,9 +18,9 @@ export default class Listener {
     private readonly port: number;
     private readonly queue: Queue;
     private readonly watchdog = setInterval(() => this.checkSilence(), SILENCE_CHECK_MS);
+    private readonly freezeDetector = new FreezeDetector();
     private socket: Socket | null = null;
     private silentSince = 0;
-    private paused = false;
     private stopped = false;
 
     constructor(port: number, queue: Queue) {
@@ -31,12 +30,12 @@ export default class Listener {
     }
 
     pause(): void {
-        this.paused = true;
+        this.freezeDetector.start();
     }
 
     /** Starts on a new socket, which leaves behind whatever piled up in the old one. */
     resume(): void {
-        this.paused = false;
+        this.freezeDetector.stop();
         this.replaceSocket();
     }
 
@@ -53,10 +52,7 @@ export default class Listener {
     }
 
     private handleDatagram(datagram: Datagram): void {
-        // A frozen app's packets wait in the kernel and are stamped only when it thaws, so their age is unknown.
-        if (this.paused && datagram.at - this.silentSince > FREEZE_MS) {
-            return;
-        }
+        if (this.freezeDetector.detectFreeze(datagram.at)) return;
         this.silentSince = datagram.at;
         this.datagrams.emit(datagram);
     }

@@ -1,6 +1,7 @@
 import udp from 'react-native-udp';
 import { type Datagram, type Endpoint, SocketError } from '@/services';
 import clock from '../clock';
+import toSocketError from '../toSocketError';
 import withTimeout from '../withTimeout';
 
 /** Android answers within milliseconds. This only keeps a lost callback from blocking the queue for good. */
@@ -15,14 +16,6 @@ interface UdpError {
 interface UdpEvents {
     on(event: 'error', listener: (error: UdpError) => void): void;
     on(event: 'message', listener: (bytes: { toString(as: 'latin1'): string }, from: Endpoint & { ts: number }) => void): void;
-}
-
-function toSocketError(error: UdpError): SocketError {
-    const message = error.message ?? 'Unknown socket error';
-    if (/EADDRINUSE|already in use/i.test(message)) {
-        return new SocketError('inUse', message);
-    }
-    return new SocketError(/EACCES|EPERM|permission denied/i.test(message) ? 'notPermitted' : 'failed', message);
 }
 
 const noAnswer = (): SocketError => new SocketError('failed', 'The socket did not answer');

@@ -54,6 +54,10 @@ export function getChannel(id: number): Channel {
     return CHANNELS_BY_ID.get(id) ?? createUnknownChannel(id);
 }
 
+export function isLocalChannel(id: number): boolean {
+    return LOCAL_CHANNELS.some((channel) => channel.id === id);
+}
+
 /** Whether only the boat knows what the channel is: a user channel, or an id beyond the table. */
 export function isUserChannel(id: number): boolean {
     return (id >= FIRST_USER_ID && id <= LAST_USER_ID) || !CHANNELS_BY_ID.has(id);

@@ -47,8 +47,8 @@ export default class Commander {
 
     /** Expedition may answer among the data or straight back to the command socket, so both are read. */
     start(): void {
-        const decoder = new PacketDecoder('navigation');
-        this.socket.onReply((packet) => decoder.decodePacket(packet).forEach((line) => {
+        const decoder = new PacketDecoder({ sourceType: 'navigation' });
+        this.socket.onReply((packet) => decoder.decodePacket(packet).lines.forEach((line) => {
             const message = line.kind === 'message' && readMessage(line.fields);
             if (message) this.receive({ ...message, address: packet.address });
         }));

@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
-import { type PortScan, SCAN_DURATION_MS } from '@/sources/discovery';
+import type { PortScan } from '@/sources/types';
 import { combine } from '@/utility/Emitter';
 import { after, every } from '@/utility/timers';
 
+const SCAN_DURATION_MS = 5000;
 const REPORT_INTERVAL_MS = 250;
 
 interface ScanState<Report> {
@@ -25,7 +26,7 @@ export default function usePortScan<Report>(
         const updateReport = (): void => setReport(scan.getReport());
         updateReport();
         return combine([
-            scan.stop,
+            () => scan.stop(),
             every(REPORT_INTERVAL_MS, updateReport),
             after(SCAN_DURATION_MS, () => {
                 updateReport();

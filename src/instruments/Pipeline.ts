@@ -4,7 +4,7 @@ import VariationCalculator from '@/calculations/variation';
 import PacketProcessor from '@/live/PacketProcessor';
 import Readings from '@/live/Readings';
 import PacketDecoder from '@/protocols/PacketDecoder';
-import type { SourceType } from '@/protocols/types';
+import type { WireFormat } from '@/protocols/types';
 import type { Datagram } from '@/services';
 
 interface Calculators {
@@ -20,9 +20,9 @@ export default class Pipeline {
 
     private calculators: Calculators;
 
-    constructor(sourceType: SourceType, readings: Readings = new Readings()) {
+    constructor(format: WireFormat, readings: Readings = new Readings()) {
         this.readings = readings;
-        this.decoder = new PacketDecoder(sourceType);
+        this.decoder = new PacketDecoder(format);
         this.processor = new PacketProcessor(this.decoder, readings);
         this.calculators = this.createCalculators();
 
@@ -35,11 +35,13 @@ export default class Pipeline {
         });
     }
 
-    processPacket(packet: Datagram): void {
+    /** Returns whether the packet came from the selected boat. */
+    processPacket(packet: Datagram): boolean {
         try {
-            this.processor.processPacket(packet);
+            const isFromSelectedBoat = this.processor.processPacket(packet);
             this.calculators.variation.update(packet.at);
             this.calculators.runner.run(packet.at);
+            return isFromSelectedBoat;
         } finally {
             // The boat's own values are published even if a calculation throws.
             this.readings.commit();

@@ -1,16 +1,18 @@
 import { TIME_TO_GUN } from '@/channels/ids';
 import History from '@/history';
+import type ChannelSource from '@/live/ChannelSource';
 import Readings from '@/live/Readings';
 import type { ReceivedMessage } from '@/live/types';
 import Countdown from '@/race/Countdown';
 import PhaseTracker from '@/race/PhaseTracker';
 import type { ClockService, Services, WifiService } from '@/services';
-import SourcePool from '@/sources/SourcePool';
+import SourcePool, { getSourceKey } from '@/sources/SourcePool';
 import Emitter, { combine, type Unsubscribe } from '@/utility/Emitter';
 import { containErrors } from '@/utility/errors';
 import { every } from '@/utility/timers';
 import createBackfill from './createBackfill';
 import Link, { type Receivers } from './Link';
+import Pipeline from './Pipeline';
 import Receiver from './Receiver';
 import type { InstrumentSettings } from './types';
 
@@ -18,8 +20,10 @@ const TICK_INTERVAL_MS = 500;
 const COUNTDOWN_INTERVAL_MS = 50;
 const WIFI_POLL_INTERVAL_MS = 2000;
 
-/** A change to any of these may mean another boat, so it clears the readings and the history. */
-const SOURCE_SETTINGS = ['sourceType', 'listenPort', 'demo'] as const;
+/** A change of this key may mean another boat, so it clears the readings and the history. */
+export function getConnectionKey({ network, format, demo }: InstrumentSettings): string {
+    return [getSourceKey(network), format.sourceType, format.boatNumber, demo].join();
+}
 
 /** The boat's live data. None of it is stored, and none passes through Redux. */
 export default class Instruments {
@@ -35,7 +39,7 @@ export default class Instruments {
     readonly ticks = new Emitter();
 
     private readonly wifi: WifiService;
-    private settings: InstrumentSettings | null = null;
+    private connectionKey = '';
     private receivers: Receivers | null = null;
 
     constructor(services: Services) {
@@ -53,14 +57,22 @@ export default class Instruments {
     }
 
     configure(settings: InstrumentSettings): void {
-        const isNewSource = SOURCE_SETTINGS.some((key) => settings[key] !== this.settings?.[key]);
-        this.settings = settings;
+        const connectionKey = getConnectionKey(settings);
         this.readings.setNorth(settings.north);
-        if (isNewSource || !this.receivers) this.receivers = this.replaceReceivers(settings);
+        if (!this.receivers || connectionKey !== this.connectionKey) {
+            this.receivers = this.replaceReceivers(settings);
+            this.connectionKey = connectionKey;
+        }
 
-        const { boatSelector } = this.receivers.network.pipeline.processor;
+        const { boatSelector, sourceSelector } = this.receivers.network.pipeline.processor;
         boatSelector.preferredAddress = settings.preferredAddress;
+        sourceSelector.preferredIds = settings.preferredSensors;
         this.updateLink();
+    }
+
+    /** Every sensor and calculation that has provided the channel. */
+    getChannelSources(channelId: number): ChannelSource[] {
+        return this.receivers?.displayed.pipeline.processor.sourceSelector.getSources(channelId) ?? [];
     }
 
     /** Notifies when a channel's figure may have changed, which for the timer is between packets. */
@@ -79,7 +91,7 @@ export default class Instruments {
         const { pipeline, subscription } = receivers.displayed;
         const resetDerivedState = (): void => {
             this.race.setPhase(null);
-            this.history.reset(createBackfill(subscription.source, pipeline.decoder.sourceType));
+            this.history.reset(createBackfill(subscription.source, pipeline.decoder.format));
         };
         this.readings.clear();
         resetDerivedState();
@@ -91,23 +103,18 @@ export default class Instruments {
     }
 
     /** During Demo the network is still decoded, into readings that are not displayed. */
-    private createReceivers({ sourceType, listenPort, demo }: InstrumentSettings): Receivers {
-        const options = {
+    private createReceivers(settings: InstrumentSettings): Receivers {
+        const host = {
             pool: this.sources,
-            readings: this.readings,
             isWifiConnected: () => this.link.isWifiConnected,
             onLinkChange: this.updateLink,
         };
-        const network = new Receiver({
-            ...options,
-            config: { kind: 'udp', port: listenPort },
-            sourceType,
-            readings: demo ? new Readings() : this.readings,
-        });
-        const displayed = demo
-            ? new Receiver({ ...options, config: { kind: 'demo' }, sourceType: 'navigation' })
-            : network;
-        return { network, displayed };
+        const pipeline = new Pipeline(settings.format, settings.demo ? new Readings() : this.readings);
+        const network = new Receiver(host, settings.network, pipeline);
+        if (!settings.demo) return { network, displayed: network };
+
+        const demoPipeline = new Pipeline({ sourceType: 'navigation' }, this.readings);
+        return { network, displayed: new Receiver(host, { kind: 'demo' }, demoPipeline) };
     }
 
     private updateLink = (): void => {

@@ -1,16 +1,20 @@
 import type { North } from '@/channels/types';
 import type History from '@/history';
 import type Readings from '@/live/Readings';
-import type { SourceType } from '@/protocols/types';
+import type { SourceType, WireFormat } from '@/protocols/types';
 import type Countdown from '@/race/Countdown';
+import type { Diagnosis } from '@/sources/diagnosis';
+import type { NetworkConfig } from '@/sources/types';
 
 export interface InstrumentSettings {
-    sourceType: SourceType;
-    listenPort: number;
+    network: NetworkConfig;
+    format: WireFormat;
     demo: boolean;
     north: North;
     /** The Expedition sender to show if there are several. Empty for the first one received. */
     preferredAddress: string;
+    /** The origin id of the preferred sensor, by channel id. */
+    preferredSensors: Partial<Record<number, string>>;
 }
 
 export interface LiveData {
@@ -30,3 +34,6 @@ export interface BoatChoice {
     selectedAddress: string;
     otherAddress: string;
 }
+
+/** `boatHeard`: the network has data while Demo is displayed. */
+export type LinkProblem = Diagnosis | { kind: 'boatHeard'; sourceType: SourceType };

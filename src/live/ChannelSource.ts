@@ -13,6 +13,9 @@ const BURST_MS = 20;
 /** A slow source times out after this many of its intervals. */
 const TIMEOUT_INTERVAL_COUNT = 2.5;
 
+/** The weight of each interval in the displayed rate. */
+const RATE_WEIGHT = 0.1;
+
 /** One sensor or calculation that provides one channel. */
 export default class ChannelSource {
     /** Its latest reading, whether or not it is the selected source. */
@@ -25,6 +28,7 @@ export default class ChannelSource {
     private readonly clock: LinkClock;
     private lastActiveMs: number;
     private previousIntervalMs = Infinity;
+    private meanIntervalMs = 0;
 
     constructor(reading: Reading, clock: LinkClock) {
         this.reading = reading;
@@ -40,9 +44,19 @@ export default class ChannelSource {
             this.intervalMs = Math.min(intervalMs, this.previousIntervalMs);
             this.previousIntervalMs = intervalMs;
         }
+        if (this.meanIntervalMs === 0) this.meanIntervalMs = intervalMs;
+        else if (!spansOutage) this.meanIntervalMs += (intervalMs - this.meanIntervalMs) * RATE_WEIGHT;
+
         this.reading = reading;
         this.isAvailable = true;
         this.lastActiveMs = this.clock.activeMs;
+    }
+
+    /** Readings a second, or null until measured. A calculation has the rate of its slowest input. */
+    getRate(): number | null {
+        const isSensor = this.reading.origin.kind === 'sensor';
+        const intervalMs = isSensor ? this.meanIntervalMs : this.intervalMs;
+        return intervalMs > 0 ? 1000 / intervalMs : null;
     }
 
     isActive(): boolean {

@@ -31,18 +31,23 @@ export default class PacketProcessor {
         this.readings = readings;
     }
 
-    processPacket(packet: Datagram): void {
+    /** Returns whether the packet came from the selected boat. */
+    processPacket(packet: Datagram): boolean {
+        const { lines, isFromBoat } = this.decoder.decodePacket(packet);
+        if (!isFromBoat) return false;
+
         this.sourceSelector.clock.countPacket(packet.at);
-        for (const line of this.decoder.decodePacket(packet)) {
+        for (const line of lines) {
             if (line.kind === 'data') this.processData(line, packet);
             else if (line.kind === 'message') this.processMessage(line.fields, packet);
         }
+        return !this.boatSelector.isOtherBoat(packet.address);
     }
 
     private processData(line: DataLine, { address, at }: Datagram): void {
         const { readings, sourceSelector } = this;
         // Several NMEA senders are devices on one boat.
-        const isExpedition = this.decoder.sourceType === 'navigation';
+        const isExpedition = this.decoder.format.sourceType === 'navigation';
         if (isExpedition && !this.boatSelector.acceptData(address, at)) return;
 
         const origin = createOrigin(address, line.sentence, line.priority);

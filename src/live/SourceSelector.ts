@@ -10,20 +10,27 @@ interface ChannelSources {
 /** Noise can invent talkers, so a channel with this many sources drops its inactive ones. */
 const MAX_SOURCE_COUNT = 16;
 
-function isBetter(candidate: ChannelSource, selected: ChannelSource): boolean {
-    if (!selected.isActive() || selected.yieldsTo(candidate)) return true;
-    if (candidate.yieldsTo(selected)) return false;
-    return candidate.reading.origin.priority < selected.reading.origin.priority;
+function isBetter(candidate: ChannelSource, selected: ChannelSource, preferredId?: string): boolean {
+    if (!selected.isActive() || candidate.reading.origin.id === preferredId) return true;
+    if (selected.reading.origin.id === preferredId || candidate.yieldsTo(selected)) return false;
+    return selected.yieldsTo(candidate)
+        || candidate.reading.origin.priority < selected.reading.origin.priority;
 }
 
 /** Keeps each channel on one source, so that two compasses do not make a figure flicker. */
 export default class SourceSelector {
     readonly clock = new LinkClock();
+    /** The origin id of the sensor that the user prefers, by channel id. */
+    preferredIds: Partial<Record<number, string>> = {};
 
     private readonly channels = new Map<number, ChannelSources>();
 
     getSelected(channelId: number): ChannelSource | undefined {
         return this.channels.get(channelId)?.selected;
+    }
+
+    getSources(channelId: number): ChannelSource[] {
+        return [...this.channels.get(channelId)?.byOriginId.values() ?? []];
     }
 
     /**
@@ -35,10 +42,10 @@ export default class SourceSelector {
         const source = channel.byOriginId.get(reading.origin.id) ?? this.addSource(channel, reading);
         source.update(reading);
         if (intervalMs !== undefined) source.intervalMs = intervalMs;
+        if (source === channel.selected) return true;
 
-        if (source !== channel.selected && isBetter(source, channel.selected)) {
-            channel.selected = source;
-        }
+        const preferredId = this.preferredIds[reading.channelId];
+        if (isBetter(source, channel.selected, preferredId)) channel.selected = source;
         return source === channel.selected;
     }
 

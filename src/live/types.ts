@@ -1,7 +1,6 @@
 import type { ChannelValue } from '@/protocols/DataLine';
 import type { Message } from '@/protocols/expedition/messages';
-import type { SourceType } from '@/protocols/types';
-import type { SocketFault } from '@/services';
+import type { TcpState } from '@/sources/diagnosis';
 
 interface OriginBase {
     /** Identifies the source among those of one channel. */
@@ -38,22 +37,6 @@ export interface Reading extends ChannelValue {
     readonly isInvalidated: boolean;
 }
 
-export interface PortProblem {
-    kind: 'port';
-    port: number;
-    fault: SocketFault;
-    message: string;
-    suggestedPort: number;
-}
-
-export type LinkProblem =
-    | PortProblem
-    | { kind: 'noData' }
-    /** Packets arrive, but none can be used. */
-    | { kind: 'unusable'; looksLike: SourceType | null }
-    /** A real boat is heard during Demo. */
-    | { kind: 'boatHeard'; sourceType: SourceType };
-
 /** Green, amber and red. */
 export type LinkHealth = 'live' | 'late' | 'lost';
 
@@ -61,6 +44,8 @@ export interface LinkStatus {
     health: LinkHealth;
     onWifi: boolean;
     packetsPerSecond: number;
+    /** Why a TCP source delivers nothing; null otherwise. */
+    tcpState: TcpState | null;
     /** The error counter. */
     droppedCount: number;
     /** The exceptions that the app has contained. */

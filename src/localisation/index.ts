@@ -15,3 +15,9 @@ const i18n = new I18n(translations, {
 export function t(key: LocaleKey, values?: Record<string, string | number>): string {
     return i18n.t(key, values);
 }
+
+/** "a, b and c". */
+export function joinWords(words: string[]): string {
+    const connector = t('list-and');
+    return i18n.toSentence(words, { twoWordsConnector: connector, lastWordConnector: connector });
+}

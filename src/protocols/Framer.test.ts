@@ -41,6 +41,7 @@ test('a tail whose end was lost costs one line, not the next one too', () => {
 
 test('an endless line is one drop, and the next line is read', () => {
     const pipeline = createPipeline('nmea');
+    pipeline.receiveText('$IIXDR,');
     for (let count = 0; count < 50; count++) pipeline.receiveText('x'.repeat(1400));
     pipeline.receiveText(`xx\r\n${HEADING}`);
     expect([pipeline.getValue('HDG'), pipeline.statistics.dropCounts]).toEqual([63, { overLimit: 1 }]);

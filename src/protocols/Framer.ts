@@ -7,6 +7,9 @@ const LINE_END = /[\r\n\0]+/;
 const CHECKSUM_SUFFIX = /\*X?[0-9A-F]{2}$/i;
 const START_CHARACTERS = '$!#';
 
+/** Part of a header or a tag block, or a logger's timestamp that comes before one. */
+const PARTIAL_LINE = /[$!#] *\w*(,|$)|^\\|^[\d\s:.;,TZ/+-]*$/;
+
 export interface FramedText {
     /** The completed lines, some of which may be empty. An overlong line appears once. */
     lines: string[];
@@ -18,9 +21,10 @@ export function startsNewLine(text: string): boolean {
     return START_CHARACTERS.includes(text[0]);
 }
 
-function endsInChecksum(text: string): boolean {
+function isPartialLine(text: string): boolean {
     const isOpenTagBlock = text[0] === '\\' && text.indexOf('\\', 1) < 0;
-    return !isOpenTagBlock && CHECKSUM_SUFFIX.test(text.trimEnd().slice(-4));
+    const endsInChecksum = CHECKSUM_SUFFIX.test(text.trimEnd().slice(-4));
+    return isOpenTagBlock || (!endsInChecksum && PARTIAL_LINE.test(text));
 }
 
 /** Splits one stream of packets into lines. A packet may end anywhere in a line. */
@@ -43,7 +47,7 @@ export default class Framer {
         const lastLine = framed.lines[framed.lines.length - 1];
         if (lastLine.length > MAX_LINE_LENGTH) {
             this.isSkipping = true;
-        } else if (lastLine === '' || !endsInChecksum(lastLine)) {
+        } else if (lastLine === '' || isPartialLine(lastLine)) {
             this.partialLine = lastLine;
             framed.lines.pop();
         }

@@ -1,9 +1,10 @@
 import type { Datagram } from '@/services';
 import { createLineDecoder, OTHER_SOURCE } from '.';
 import { MAX_LINE_LENGTH } from './Framer';
-import LineStatistics from './LineStatistics';
+import { isRawNmea2000 } from './nmea/unusedLines';
 import Sender from './Sender';
-import type { DecodedLine, LineDecoder, SourceType } from './types';
+import TrafficStatistics from './TrafficStatistics';
+import type { DecodedLine, DecodedPacket, LineDecoder, WireFormat } from './types';
 
 const MAX_SENDER_COUNT = 32;
 
@@ -12,26 +13,23 @@ const SENDER_TIMEOUT_MS = 5000;
 
 /** Decodes the packets of one format from any number of senders. */
 export default class PacketDecoder {
-    readonly sourceType: SourceType;
-    readonly statistics = new LineStatistics();
+    readonly format: WireFormat;
+    readonly statistics = new TrafficStatistics();
 
     private readonly senders = new Map<string, Sender>();
     private readonly otherFormatDecoder: LineDecoder;
 
-    constructor(sourceType: SourceType) {
-        this.sourceType = sourceType;
-        this.otherFormatDecoder = createLineDecoder(OTHER_SOURCE[sourceType]);
+    constructor(format: WireFormat) {
+        this.format = format;
+        this.otherFormatDecoder = createLineDecoder({ sourceType: OTHER_SOURCE[format.sourceType] });
     }
 
-    getSenderAddresses(): string[] {
-        return [...this.senders.keys()];
-    }
-
-    /** The lines that `packet` completes. */
-    decodePacket(packet: Datagram): DecodedLine[] {
+    decodePacket(packet: Datagram): DecodedPacket {
         const lines = this.decodeLines(packet);
-        for (const line of lines) this.statistics.countLine(line, packet);
-        return lines;
+        const isFromBoat = lines.length === 0 || lines.some((line) => line.kind !== 'request');
+        const decoded = { lines, isFromBoat };
+        this.statistics.countPacket(decoded, packet.at);
+        return decoded;
     }
 
     private decodeLines(packet: Datagram): DecodedLine[] {
@@ -52,8 +50,11 @@ export default class PacketDecoder {
 
         const decoded = decoder.decodeLine(line);
         if (decoded.kind !== 'dropped') return decoded;
-        const isOtherFormat = this.otherFormatDecoder.decodeLine(line).kind !== 'dropped';
-        return isOtherFormat ? { kind: 'dropped', cause: 'otherFormat' } : decoded;
+        if (isRawNmea2000(line)) return { kind: 'nmea2000' };
+
+        const other = this.otherFormatDecoder.decodeLine(line);
+        if (other.kind === 'request') return other;
+        return other.kind === 'dropped' ? decoded : { kind: 'dropped', cause: 'otherFormat' };
     }
 
     private addSender({ address, at }: Datagram): Sender | null {
@@ -64,7 +65,7 @@ export default class PacketDecoder {
             if (!silentEntry) return null;
             this.senders.delete(silentEntry[0]);
         }
-        const sender = new Sender(createLineDecoder(this.sourceType));
+        const sender = new Sender(createLineDecoder(this.format));
         this.senders.set(address, sender);
         return sender;
     }

@@ -16,7 +16,8 @@ export default class Sender {
         this.decoder = decoder;
     }
 
-    splitLines({ port, text, at }: Datagram): FramedText {
+    splitLines({ port, text, at, startsStream }: Datagram): FramedText {
+        if (startsStream) this.streams = [];
         this.lastReceivedAt = at;
         const stream = this.streams.find((candidate) => candidate.port === port);
         const framer = stream?.framer ?? this.addStream(port, text);

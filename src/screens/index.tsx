@@ -23,6 +23,7 @@ import Pinning from './Settings/stacks/Pinning';
 import Privacy from './Settings/stacks/Privacy';
 import SetupGuide from './Settings/stacks/SetupGuide';
 import ShareLayout from './Settings/stacks/ShareLayout';
+import Sources from './Settings/stacks/Sources';
 import Subscription from './Settings/stacks/Subscription';
 import Units from './Settings/stacks/Units';
 import type { Routes } from './types';
@@ -69,6 +70,7 @@ export default function Screens(): ReactElement {
                     <Stack.Screen name="Settings" component={Settings} />
                     <Stack.Screen name="Connection" component={Connection} />
                     <Stack.Screen name="FindBoat" component={FindBoat} />
+                    <Stack.Screen name="Sources" component={Sources} />
                     <Stack.Screen name="SetupGuide" component={SetupGuide} />
                     <Stack.Screen name="Palette" component={Palette} />
                     <Stack.Screen name="Units" component={Units} />

@@ -6,6 +6,7 @@ export type Routes = {
     /** `showsTarget` puts the command target first. */
     Connection: { showsTarget: boolean } | undefined;
     FindBoat: undefined;
+    Sources: undefined;
     SetupGuide: undefined;
     Palette: undefined;
     Units: undefined;

@@ -2,6 +2,8 @@ import type { Unsubscribe } from '@/utility/Emitter';
 
 export interface WifiService {
     isConnected(): Promise<boolean>;
+    /** The IPv4 address of the Wi-Fi network's router, or null without one. */
+    getGatewayAddress(): Promise<string | null>;
 }
 
 export interface StorageService {

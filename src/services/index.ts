@@ -1,14 +1,17 @@
 import type { ClockService, HapticsService, ScreenService, StorageService, SystemService, WifiService } from './device';
 import type { EntitlementService } from './entitlement';
 import type { SocketService } from './socket';
+import type { TcpService } from './tcp';
 
 export * from './device';
 export * from './entitlement';
 export * from './socket';
+export * from './tcp';
 
 /** Everything the app needs from the device. The entry point hands it in. */
 export interface Services {
     socket: SocketService;
+    tcp: TcpService;
     wifi: WifiService;
     entitlement: EntitlementService;
     storage: StorageService;

@@ -6,15 +6,17 @@ export interface Endpoint {
     port: number;
 }
 
-/** One UDP packet and its sender. */
+/** One UDP packet, or one read from a TCP connection, and its sender. */
 export interface Datagram extends Endpoint {
     /** The bytes read as Latin-1, so that one character is one byte of the checksum. */
     text: string;
     /** When it arrived, on the timeline of `ClockService.now`. */
     at: number;
+    /** Set on the first packet of a TCP connection, which continues no earlier line. */
+    startsStream?: boolean;
 }
 
-export type SocketFault = 'inUse' | 'notPermitted' | 'failed';
+export type SocketFault = 'inUse' | 'notPermitted' | 'refused' | 'failed';
 
 export class SocketError extends Error {
     readonly fault: SocketFault;

@@ -1,6 +1,8 @@
-import type { Datagram, Services } from '@/services';
+import type { Datagram, Services, TcpService } from '@/services';
 import Emitter from '@/utility/Emitter';
 import DemoSource from './demo';
+import ExclusiveTcpService from './ExclusiveTcpService';
+import TcpSource from './TcpSource';
 import type { DataSource, SourceConfig } from './types';
 import UdpSource from './UdpSource';
 
@@ -16,16 +18,19 @@ interface Entry {
 }
 
 export function getSourceKey(config: SourceConfig): string {
-    return config.kind === 'demo' ? config.kind : `${config.kind}/${config.port}`;
+    if (config.kind === 'tcp') return `tcp/${config.address}:${config.port}`;
+    return config.kind === 'udp' ? `udp/${config.port}` : config.kind;
 }
 
 /** Shares each source between the display, Test and Find my boat. A source runs while it is used. */
 export default class SourcePool {
     private readonly services: Services;
+    private readonly tcp: TcpService;
     private readonly entries = new Map<string, Entry>();
 
     constructor(services: Services) {
         this.services = services;
+        this.tcp = new ExclusiveTcpService(services.tcp);
     }
 
     subscribe(config: SourceConfig, onPacket: (packet: Datagram) => void): SourceSubscription {
@@ -61,6 +66,8 @@ export default class SourcePool {
         switch (config.kind) {
             case 'udp':
                 return new UdpSource(this.services.socket, config.port);
+            case 'tcp':
+                return new TcpSource(this.tcp, this.services.clock, config);
             case 'demo':
                 return new DemoSource(this.services.clock);
         }

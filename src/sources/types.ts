@@ -1,4 +1,4 @@
-import type { Datagram, SocketError } from '@/services';
+import type { Datagram, Endpoint, SocketError } from '@/services';
 import type { Observable } from '@/utility/ObservableValue';
 
 export type SourceStatus =
@@ -15,4 +15,12 @@ export interface DataSource {
     getPastPackets?(channelIds: readonly number[], durationMs: number): Datagram[];
 }
 
-export type SourceConfig = { kind: 'udp'; port: number } | { kind: 'demo' };
+export type NetworkConfig = { kind: 'udp'; port: number } | ({ kind: 'tcp' } & Endpoint);
+
+export type SourceConfig = NetworkConfig | { kind: 'demo' };
+
+/** A scan in progress. */
+export interface PortScan<Report> {
+    getReport(): Report;
+    stop(): void;
+}

@@ -1,6 +1,5 @@
 import { layoutOf } from '../../dev/scenes';
 import { exp, nmea } from '../lines';
-import { openPeer } from '../udp';
 import { COLOURS, expect, test } from './fixtures';
 
 const FOUR = exp('0,1,7.42,5,14.26,6,359.6,13,47');
@@ -108,18 +107,6 @@ test('Test reports what arrives, and why lines are dropped', async ({ app, page,
     for (const fact of [/Packets[1-9]/, 'Senders127.0.0.1', 'BSP, TWS, TWD, HDG', 'with no checksum', '#0,17,<b>4</b>', 'Receive-only']) {
         await expect(page.getByTestId('test-report')).toContainText(fact);
     }
-});
-
-test('a new subscriber finds the boat and has a live Helm page in six taps', async ({ app, boat }) => {
-    const other = await openPeer(1456);
-    await app.launch({ subscribed: true });
-    boat.broadcast(nmea('IIVHW,,T,88,M,6.25,N,,K'), 1457);
-    await app.tap('Find my boat');
-    await expect(app.text(/Skipped.*1456/)).toBeVisible();
-    other.close();
-    await app.tap(/^NMEA 0183, port 1457/, 'Settings', 'Pages', 'Add page', /^Helm/);
-    await expect(app.title()).toHaveText('Helm');
-    await expect(app.figure(0)).toHaveText('6.25');
 });
 
 test('true wind that is estimated from SOG is marked GPS', async ({ app, boat }) => {

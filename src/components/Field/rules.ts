@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { t } from '@/localisation';
 import { MAX_NAME_LENGTH } from '@/protocols/expedition/messages';
 import { type Limits, wholeNumber } from '@/store/schema';
-import { TargetIpSchema } from '@/store/settings/types';
+import { PORT_LIMITS, TargetIpSchema } from '@/store/settings/types';
 
 export interface Rule<Value> {
     inputMode: InputModeOptions;
@@ -41,5 +41,21 @@ export const addressRule: Rule<string> = {
     parse(text) {
         const value = text.trim().replace(/\s*[.,]\s*/g, '.').replace(/\b0{1,2}(?=\d)/g, '');
         return v.is(TargetIpSchema, value) ? { value } : { error: t('field-address') };
+    },
+};
+
+/** An address with an optional port, as manuals write them: 192.168.4.1:1456 or tcp://192.168.4.1. */
+export const endpointRule: Rule<{ address: string; port?: number }> = {
+    inputMode: 'decimal',
+    parse(text) {
+        const bareText = text.trim().replace(/^\w+:\/\/|\/$/g, '');
+        const [, addressText = bareText, portText] = /^(.*\d)(?:\s*:\s*|\s+)(\d+)$/.exec(bareText) ?? [];
+        const address = addressRule.parse(addressText);
+        if ('error' in address) return address;
+        if (portText === undefined) return { value: { address: address.value } };
+
+        const port = numberRule(PORT_LIMITS).parse(portText);
+        if ('error' in port) return { error: t('field-port', { ...PORT_LIMITS }) };
+        return { value: { address: address.value, port: port.value } };
     },
 };

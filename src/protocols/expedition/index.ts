@@ -4,8 +4,10 @@ import { checksumFault } from '../checksum';
 import DataLine, { FIX_CHANNEL_IDS, isValidPosition } from '../DataLine';
 import parseDecimal from '../decimal';
 import type { DecodedLine, LineDecoder } from '../types';
+import { isRequest } from './messages';
 import convertFromWire from './units';
 
+const LINE_START = /# *\w+ *[,*]/;
 const WHOLE_NUMBER = /^ *\d{1,9}$/;
 
 /** In Expedition's table, each longitude has the id after its latitude. */
@@ -53,9 +55,15 @@ function createDataLine(values: Map<number, number>): DataLine {
 
 /** Decodes `#<boat>,<id>,<value>,…*CS`. Any other line with a valid checksum is a message. */
 export default class ExpeditionDecoder implements LineDecoder {
+    private readonly boatNumber: number;
+
+    constructor(boatNumber: number = 0) {
+        this.boatNumber = boatNumber;
+    }
+
     decodeLine(line: string): DecodedLine {
-        const startIndex = line.indexOf('#');
-        if (startIndex < 0) return { kind: 'dropped', cause: 'malformed' };
+        const startIndex = line.search(LINE_START);
+        if (startIndex < 0) return { kind: 'dropped', cause: 'unknownFormat' };
         const starIndex = line.lastIndexOf('*');
         if (starIndex < startIndex) return { kind: 'dropped', cause: 'noChecksum' };
 
@@ -65,8 +73,11 @@ export default class ExpeditionDecoder implements LineDecoder {
         if (cause) return { kind: 'dropped', cause };
 
         const fields = line.slice(startIndex + 1, starIndex).split(',');
-        if (!WHOLE_NUMBER.test(fields[0])) return { kind: 'message', fields };
-        if (Number(fields[0]) !== 0) return { kind: 'ignored' };
+        if (!WHOLE_NUMBER.test(fields[0])) {
+            return { kind: isRequest(fields) ? 'request' : 'message', fields };
+        }
+        const boatNumber = Number(fields[0]);
+        if (boatNumber !== this.boatNumber) return { kind: 'otherBoat', boatNumber };
 
         const values = parsePairs(fields);
         return values ? createDataLine(values) : { kind: 'dropped', cause: 'malformed' };

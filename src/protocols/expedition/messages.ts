@@ -21,6 +21,13 @@ function tidyName(name: string = ''): string {
     return name.replace(/[^\x20-\x7e\xa0-\xff]/g, '').trim().slice(0, MAX_NAME_LENGTH);
 }
 
+const REQUEST = /^(G,|L,|S,GET|M,(QUERY|PING|NEXT|PREV|MOB))/i;
+
+/** Whether the line is one that is sent to Expedition, and not by it. */
+export function isRequest(fields: string[]): boolean {
+    return REQUEST.test(fields.join());
+}
+
 /** What a line that is not data says, or null if it is of no use to us. */
 export function readMessage(fields: string[]): Message | null {
     const [group, subject = ''] = fields.slice(0, 2).map((field) => field.trim().toUpperCase());

@@ -33,8 +33,8 @@ function findStartIndex(line: string): number | DropCause {
     const tagError = tagStarIndex > 0 && checksumFault(line.slice(0, tagEndIndex), 1, tagStarIndex);
     if (tagError) return tagError;
 
-    const offset = line.slice(tagEndIndex + 1).search(/[$!]/);
-    return offset < 0 ? 'malformed' : tagEndIndex + 1 + offset;
+    const offset = line.slice(tagEndIndex + 1).search(/[$!]\w+,/);
+    return offset < 0 ? 'unknownFormat' : tagEndIndex + 1 + offset;
 }
 
 export default function parseFrame(line: string): Frame | DropCause {

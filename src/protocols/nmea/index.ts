@@ -5,6 +5,7 @@ import parseFrame from './frame';
 import Sentence from './Sentence';
 import findSentenceType from './sentences';
 import type { SenderState } from './types';
+import { classifyUnusedHeader } from './unusedLines';
 
 const VALID_HEADER = /^[A-Z0-9]{4,8}$/;
 const MAX_HEADER_LENGTH = 8;
@@ -41,7 +42,7 @@ export default class NmeaDecoder implements LineDecoder {
 
     private decodeBody(header: string, body: string): DecodedLine {
         const type = findSentenceType(header);
-        if (!type) return { kind: 'ignored' };
+        if (!type) return { kind: classifyUnusedHeader(header) };
 
         const sentence = new Sentence(body.split(','));
         const isValid = type.shape.test(body) && (type.isValid?.(sentence) ?? true);

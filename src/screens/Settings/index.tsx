@@ -9,6 +9,7 @@ import Route from 'lucide-react-native/icons/route';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Share2 from 'lucide-react-native/icons/share-2';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Waypoints from 'lucide-react-native/icons/waypoints';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { useFeatureGuard, useHasFeature, useIfUnlocked } from '@/components/guards';
@@ -17,9 +18,10 @@ import SwitchRow from '@/components/SwitchRow';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { changeSettings } from '@/store/settings';
-import { selectSettings } from '@/store/settings/selectors';
+import { selectInstrumentSettings, selectSettings } from '@/store/settings/selectors';
 import LinkRow from './components/LinkRow';
 import Section from './components/Section';
+import describeConnection from './describeConnection';
 
 export default function Settings(): ReactElement {
     const { navigate } = useNavigation();
@@ -28,13 +30,15 @@ export default function Settings(): ReactElement {
     const requireFeature = useFeatureGuard();
     const settings = useAppSelector(selectSettings);
     const canFollowRace = useHasFeature('followRace');
-    const source = t('source-on-port', { source: t(`source-${settings.sourceType}`), port: settings.listenPort });
+    const { network, format } = useAppSelector(selectInstrumentSettings);
+    const source = describeConnection(network, format);
     const units = [settings.speedUnit, settings.depthUnit, t(`north-${settings.north}`)].join(' · ');
 
     return (
         <ScrollScreen title={t('settings')}>
             <Section title={t('section-boat')}>
                 <LinkRow icon={Wifi} title={t('connection')} detail={settings.demo ? t('demo') : source} onPress={() => navigate('Connection')} />
+                <LinkRow icon={Waypoints} title={t('sources')} onPress={() => navigate('Sources')} />
                 <LinkRow icon={Ruler} title={t('units')} detail={units} onPress={() => navigate('Units')} />
             </Section>
             <Section title={t('section-layout')}>

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { UnitChoices } from '@/channels/types';
 import type { CommandSettings } from '@/commands/types';
 import type { InstrumentSettings } from '@/instruments/types';
+import type { NetworkConfig } from '@/sources/types';
 import { selectHasFeature } from '../entitlement/selectors';
 import type { AppState } from '../types';
 import type { Settings } from './types';
@@ -17,11 +18,22 @@ export const selectUnits = createSelector(
     (speedUnit, depthUnit, north): UnitChoices => ({ speedUnit, depthUnit, north }),
 );
 
+function getNetworkConfig(settings: Settings): NetworkConfig {
+    const { sourceType, transport, listenPort, tcpAddress, tcpPort } = settings;
+    const isTcp = sourceType === 'nmea' && transport === 'tcp';
+    return isTcp ? { kind: 'tcp', address: tcpAddress, port: tcpPort } : { kind: 'udp', port: listenPort };
+}
+
 export const selectInstrumentSettings = createSelector(
     [selectSettings],
-    ({ sourceType, listenPort, demo, north, boatAddress, targetIp }): InstrumentSettings => (
-        { sourceType, listenPort, demo, north, preferredAddress: boatAddress || targetIp }
-    ),
+    (settings): InstrumentSettings => ({
+        network: getNetworkConfig(settings),
+        format: { sourceType: settings.sourceType, boatNumber: settings.boatNumber },
+        demo: settings.demo,
+        north: settings.north,
+        preferredAddress: settings.boatAddress || settings.targetIp,
+        preferredSensors: settings.preferredSensors,
+    }),
 );
 
 export const selectCommandSettings = createSelector(

@@ -9,6 +9,10 @@ export const PORT_LIMITS: Limits = { min: 1, max: 65_535 };
 /** A retried timer loses the timeout, so the longest is well under the shortest timer. */
 export const ACK_TIMEOUT_LIMITS: Limits = { min: 100, max: 5000 };
 
+export const BOAT_NUMBER_LIMITS: Limits = { min: 0, max: 999_999_999 };
+
+export const TRANSPORTS = ['udp', 'tcp'] as const;
+
 export const PALETTE_NAMES = ['dark', 'sunlight', 'night'] as const;
 export type PaletteName = typeof PALETTE_NAMES[number];
 
@@ -19,6 +23,13 @@ export const TargetIpSchema = v.union([v.literal(''), v.pipe(v.string(), v.ipv4(
 export const SettingsSchema = v.object({
     sourceType: v.optional(v.picklist(SOURCE_TYPES), 'navigation'),
     listenPort: v.optional(wholeNumber(PORT_LIMITS), DEFAULT_PORTS.navigation),
+    /** Applies to NMEA only. Expedition's format always comes by UDP. */
+    transport: v.optional(v.picklist(TRANSPORTS), 'udp'),
+    tcpAddress: v.optional(TargetIpSchema, ''),
+    tcpPort: v.optional(wholeNumber(PORT_LIMITS), DEFAULT_PORTS.nmea),
+    /** The origin id of the preferred sensor, by channel id. */
+    preferredSensors: v.optional(v.record(v.string(), v.string()), {}),
+    boatNumber: v.optional(wholeNumber(BOAT_NUMBER_LIMITS), 0),
     /** The Expedition sender that the user chose among several. */
     boatAddress: v.optional(TargetIpSchema, ''),
     targetIp: v.optional(TargetIpSchema, ''),

@@ -1,3 +1,4 @@
+import * as id from '@/channels/ids';
 import type { SentenceType } from '../types';
 import { DBK, DBS, DBT, DPT } from './depth';
 import { HDG, HDM, HDT, ROT, RSA } from './heading';
@@ -19,6 +20,14 @@ const TYPES_IN_PRIORITY_ORDER = {
     RSA, XDR, VDR,
     RMB, BWC, XTE,
 };
+
+/** Every channel that these sentences can carry. */
+export const NMEA_CHANNEL_IDS: readonly number[] = [
+    id.AWA, id.AWS, id.TWA, id.TWS, id.TWD, id.BSP, id.VMG, id.LOG_BSP, id.TRIP_LOG, id.HDG,
+    id.MAG_VAR, id.ROT, id.LAT, id.LON, id.COG, id.SOG, id.GPS_TIME, id.DEPTH, id.HEEL, id.TRIM,
+    id.RUDDER, id.SEA_TEMP, id.AIR_TEMP, id.BARO, id.SET, id.DRIFT, id.MARK_RANGE, id.MARK_BRG,
+    id.XTE, id.VMC,
+];
 
 const SENTENCE_TYPES = new Map(Object.entries(TYPES_IN_PRIORITY_ORDER).map(
     ([name, type], priority) => [name, { ...type, priority }],

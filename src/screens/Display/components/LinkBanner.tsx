@@ -1,67 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
 import Sailboat from 'lucide-react-native/icons/sailboat';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useIfUnlocked } from '@/components/guards';
-import type { NoticeProps } from '@/components/Notice';
 import useObservable from '@/hooks/useObservable';
 import useRuntime from '@/hooks/useRuntime';
-import type { LinkProblem } from '@/live/types';
 import { t } from '@/localisation';
-import { useAppDispatch } from '@/store';
+import { useAppDispatch, useAppSelector } from '@/store';
 import { changeSettings } from '@/store/settings';
+import { selectInstrumentSettings } from '@/store/settings/selectors';
 import type { Settings } from '@/store/settings/types';
+import describeDiagnosis from '../../describeDiagnosis';
 import Banner from './Banner';
 
-type Action = NonNullable<NoticeProps['actions']>[number];
-
-/** Says why there are no numbers, and offers the likely cure. */
+/** Says why there are no values, and offers the remedy. */
 export default function LinkBanner(): ReactElement | null {
     const navigation = useNavigation();
     const dispatch = useAppDispatch();
     const ifUnlocked = useIfUnlocked('display');
     const problem = useObservable(useRuntime().instruments.link.problem);
+    const transport = useAppSelector((state) => selectInstrumentSettings(state).network.kind);
+    if (!problem) return null;
 
-    const change = (title: string, changes: Partial<Settings>): Action => (
-        { title, onPress: () => ifUnlocked(() => dispatch(changeSettings(changes))) }
-    );
-    const open = (title: string, route: 'Connection' | 'FindBoat'): Action => (
-        { title, onPress: () => ifUnlocked(() => navigation.navigate(route)) }
-    );
+    const applySettings = (changes: Partial<Settings>): void => {
+        ifUnlocked(() => dispatch(changeSettings(changes)));
+    };
+    const openScreen = (route: 'Connection' | 'FindBoat'): void => {
+        ifUnlocked(() => navigation.navigate(route));
+    };
 
-    function describe(link: LinkProblem): NoticeProps {
-        switch (link.kind) {
-            case 'noData':
-                return {
-                    icon: WifiOff,
-                    message: t('banner-no-data'),
-                    actions: [open(t('find-boat'), 'FindBoat'), change(t('try-demo'), { demo: true })],
-                };
-            case 'port':
-                return {
-                    icon: TriangleAlert,
-                    tone: 'red',
-                    message: t(`port-${link.fault}`, { ...link }),
-                    actions: [open(t('change-port'), 'Connection')],
-                };
-            case 'boatHeard':
-                return {
-                    icon: Sailboat,
-                    message: t('banner-boat-heard'),
-                    actions: [change(t('go-live'), { demo: false, sourceType: link.sourceType })],
-                };
-            case 'unusable': {
-                const sourceType = link.looksLike;
-                if (!sourceType) return { icon: TriangleAlert, message: t('banner-unusable'), actions: [open(t('connection'), 'Connection')] };
-                return {
-                    icon: TriangleAlert,
-                    message: t(`looks-like-${sourceType}`),
-                    actions: [change(t('switch-source', { source: t(`source-${sourceType}-short`) }), { sourceType })],
-                };
-            }
-        }
+    if (problem.kind === 'boatHeard') {
+        const { sourceType } = problem;
+        const goLive = {
+            title: t('go-live'),
+            onPress: () => applySettings({ demo: false, sourceType, transport }),
+        };
+        return <Banner icon={Sailboat} message={t('banner-boat-heard')} actions={[goLive]} />;
     }
 
-    return problem && <Banner {...describe(problem)} />;
+    const notice = describeDiagnosis(problem, applySettings);
+    if (problem.kind === 'noData') {
+        const actions = [
+            { title: t('find-boat'), onPress: () => openScreen('FindBoat') },
+            { title: t('try-demo'), onPress: () => applySettings({ demo: true }) },
+        ];
+        return <Banner {...notice} message={t('banner-no-data')} actions={actions} />;
+    }
+    // A new port must also be set at the source, so it is changed on the Connection screen.
+    if (problem.kind === 'port' || !notice.actions) {
+        const title = t(problem.kind === 'port' ? 'change-port' : 'connection');
+        return <Banner {...notice} actions={[{ title, onPress: () => openScreen('Connection') }]} />;
+    }
+    return <Banner {...notice} />;
 }

@@ -45,13 +45,14 @@ export default function LinkStatus(): ReactElement {
     const ifUnlocked = useIfUnlocked('display');
     const { instruments, isVisible } = useRuntime();
     const status = useObservable(instruments.link.status);
-    const { onWifi, packetsPerSecond } = status;
+    const { onWifi, packetsPerSecond, tcpState } = status;
     const health = useObservable(isVisible) ? status.health : 'paused';
     const { demo, sourceType, pageLock } = useAppSelector(selectSettings);
     const { tone, glyph } = DOTS[health];
 
     const rate = health === 'paused' ? t('link-paused') : t('link-rate', { rate: packetsPerSecond });
-    const traffic = onWifi ? `${rate} · ${t(`source-${sourceType}-short`)}` : t('link-no-wifi');
+    const summary = tcpState ? t(`link-${tcpState}`) : `${rate} · ${t(`source-${sourceType}-short`)}`;
+    const traffic = onWifi ? summary : t('link-no-wifi');
     const open = (): void => navigation.navigate('Connection');
 
     return (

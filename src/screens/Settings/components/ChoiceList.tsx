@@ -1,8 +1,5 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import Icon from '@/components/Icon';
-import ListRow from '@/components/ListRow';
+import RadioRow from './RadioRow';
 import Section from './Section';
 
 interface Props<Choice> {
@@ -18,9 +15,12 @@ export default function ChoiceList<Choice extends string>({ title, choices, valu
     return (
         <Section title={title} role="radiogroup">
             {choices.map((choice) => (
-                <ListRow key={choice} {...describe(choice)} role="radio" aria-checked={choice === value} onPress={() => onChange(choice)}>
-                    {choice === value ? <Icon glyph={CircleCheck} tone="accent" size={24} /> : <Icon glyph={Circle} size={24} />}
-                </ListRow>
+                <RadioRow
+                    key={choice}
+                    {...describe(choice)}
+                    isChecked={choice === value}
+                    onPress={() => onChange(choice)}
+                />
             ))}
         </Section>
     );

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import Sailboat from 'lucide-react-native/icons/sailboat';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useCallback } from 'react';
 import Button from '@/components/Button';
@@ -7,51 +6,55 @@ import { useIfUnlocked } from '@/components/guards';
 import Notice from '@/components/Notice';
 import { ScrollScreen } from '@/components/Screen';
 import { Caption, Prose } from '@/components/Typography';
-import useRuntime from '@/hooks/useRuntime';
 import usePortScan from '@/hooks/usePortScan';
-import { type DiscoveredSource, discoverSources, USUAL_PORTS } from '@/sources/discovery';
+import useRuntime from '@/hooks/useRuntime';
 import { t } from '@/localisation';
-import LinkRow from '../components/LinkRow';
+import Discovery from '@/sources/Discovery';
+import { getSourceKey } from '@/sources/SourcePool';
+import type { ProbeReport } from '@/sources/SourceProbe';
+import { changeSettings } from '@/store/settings';
+import type { Settings } from '@/store/settings/types';
+import { UnusableSource, UsableSource } from '../components/DiscoveredSource';
 import LockNotice from '../components/LockNotice';
 import Section from '../components/Section';
-import useSettings from '../useSettings';
+
+function getReportKey({ config, format }: ProbeReport): string {
+    return `${getSourceKey(config)}/${format.sourceType}`;
+}
 
 export default function FindBoat(): ReactElement {
     const navigation = useNavigation();
     const ifUnlocked = useIfUnlocked();
-    const { sources: pool } = useRuntime().instruments;
-    const [{ listenPort }, change] = useSettings();
-    const { report, isScanning, start } = usePortScan(useCallback(() => discoverSources(pool, listenPort), [pool, listenPort]), true);
-    const { sources = [], busyPorts = [] } = report ?? {};
+    const { instruments, services, store } = useRuntime();
+    const { report, isScanning, start } = usePortScan(useCallback(() => {
+        const { listenPort, tcpAddress, tcpPort, boatNumber } = store.getState().settings;
+        const options = { listenPort, boatNumber, lastServer: { address: tcpAddress, port: tcpPort } };
+        return new Discovery(instruments.sources, services.wifi, options);
+    }, [instruments, services, store]), true);
+    const { usable = [], unusable = [], busyPorts = [] } = report ?? {};
 
-    const handleChoose = ({ sourceType, port }: DiscoveredSource): void => ifUnlocked(() => {
-        change({ sourceType, listenPort: port, demo: false });
+    const handleChoose = (changes: Partial<Settings>): void => ifUnlocked(() => {
+        store.dispatch(changeSettings({ ...changes, demo: false }));
         navigation.dispatch(StackActions.popToTop());
     });
+    const openGuide = { title: t('setup-guide'), onPress: () => navigation.navigate('SetupGuide') };
 
     return (
         <ScrollScreen title={t('find-boat')}>
             <LockNotice />
-            <Prose>{t('find-intro', { ports: USUAL_PORTS.join(', ') })}</Prose>
-            {sources.length > 0 && (
+            <Prose>{t('find-intro')}</Prose>
+            {usable.length > 0 && (
                 <Section title={t('find-heard')}>
-                    {sources.map((source) => (
-                        <LinkRow
-                            key={`${source.sourceType}${source.port}`}
-                            icon={Sailboat}
-                            title={t('source-on-port', { source: t(`source-${source.sourceType}`), port: source.port })}
-                            detail={t('find-detail', { count: source.channelCount, address: source.address })}
-                            onPress={() => handleChoose(source)}
-                        />
+                    {usable.map((source) => (
+                        <UsableSource key={getReportKey(source)} report={source} onChoose={handleChoose} />
                     ))}
                 </Section>
             )}
-            {sources.length === 0 && !isScanning && (
-                <Notice
-                    icon={WifiOff}
-                    message={t('find-nothing')}
-                    actions={[{ title: t('setup-guide'), onPress: () => navigation.navigate('SetupGuide') }]}
-                />
+            {unusable.map((source) => (
+                <UnusableSource key={getReportKey(source)} report={source} onChoose={handleChoose} />
+            ))}
+            {usable.length + unusable.length === 0 && !isScanning && (
+                <Notice icon={WifiOff} message={t('find-nothing')} actions={[openGuide]} />
             )}
             {busyPorts.length > 0 && <Caption>{t('find-busy', { ports: busyPorts.join(', ') })}</Caption>}
             <Button title={t(isScanning ? 'listening' : 'find-again')} disabled={isScanning} onPress={start} />

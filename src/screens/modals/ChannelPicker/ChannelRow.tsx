@@ -1,12 +1,8 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
-import { NO_VALUE } from '@/channels/format';
 import type { Channel } from '@/channels/types';
-import Figure from '@/components/Figure';
+import ChannelValue from '@/components/ChannelValue';
 import { useFeatureGuard } from '@/components/guards';
-import Icon from '@/components/Icon';
 import ListRow from '@/components/ListRow';
-import useFigure from '@/hooks/useFigure';
 import { t } from '@/localisation';
 import { useAppSelector } from '@/store';
 import { selectIsChannelOpen } from '@/store/entitlement/selectors';
@@ -15,11 +11,6 @@ interface Props {
     channel: Channel;
     isChosen: boolean;
     onPick(channelId: number): void;
-}
-
-function LiveValue({ channel }: Pick<Props, 'channel'>): ReactElement {
-    const { text, isStale } = useFigure(channel);
-    return <Figure text={text} size={18} tone={isStale || text === NO_VALUE ? 'stale' : 'text'} />;
 }
 
 export default memo(function ChannelRow({ channel, isChosen, onPick }: Props): ReactElement {
@@ -38,7 +29,7 @@ export default memo(function ChannelRow({ channel, isChosen, onPick }: Props): R
             isChosen={isChosen}
             onPress={isOpen ? pick : () => requireFeature('allChannels', pick)}
         >
-            {isOpen ? <LiveValue channel={channel} /> : <Icon glyph={Lock} size={16} />}
+            <ChannelValue channel={channel} />
         </ListRow>
     );
 });

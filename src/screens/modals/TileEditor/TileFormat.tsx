@@ -21,6 +21,7 @@ import { selectChannel } from '@/store/channels/selectors';
 import { changeTile } from '@/store/pages';
 import { DAMPING_LIMITS, DECIMAL_CHOICES, type Tile, type TileOptions } from '@/store/pages/types';
 import { selectUnits } from '@/store/settings/selectors';
+import EmptyChannelNotice from './EmptyChannelNotice';
 
 interface Props {
     tile: Tile;
@@ -53,6 +54,7 @@ export default function TileFormat({ tile, channelId, onFocus }: Props): ReactEl
 
     return (
         <Body $gap={12}>
+            <EmptyChannelNotice channelId={channelId} />
             <Columns>
                 <Wide><Field {...naming} rule={textRule()} placeholder={known?.sentName || standard.label} onFocus={onFocus} /></Wide>
                 {(unit !== '' || channel.kind === 'plain') && (

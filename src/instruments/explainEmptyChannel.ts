@@ -1,0 +1,44 @@
+import findMissingInputs from '@/calculations/findMissingInputs';
+import { isLocalChannel } from '@/channels/catalogue';
+import * as id from '@/channels/ids';
+import type Readings from '@/live/Readings';
+import { NMEA_CHANNEL_IDS } from '@/protocols/nmea/sentences';
+import type { SourceType } from '@/protocols/types';
+
+/** What the user must provide for each input. Optional inputs, such as heel, have no entry. */
+const REQUIREMENTS = [
+    { name: 'wind', channelIds: [id.AWA, id.AWS, id.TWA, id.TWS, id.TWD] },
+    { name: 'boatSpeed', channelIds: [id.BSP] },
+    { name: 'heading', channelIds: [id.HDG] },
+    { name: 'fix', channelIds: [id.LAT, id.LON, id.COG, id.SOG] },
+    { name: 'mark', channelIds: [id.MARK_BRG, id.MARK_RANGE] },
+] as const;
+
+export type Requirement = typeof REQUIREMENTS[number]['name'];
+
+export type EmptyReason =
+    | { kind: 'needs'; requirements: Requirement[] }
+    | { kind: 'noData' | 'noResult' | 'txFilter' | 'notSent' | 'expeditionOnly' };
+
+/** Why a channel has no value, or null if it has one. */
+export default function explainEmptyChannel(
+    channelId: number,
+    sourceType: SourceType,
+    readings: Readings,
+    now: number,
+): EmptyReason | null {
+    const hasValue = (inputId: number): boolean => readings.getFresh(inputId, now) !== undefined;
+    if (readings.get(channelId)) return null;
+    if (!readings.getChannelIds().some(hasValue)) return { kind: 'noData' };
+
+    const missingIds = findMissingInputs(channelId, hasValue);
+    if (missingIds.length === 0) return { kind: 'noResult' };
+    if (sourceType === 'navigation' && !isLocalChannel(channelId)) return { kind: 'txFilter' };
+    if (missingIds.includes(channelId)) {
+        return { kind: NMEA_CHANNEL_IDS.includes(channelId) ? 'notSent' : 'expeditionOnly' };
+    }
+    const requirements = REQUIREMENTS
+        .filter(({ channelIds }) => channelIds.some((inputId) => missingIds.includes(inputId)))
+        .map(({ name }) => name);
+    return { kind: 'needs', requirements };
+}
