@@ -41,9 +41,11 @@ export const SUBSCRIBED: Saved = { entitlement: { active: true, productId: PRODU
 
 export const SCENES: Record<SceneName, () => Saved> = {
     numbers: () => ({
+        settings: { isTargetOfferDeclined: true },
         pages: layoutOf({ name: 'Numbers', cols: 3, rows: 5, tiles: NUMBER_CHANNELS.map((id, slot) => newTile(slot, id)) }),
     }),
     graphs: () => ({
+        settings: { isTargetOfferDeclined: true },
         pages: layoutOf({ name: 'Graphs', type: 'graph', windowMin: 30, trend: 'ema', trendPeriodSec: 30, series: GRAPH_CHANNELS }),
     }),
     commands: () => ({ settings: { targetIp: '127.0.0.1', targetPort: 5000 } }),

@@ -24,13 +24,23 @@ test('keep screen on and fullscreen are applied again on return to the foregroun
     expect(services.screen.setSystemBars.mock.calls).toEqual([[{ hidden: true, icons: 'light' }]]);
 });
 
+test('under page lock each request keeps the toolbar for another 8 s', async () => {
+    const { system } = await launch({ settings: { pageLock: true } });
+    act(() => system.pressBack());
+    await wait(6000);
+    act(() => system.pressBack());
+    await wait(7900);
+    expect(screen.getByText('Page lock')).toBeOnTheScreen();
+    await wait(100);
+    expect(screen.queryByText('Page lock')).toBeNull();
+});
+
 describe('a MOB hold', () => {
     let services;
     const countMobDatagrams = () => services.socket.sent.filter(({ text }) => text.includes('MOB')).length;
 
     beforeEach(async () => {
         services = await launch({ ...SUBSCRIBED, settings: { targetIp: '127.0.0.2', ackEnabled: false } });
-        await press('Commands');
         act(() => createGestureController('mob-press').begin());
     });
 
@@ -43,7 +53,7 @@ describe('a MOB hold', () => {
 
     test('reports that there was no fix', async () => {
         await wait(1000);
-        expect(screen.getByText('No fix when it was pressed')).toBeOnTheScreen();
+        expect(screen.getByText('No position yet. Waiting for a fix.')).toBeOnTheScreen();
     });
 
     test('is cancelled when the app is paused', async () => {

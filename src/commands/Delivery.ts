@@ -1,139 +1,103 @@
-import type { Mark } from '@/protocols/expedition/messages';
-import type { ClockService, Endpoint } from '@/services';
+import type { ClockService } from '@/services';
 import type { Unsubscribe } from '@/utility/Emitter';
-import sameFields from '@/utility/sameFields';
 import { after } from '@/utility/timers';
-import type Exchange from './Exchange';
-import type { Request } from './Exchange';
+import type { AckRequest } from './AckTracker';
+import { LINE_PINGS, SUPERSEDED_BY, TIME_CRITICAL_COMMANDS } from './groups';
 import { commandBody } from './lines';
-import type { Command, CommandNote, CommandState, CommandType, Outcome } from './types';
+import type { Command, CommandNote, CommandState, Outcome } from './types';
 
-export interface Route {
-    exchange: Exchange;
+export interface DeliveryOptions {
+    command: Command;
     clock: ClockService;
-    target: Endpoint;
     ackEnabled: boolean;
     ackTimeoutMs: number;
-    askMark(): void;
+    sendLine(body: string, request: AckRequest): Promise<void>;
+    onOutcome(outcome: Outcome): void;
 }
 
-/** These act on where the boat is, or on the time, at the moment they land. */
-const TIME_CRITICAL: readonly CommandType[] = ['pingPort', 'pingStbd', 'markPing', 'timerSync', 'mob'];
-const CHANGES_TIMER: readonly CommandType[] = ['timerSet', 'timerSync', 'timerKill'];
-const STEPS_MARK: readonly CommandType[] = ['markNext', 'markPrev'];
-export const CHANGES_MARK: readonly CommandType[] = [...STEPS_MARK, 'markPing', 'mob'];
-
-/** For each command type, the later commands that cancel its retry, because the retry would undo them or act on another mark. */
-const SUPERSEDED_BY: Record<CommandType, readonly CommandType[]> = {
-    pingPort: ['pingPort'],
-    pingStbd: ['pingStbd'],
-    timerSet: CHANGES_TIMER,
-    timerSync: CHANGES_TIMER,
-    timerKill: CHANGES_TIMER,
-    markPing: CHANGES_MARK,
-    markNext: ['markPing', 'mob'],
-    markPrev: ['markPing', 'mob'],
-    mob: [],
-};
-
 /** A timer that fires this much too late means that the phone was asleep. */
-const OVERSLEPT_MS = 1000;
+const MAX_TIMER_DELAY_MS = 1000;
 
-/** One command on its way: sent, waited for, and retried once where that is safe. */
-export default class Delivery implements Request {
+/** One command in flight: sent, awaited, and retried once where that is safe. */
+export default class Delivery implements AckRequest {
+    readonly command: Command;
     isSettled = false;
 
-    private readonly command: Command;
-    private readonly route: Route;
-    private readonly onOutcome: (outcome: Outcome) => void;
-    private readonly pressedAt: number;
-    private attempts = 0;
-    private stopWaiting?: Unsubscribe;
-    private isSuperseded = false;
-    private isAskingMark = false;
-    /** The active mark before the press, or null if a change could not be put down to this command. */
-    private markBefore: Mark | null;
+    protected readonly options: DeliveryOptions;
+    protected attempts = 0;
+    protected hasAmbiguousAck = false;
 
-    constructor(command: Command, route: Route, markBefore: Mark | null, onOutcome: (outcome: Outcome) => void) {
-        this.command = command;
-        this.route = route;
-        this.markBefore = markBefore;
-        this.onOutcome = onOutcome;
-        this.pressedAt = route.clock.now();
+    private readonly pressedAt: number;
+    private cancelTimeout?: Unsubscribe;
+    private isSuperseded = false;
+
+    constructor(options: DeliveryOptions) {
+        this.command = options.command;
+        this.options = options;
+        this.pressedAt = options.clock.now();
     }
 
-    async attempt(): Promise<void> {
-        const { exchange, clock, target, ackEnabled, ackTimeoutMs } = this.route;
-        const isRetry = ++this.attempts > 1;
-        const body = commandBody(this.command, isRetry ? clock.now() - this.pressedAt : 0);
-        this.isAskingMark = false;
-        if (ackEnabled) this.wait(() => (isRetry ? this.settle('failed', 'noReply') : this.prepareRetry()));
-
-        // The first attempt's ACK still counts during the wait for the second.
-        const sending = exchange.send(body, target, this, ackTimeoutMs * (isRetry ? 1 : 3));
-        if (ackEnabled && !this.isSettled) this.onOutcome({ state: 'unacked', attempts: this.attempts, note: null, cause: null });
+    async sendAttempt(): Promise<void> {
+        const { clock, ackEnabled, ackTimeoutMs, sendLine, onOutcome } = this.options;
+        this.attempts++;
+        const elapsedMs = this.attempts > 1 ? clock.now() - this.pressedAt : 0;
+        if (ackEnabled) {
+            this.startTimeout(ackTimeoutMs, () => this.handleAckTimeout());
+            onOutcome({ state: 'unacked', attempts: this.attempts, note: null, cause: null });
+        }
         try {
-            await sending;
-            if (!ackEnabled) this.settle('sent');
+            await sendLine(commandBody(this.command, elapsedMs), this);
+            if (!ackEnabled) this.settle('sent', null);
         } catch (error) {
             this.settle('failed', 'sendError', (error as Error).message);
         }
     }
 
     onAck(): void {
-        this.settle('acked', this.attempts > 1 && TIME_CRITICAL.includes(this.command.type) ? 'late' : null);
+        const isLate = this.attempts > 1 && TIME_CRITICAL_COMMANDS.includes(this.command.type);
+        this.settle('acked', isLate ? 'late' : null);
     }
 
-    onMark(mark: Mark): void {
-        if (this.isSettled || !STEPS_MARK.includes(this.command.type)) return;
-        if (this.markBefore && !sameFields(mark, this.markBefore)) return this.onAck();
-        if (!this.isAskingMark) return;
-        if (this.markBefore) this.retryCommand();
-        else this.settle('unacked', 'checkMark');
+    onAmbiguousAck(): void {
+        this.hasAmbiguousAck = true;
     }
 
-    /** The sailor pressed something else while this one waited. */
     onNewerCommand({ type }: Command): void {
-        if (CHANGES_MARK.includes(type)) this.markBefore = null;
         if (SUPERSEDED_BY[this.command.type].includes(type)) this.isSuperseded = true;
     }
 
-    changesMark(): boolean {
-        return CHANGES_MARK.includes(this.command.type);
-    }
-
     interrupt(): void {
-        if (this.route.ackEnabled) this.settle('unacked', 'interrupted');
+        if (this.options.ackEnabled) this.settle('unacked', 'interrupted');
     }
 
-    private prepareRetry(): void {
-        if (!STEPS_MARK.includes(this.command.type)) {
-            this.retryCommand();
-            return;
-        }
-        // If only the ACK was lost, a second Next would skip a mark.
-        this.isAskingMark = true;
-        this.wait(() => this.retryCommand());
-        this.route.askMark();
+    protected handleAckTimeout(): void {
+        // One of two pings of the same end has arrived, and a retry would move that end.
+        const isRetryHarmful = this.hasAmbiguousAck && LINE_PINGS.includes(this.command.type);
+        if (this.attempts === 1 && !isRetryHarmful) this.retryCommand();
+        else if (this.hasAmbiguousAck) this.settle('unacked', 'ambiguous');
+        else this.settle('failed', 'noReply');
     }
 
-    private retryCommand(): void {
+    protected retryCommand(): void {
         if (this.isSuperseded) this.settle('unacked', 'superseded');
-        else this.attempt();
+        else this.sendAttempt();
     }
 
-    private wait(onTimeout: () => void): void {
-        const { clock, ackTimeoutMs } = this.route;
-        const due = clock.now() + ackTimeoutMs;
-        this.stopWaiting?.();
-        this.stopWaiting = after(ackTimeoutMs, () => (clock.now() - due > OVERSLEPT_MS ? this.interrupt() : onTimeout()));
+    /** Replaces the current timeout. */
+    protected startTimeout(delayMs: number, onTimeout: () => void): void {
+        const { clock } = this.options;
+        const dueAt = clock.now() + delayMs;
+        this.cancelTimeout?.();
+        this.cancelTimeout = after(delayMs, () => {
+            if (clock.now() - dueAt > MAX_TIMER_DELAY_MS) this.interrupt();
+            else onTimeout();
+        });
     }
 
-    private settle(state: CommandState, note: CommandNote | null = null, cause: string | null = null): void {
+    protected settle(state: CommandState, note: CommandNote | null, cause?: string): void {
         if (this.isSettled) return;
         this.isSettled = true;
-        this.stopWaiting?.();
-        if (state !== 'acked' || this.isAskingMark) this.route.exchange.writeOff(this);
-        this.onOutcome({ state, attempts: this.attempts, note, cause });
+        this.cancelTimeout?.();
+        this.options.onOutcome({ state, attempts: this.attempts, note, cause: cause ?? null });
     }
 }

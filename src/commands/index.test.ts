@@ -2,7 +2,7 @@ import { TIME_TO_GUN } from '@/channels/ids';
 import { sendCommand } from '@/store/history/actions';
 import { changeSettings } from '@/store/settings';
 import runWithTarget from '../../test/commands';
-import { ack, exp } from '../../test/lines';
+import { ack, activeMark, exp } from '../../test/lines';
 import runApp, { wait } from '../../test/runApp';
 
 let app;
@@ -75,11 +75,50 @@ test('the second ACK of a retried command confirms no other', async () => {
     expect(app.outcomes()).toEqual(['acked 2 late', 'unacked 1']);
 });
 
-test('where checksums collide, one ACK settles the oldest', async () => {
-    await app.press('timerSet', 300);
-    await app.press('markPrev');
-    app.receivePacket(exp('ACK,53'));
-    expect(app.outcomes()).toEqual(['acked 1', 'unacked 1']);
+describe('when Set Timer 5 and Prev Mark, which share a checksum, both wait', () => {
+    beforeEach(async () => {
+        app.receivePacket(activeMark(2));
+        await app.press('timerSet', 300);
+        await app.press('markPrev');
+        app.receivePacket(exp('ACK,53'));
+    });
+
+    test('one ACK confirms neither', () => {
+        expect(app.outcomes()).toEqual(['unacked 1', 'unacked 1']);
+    });
+
+    test('a second ACK confirms both', () => {
+        app.receivePacket(exp('ACK,53'));
+        expect(app.outcomes()).toEqual(['acked 1', 'acked 1']);
+    });
+
+    test('a changed mark confirms the step, and the timer is retried', async () => {
+        app.receivePacket(activeMark(1));
+        await wait(1500);
+        expect(app.outcomes()).toEqual(['unacked 2', 'acked 1']);
+    });
+});
+
+test('one ACK for two pings of the same end confirms neither, and causes no retry', async () => {
+    await app.press('pingPort');
+    await app.press('pingPort');
+    app.receivePacket(exp('ACK,13'));
+    await wait(5000);
+    expect(app.outcomes()).toEqual(['unacked 1 ambiguous', 'unacked 1 ambiguous']);
+});
+
+test('a command pressed before data lock went on is still retried', async () => {
+    await app.press('pingPort');
+    app.dispatch(changeSettings({ dataLock: true }));
+    await wait(1500);
+    expect(app.lines()).toEqual(['L,P', 'L,P']);
+});
+
+test('a probe sends nothing in Demo', async () => {
+    app.dispatch(changeSettings({ demo: true }));
+    app.commander.probe({ address: '127.0.0.2', port: 5000 });
+    await wait(2000);
+    expect(app.lines()).toEqual([]);
 });
 
 test.each([

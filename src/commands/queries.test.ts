@@ -30,18 +30,32 @@ describe('Next Mark', () => {
         await wait(100);
     }
 
-    test.each([['unanswered', 'acked 1'], ['lost', 'acked 2']])('moves one mark when it is %s', async (fate, outcome) => {
+    test.each([['unanswered', 'acked 1'], ['lost', 'acked 2 stepRetried']])('moves one mark when it is %s', async (fate, outcome) => {
         expedition(fate);
         await openScreen();
         await app.press('markNext');
         await wait(9000);
-        expect([mark, app.outcomes(), app.commander.activeMark.get().name]).toEqual([2, [outcome], '2']);
+        expect([mark, app.outcomes(), app.commander.marks.activeMark.get().name]).toEqual([2, [outcome], '2']);
     });
 
-    test('is retried once when nothing answers at all', async () => {
+    test('is retried once, with a warning, if no mark query was ever answered', async () => {
         await app.press('markNext');
         await wait(9000);
-        expect([app.lines(), app.outcomes()]).toEqual([['M,NEXT', 'M,QUERY', 'M,NEXT'], ['failed 2 noReply']]);
+        expect([app.lines(), app.outcomes()]).toEqual([['M,NEXT', 'M,QUERY', 'M,NEXT'], ['failed 2 checkMark']]);
+    });
+
+    test.each([
+        [1600, 'acked 1'], [20_000, 'unacked 1 checkMark'],
+    ])('moves one mark while replies are lost for %d ms', async (outageMs, outcome) => {
+        expedition();
+        await openScreen();
+        const receivePacket = jest.spyOn(app, 'receivePacket').mockImplementation(() => {});
+        await app.press('markNext');
+        await wait(outageMs);
+        receivePacket.mockRestore();
+        await wait(9000);
+        expect(mark).toBe(2);
+        expect(app.outcomes()).toEqual([outcome]);
     });
 
     test('is not retried blind when the mark before it was never learnt', async () => {
@@ -65,6 +79,11 @@ describe('Next Mark', () => {
     );
 });
 
+test('a sail keeps the commas in its name', () => {
+    app.receivePacket(exp('0,1,7') + exp('S,A,J2, heavy'));
+    expect(app.instruments.readings.get(269).text).toBe('J2, heavy');
+});
+
 describe('channel names', () => {
     const label = (id) => selectChannel(app.state(), id).label;
 
@@ -79,6 +98,11 @@ describe('channel names', () => {
         await wait(200_000);
         expect([172, 173, 174].map(label)).toEqual(['Jib Tack', 'User 1', 'Ram']);
         expect([app.lines().length, app.outcomes()]).toEqual([4, []]);
+    });
+
+    test('keep their commas', () => {
+        app.receivePacket(exp('0,172,1') + exp('S,CHANNELNAME,172,Ram, port,Ram'));
+        expect(label(172)).toBe('Ram, port');
     });
 
     test('never confirm a command whose checksum they share, and wait while it does', async () => {

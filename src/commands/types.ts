@@ -15,12 +15,19 @@ export interface Command {
 export const COMMAND_STATES = ['sent', 'acked', 'failed', 'unacked'] as const;
 export type CommandState = typeof COMMAND_STATES[number];
 
-/**
- * What the sailor must know besides the state. `demo`: nothing was sent. `late`: it needed its retry, so it may have
- * landed late. `interrupted`: the app was paused or closed while it waited. `checkMark`: a retry could have skipped a
- * mark, so none was made. `superseded`: a later command cancelled its retry. The rest are why it failed.
- */
-export const COMMAND_NOTES = ['demo', 'late', 'interrupted', 'checkMark', 'superseded', 'noReply', 'noTarget', 'sendError'] as const;
+/** What the user must know besides the state. */
+export const COMMAND_NOTES = [
+    'late', // acked on the retry, so it may have arrived late
+    'stepRetried', // acked on the retry, so the mark may have moved twice
+    'checkMark', // a step without an ACK, which may still have moved the mark
+    'ambiguous', // the only ACK also fits another command
+    'interrupted', // the app was paused or closed while it waited
+    'superseded', // a later command cancelled its retry
+    'noReply',
+    'sendError',
+    // The reasons why nothing was sent.
+    'demo', 'noTarget', 'free', 'nmea',
+] as const;
 export type CommandNote = typeof COMMAND_NOTES[number];
 
 export interface Outcome {

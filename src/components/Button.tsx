@@ -11,6 +11,9 @@ type Variant = 'normal' | 'filled' | 'plain' | 'command';
 
 export interface ButtonProps extends TouchableProps {
     title?: string;
+    /** A small second line. */
+    detail?: string;
+    detailTone?: Tone;
     icon?: LucideIcon;
     tone?: Tone;
     variant?: Variant;
@@ -28,13 +31,18 @@ const Body = styled(Touchable)<{ $ground: Tone | null; $height: number; $padding
     background-color: ${({ theme, $ground }) => ($ground ? theme[$ground] : 'transparent')};
 `;
 
-const Words = styled(Label)<{ $size: number }>`
+const Lines = styled.View`
     flex-shrink: 1;
+`;
+
+const Line = styled(Label).attrs({ maxFontSizeMultiplier: TIGHT_FONT_SCALE })<{ $size: number }>`
     font-size: ${({ $size }) => $size}px;
     text-align: center;
 `;
 
-export default function Button({ title, icon, tone = 'accent', variant = 'normal', ...props }: ButtonProps): ReactElement {
+export default function Button({
+    title, detail, detailTone = 'secondary', icon, tone = 'accent', variant = 'normal', ...props
+}: ButtonProps): ReactElement {
     const grounds = { normal: 'control', command: 'control', filled: tone, plain: null } as const;
     const ink = variant === 'filled' ? 'ground' : tone;
     const isCommand = variant === 'command';
@@ -47,7 +55,12 @@ export default function Button({ title, icon, tone = 'accent', variant = 'normal
             {...props}
         >
             {icon && <Icon glyph={icon} tone={ink} size={title ? 16 : 24} />}
-            {title !== undefined && <Words $tone={ink} $size={isCommand ? 17 : 16} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{title}</Words>}
+            {title !== undefined && (
+                <Lines>
+                    <Line $tone={ink} $size={isCommand ? 17 : 16}>{title}</Line>
+                    {detail !== undefined && <Line $tone={detailTone} $size={13}>{detail}</Line>}
+                </Lines>
+            )}
         </Body>
     );
 }

@@ -14,7 +14,7 @@ export const ShrinkingLettering = styled(Lettering)`
     flex-shrink: 1;
 `;
 
-function describeAge(seconds: number): string {
+export function describeAge(seconds: number): string {
     if (seconds < 120) return t('age-seconds', { count: seconds });
     if (seconds < 7200) return t('age-minutes', { count: Math.floor(seconds / 60) });
     return t('age-hours', { count: Math.floor(seconds / 3600) });

@@ -18,7 +18,7 @@ export function useFeatureGuard(): (feature: Feature, action: () => void) => voi
     const navigation = useNavigation();
     return useCallback((feature, action) => {
         if (selectHasFeature(store.getState(), feature)) action();
-        else navigation.navigate('Upgrade');
+        else navigation.navigate('Upgrade', { feature });
     }, [store, navigation]);
 }
 

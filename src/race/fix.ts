@@ -11,6 +11,13 @@ export function getPosition(readings: Readings, now: number): Position | null {
     return lat && lon ? { lat: lat.value, lon: lon.value } : null;
 }
 
+/** The boat's last known position, however old, with the time of that fix. */
+export function getLastFix(readings: Readings): (Position & { at: number }) | null {
+    const lat = readings.get(LAT);
+    const lon = readings.get(LON);
+    return lat && lon ? { lat: lat.value, lon: lon.value, at: Math.min(lat.at, lon.at) } : null;
+}
+
 /** The range and bearing between two positions, in the display north if the variation is known. */
 export function getRangeAndBearing(
     from: Position,

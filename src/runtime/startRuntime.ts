@@ -1,10 +1,12 @@
 import type { Entitlement } from '@/services';
 import { setEntitlement } from '@/store/entitlement';
-import { selectRecordedChannels } from '@/store/entitlement/selectors';
+import { selectHasFeature, selectRecordedChannels } from '@/store/entitlement/selectors';
+import { setFreeMode } from '@/store/pages';
 import { selectCommandSettings, selectInstrumentSettings } from '@/store/settings/selectors';
 import followRace from './followRace';
 import observeStore from './observeStore';
 import saveChannels from './saveChannels';
+import trackMobFixes from './trackMobFixes';
 import type { Runtime } from './types';
 
 function syncEntitlement({ store, services }: Runtime): void {
@@ -14,6 +16,9 @@ function syncEntitlement({ store, services }: Runtime): void {
     // An unreachable app store is normal offshore, and leaves the stored entitlement unchanged.
     services.entitlement.getEntitlement().then(saveEntitlement, () => {});
     services.entitlement.onChange(saveEntitlement);
+    observeStore(store, (state) => selectHasFeature(state, 'pages'), (hasPages) => {
+        store.dispatch(setFreeMode(!hasPages));
+    });
 }
 
 function observeLifecycle({ services, instruments, commander, persistor }: Runtime): void {
@@ -34,6 +39,7 @@ export default function startRuntime(runtime: Runtime): void {
     syncEntitlement(runtime);
     saveChannels(runtime);
     followRace(runtime);
+    trackMobFixes(runtime);
     observeLifecycle(runtime);
 
     observeStore(store, selectRecordedChannels, (channels) => {

@@ -2,7 +2,7 @@ import { t } from '@/localisation';
 import type { PageOptions } from '@/store/pages/types';
 
 /** The first page has no name of its own until it is given one. */
-export function pageName({ name }: PageOptions): string {
+export function getPageName({ name }: PageOptions): string {
     return name || t('first-page');
 }
 

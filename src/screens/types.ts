@@ -1,3 +1,5 @@
+import type { Feature } from '@/store/entitlement/features';
+
 export type Routes = {
     Display: undefined;
     Commands: undefined;
@@ -17,7 +19,7 @@ export type Routes = {
     Privacy: undefined;
     TileEditor: { pageId: string; slot: number };
     PageEditor: undefined;
-    Upgrade: undefined;
+    Upgrade: { feature: Feature };
 };
 
 /** The routes that leave the screen under them in sight. */

@@ -1,7 +1,7 @@
 import { CHANNELS_FORMAT } from './channels';
 import { ENTITLEMENT_FORMAT } from './entitlement';
 import { HISTORY_FORMAT } from './history/types';
-import { MOB_FORMAT } from './mob';
+import { MOB_FORMAT } from './mob/types';
 import { PAGES_FORMAT } from './pages/types';
 import type { SavedPart } from './persistence/faults';
 import type { SliceFormat } from './persistence/format';

@@ -5,6 +5,7 @@ import channels from './channels';
 import entitlement from './entitlement';
 import SLICE_FORMATS from './formats';
 import history from './history';
+import lastCommands from './lastCommands';
 import mob from './mob';
 import pages from './pages';
 import storageProblems, { reportStorage, type SavedPart } from './persistence/faults';
@@ -47,6 +48,7 @@ export function createAppStore(context: ThunkContext): AppStore {
             history: persistSlice(history),
             mob: persistSlice(mob),
             entitlement: persistSlice(entitlement),
+            lastCommands: lastCommands.reducer,
             storageProblems: storageProblems.reducer,
         }),
         middleware: (getDefaultMiddleware) => getDefaultMiddleware({

@@ -2,10 +2,11 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 import type * as v from 'valibot';
 import type Commander from '@/commands';
 import type Instruments from '@/instruments';
-import type { Entitlement, Services } from '@/services';
+import type { Services } from '@/services';
 import type { ChannelsSchema } from './channels';
-import type { CommandHistory } from './history/types';
-import type { MobSchema } from './mob';
+import type { EntitlementState } from './entitlement';
+import type { CommandHistory, CommandRecord } from './history/types';
+import type { MobState } from './mob/types';
 import type { Layout } from './pages/types';
 import type { StorageProblem } from './persistence/faults';
 import type { Settings } from './settings/types';
@@ -22,8 +23,9 @@ export interface AppState {
     pages: Layout;
     channels: v.InferOutput<typeof ChannelsSchema>;
     history: CommandHistory;
-    mob: v.InferOutput<typeof MobSchema>;
-    entitlement: Entitlement;
+    mob: MobState;
+    lastCommands: CommandRecord[];
+    entitlement: EntitlementState;
     storageProblems: StorageProblem[];
 }
 

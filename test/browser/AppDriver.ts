@@ -95,14 +95,35 @@ export default class AppDriver {
 
     async touch(type, ...touchPoints) {
         this.devTools ??= await this.page.context().newCDPSession(this.page);
-        await this.devTools.send('Input.dispatchTouchEvent', { type, touchPoints: touchPoints.map((point, id) => ({ ...point, id })) });
+        await this.devTools.send('Input.dispatchTouchEvent', { type, touchPoints: touchPoints.map((point, id) => ({ id, ...point })) });
+    }
+
+    async getCentre(locator) {
+        const { x, y, width, height } = await locator.boundingBox();
+        return { x: x + width / 2, y: y + height / 2 };
+    }
+
+    /** Holds the visible MOB control until the phone buzzes. */
+    async holdMob() {
+        const root = this.page.locator('html');
+        const buzzCount = Number(await root.getAttribute('data-buzzes'));
+        await this.touch('touchStart', await this.getCentre(this.button('MOB · hold 1 s')));
+        await expect(root).toHaveAttribute('data-buzzes', String(buzzCount + 1));
+        await this.touch('touchEnd');
+    }
+
+    /** Whether the toast, once it has stopped moving, overlaps `locator`. */
+    async isCoveredByToast(locator) {
+        const toast = await this.page.getByTestId('toast').elementHandle();
+        await toast.waitForElementState('stable');
+        const [a, b] = [await toast.boundingBox(), await locator.boundingBox()];
+        return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
     }
 
     /** Keeps a finger down for `ms`, while it slides by `dx` and `dy`. */
     async hold(locator, ms, { dx = 0, dy = 0 } = {}) {
         await locator.scrollIntoViewIfNeeded();
-        const box = await locator.boundingBox();
-        const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+        const { x, y } = await this.getCentre(locator);
         await this.touch('touchStart', { x, y });
         for (let step = 1; step <= 10 && (dx || dy); step++) {
             await this.touch('touchMove', { x: x + dx * step / 10, y: y + dy * step / 10 });
@@ -121,8 +142,9 @@ export default class AppDriver {
         await this.page.waitForTimeout(500);
     }
 
-    async tapWithTwoFingers() {
+    async tapWithTwoFingers(durationMs = 0) {
         await this.touch('touchStart', { x: 100, y: 300 }, { x: 260, y: 300 });
+        await this.page.waitForTimeout(durationMs);
         await this.touch('touchEnd');
     }
 }

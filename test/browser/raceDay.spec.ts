@@ -1,3 +1,4 @@
+import { encodeLayout } from '@/store/sharing/codec';
 import { layoutOf } from '../../dev/scenes';
 import { exp } from '../lines';
 import { expect, test } from './fixtures';
@@ -57,4 +58,31 @@ test('a shared layout is added on another phone, behind what it has', async ({ a
     await expect(crew.title()).toHaveAccessibleName('Bow, page 2 of 2');
     await expect(crew.tile(0)).toHaveText('Tack Loadt—');
     await crew.page.close();
+});
+
+test.describe('with a corrected layout pasted', () => {
+    const getPasteBox = (app) => app.control('textbox', 'Paste a shared layout here');
+
+    test.beforeEach(async ({ app }) => {
+        await app.launch({ subscribed: true, pages: layoutOf({ name: 'Bow' }) });
+        await app.tap('Settings', 'Share or import');
+        await getPasteBox(app).fill(encodeLayout({ pages: [{ name: 'Bow', rows: 3 }], channels: [] }));
+    });
+
+    test('the page of the same name can be replaced', async ({ app, page }) => {
+        await app.tap('Import and replace');
+        await expect(app.title()).toHaveAccessibleName('Bow, page 1 of 1');
+        await expect(page.getByTestId(/^tile-/)).toHaveCount(6);
+    });
+
+    test('keeping both gives the new page a distinct name', async ({ app }) => {
+        await app.choose('Keep both');
+        await app.tap('Add to my layout');
+        await expect(app.title()).toHaveAccessibleName('Bow 2, page 2 of 2');
+    });
+
+    test('Clear empties the box', async ({ app }) => {
+        await app.tap('Clear');
+        await expect(getPasteBox(app)).toBeEmpty();
+    });
 });

@@ -69,3 +69,25 @@ test('a lapse hides pages and blanks locked tiles, and renewing brings them back
     await expect(app.tile(1)).toHaveText('Depthm12.0');
     await expect(app.title()).toHaveAccessibleName('Big, page 1 of 2');
 });
+
+test('a lapse is explained until the banner is dismissed', async ({ app }) => {
+    await app.launch({ subscribed: true });
+    await app.restart('billing=lapsed');
+    await expect(app.text('Your subscription has ended. Your pages are kept')).toBeVisible();
+    await app.tap('Dismiss');
+    await expect(app.text('Your subscription has ended')).toBeHidden();
+});
+
+test('the upgrade prompt names its feature, and promises an NMEA boat no commands', async ({ app, page }) => {
+    await app.launch({ settings: { sourceType: 'nmea' } });
+    await app.tap('Settings');
+    await app.flip('Follow the race, locked');
+    await expect(page.getByRole('alertdialog', { name: 'Upgrade for Follow the race' })).not.toContainText('commands');
+});
+
+test('a toast from the store does not cover Buy', async ({ app, page }) => {
+    await page.setViewportSize({ width: 640, height: 360 });
+    await app.launch({ query: 'billing=refusing' });
+    await app.tap('Commands', 'Upgrade', 'Buy');
+    expect(await app.isCoveredByToast(app.button('Buy'))).toBe(false);
+});

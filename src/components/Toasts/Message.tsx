@@ -34,9 +34,9 @@ export const touchStyles = StyleSheet.create({
     childrenOnly: { pointerEvents: 'box-none' },
 });
 
-const Container = styled.View`
+const Container = styled.View<{ $isTop: boolean }>`
     width: 100%;
-    align-items: center;
+    align-items: ${({ $isTop }) => ($isTop ? 'flex-start' : 'center')};
 `;
 
 const Bubble = styled(Row)<{ $tone: Tone }>`
@@ -59,6 +59,11 @@ const MessageText = styled(Label)<{ $isSmall: boolean }>`
     font-size: ${({ $isSmall }) => ($isSmall ? 14 : 16)}px;
 `;
 
+const UndoButton = styled(Button)`
+    min-width: 96px;
+    min-height: 56px;
+`;
+
 export default function Message(params: Props): ReactElement | null {
     const { type, position, text1, isVisible, hide, props: { onUndo } } = params;
     const isDemo = useAppSelector((state) => state.settings.demo);
@@ -77,7 +82,7 @@ export default function Message(params: Props): ReactElement | null {
     };
 
     return (
-        <Container style={[touchStyles.childrenOnly, padding]}>
+        <Container $isTop={isTop} style={[touchStyles.childrenOnly, padding]}>
             <Bubble testID="toast" $tone={tone} $gap={0} style={touchStyles.childrenOnly}>
                 <Content
                     collapsable={false}
@@ -92,7 +97,7 @@ export default function Message(params: Props): ReactElement | null {
                     </MessageText>
                 </Content>
                 {onUndo && isVisible && (
-                    <Button variant="plain" title={t('undo')} onPress={handleUndo} />
+                    <UndoButton variant="plain" title={t('undo')} onPress={handleUndo} />
                 )}
             </Bubble>
         </Container>

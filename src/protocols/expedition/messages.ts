@@ -28,6 +28,11 @@ export function isRequest(fields: string[]): boolean {
     return REQUEST.test(fields.join());
 }
 
+/** A name that holds commas arrives as several fields. */
+function joinName(fields: string[]): string {
+    return tidyName(fields.filter((field) => field.trim() !== '').join());
+}
+
 /** What a line that is not data says, or null if it is of no use to us. */
 export function readMessage(fields: string[]): Message | null {
     const [group, subject = ''] = fields.slice(0, 2).map((field) => field.trim().toUpperCase());
@@ -36,14 +41,16 @@ export function readMessage(fields: string[]): Message | null {
         // A name may hold commas, so the position is counted from the end.
         const lat = Math.max(3, fields.length - 3);
         const place = fields.slice(lat, lat + 2).map(Number).join();
-        return { kind: 'activeMark', mark: { name: tidyName(fields.slice(2, lat).join()), place } };
+        return { kind: 'activeMark', mark: { name: joinName(fields.slice(2, lat)), place } };
     }
     if (group !== 'S') return null;
     if (subject === 'CHANNELNAME' && /^\s*\d{1,9}\s*$/.test(fields[2] ?? '')) {
-        return { kind: 'channelName', channelId: Number(fields[2]), name: tidyName(fields[3]) || tidyName(fields[4]) };
+        const shortNameIndex = Math.max(4, fields.length - 1);
+        const name = joinName(fields.slice(3, shortNameIndex)) || tidyName(fields[shortNameIndex]);
+        return { kind: 'channelName', channelId: Number(fields[2]), name };
     }
     const channelId = SAIL_CHANNELS.get(subject);
-    return channelId === undefined ? null : { kind: 'sail', channelId, name: tidyName(fields[2]) };
+    return channelId === undefined ? null : { kind: 'sail', channelId, name: joinName(fields.slice(2)) };
 }
 
 /** A line ready to send, and the checksum that its ACK will carry. */

@@ -11,11 +11,11 @@ import useRuntime from '@/hooks/useRuntime';
 import { t } from '@/localisation';
 import { useAppSelector } from '@/store';
 import { selectCommandBlock } from '@/store/entitlement/selectors';
+import MobBanner from '../Mob/MobBanner';
+import MobButton from '../Mob/MobButton';
 import BlockNotice from './components/BlockNotice';
 import CommandPad from './components/CommandPad';
 import CustomTimer from './components/CustomTimer';
-import MobBanner from './components/MobBanner';
-import MobButton from './components/MobButton';
 import StartPanel from './components/StartPanel';
 import useCommands from './useCommands';
 
@@ -28,18 +28,27 @@ const Body = styled(Fill)<{ $isWide: boolean }>`
     column-gap: 32px;
 `;
 
-const styles = StyleSheet.create({ filling: { flexGrow: 1, justifyContent: 'center', gap: 4 } });
+/** Under this window height, a banner or notice takes space from the other parts. */
+const COMPACT_HEIGHT = 760;
+const WIDE_COMPACT_HEIGHT = 410;
+
+// When the window is too short for both, the status area scrolls before the buttons do.
+const styles = StyleSheet.create({
+    statusArea: { flexGrow: 1, flexShrink: 1000, minHeight: 72 },
+    alarmStatusArea: { minHeight: 200 },
+    padArea: { flexGrow: 3, flexShrink: 1 },
+    content: { flexGrow: 1, justifyContent: 'center', gap: 4, paddingBottom: 4 },
+});
 
 export default function Commands(): ReactElement {
     const navigation = useNavigation();
     const { commander } = useRuntime();
-    const { send, sendMob } = useCommands();
+    const { send } = useCommands();
     const { width, height } = useWindowDimensions();
     const block = useAppSelector((state) => selectCommandBlock(state, false));
     const hasAlarm = useAppSelector((state) => state.mob.alarms.length > 0);
     const [isCustomOpen, setCustomOpen] = useState(false);
     const isWide = width > height;
-    const isShut = block === 'free' || block === 'nmea';
 
     useEffect(() => commander.watchMark(), [commander]);
 
@@ -48,29 +57,40 @@ export default function Commands(): ReactElement {
         send({ type: 'timerSet', argSec });
     };
 
-    const hasNotice = block !== null && block !== 'noTarget';
-    const state = (
-        <>
-            <MobBanner />
-            <ErrorBoundary fallback={null}>
-                {!isShut && (!hasAlarm || height > 760) && <StartPanel isSmall={(hasNotice || hasAlarm) && height < 760} />}
-            </ErrorBoundary>
-            {hasNotice && <BlockNotice block={block} />}
-        </>
+    const isCompact = height < COMPACT_HEIGHT && (hasAlarm || block !== null);
+    const hasStartPanel = block !== 'free' && block !== 'nmea' && !(hasAlarm && isCompact);
+    const statusStyle = [styles.statusArea, hasAlarm && !isWide && styles.alarmStatusArea];
+    const historyButton = (
+        <Button variant="plain" title={t('history')} onPress={() => navigation.navigate('History')} />
     );
-    const historyButton = <Button variant="plain" title={t('history')} onPress={() => navigation.navigate('History')} />;
-    const pad = <CommandPad block={block} onSend={send} onCustom={() => setCustomOpen(true)} />;
+    const pad = (
+        <ScrollView style={styles.padArea} contentContainerStyle={styles.content}>
+            <CommandPad
+                block={block}
+                isCompact={isWide ? height < WIDE_COMPACT_HEIGHT : isCompact}
+                onSend={send}
+                onCustom={() => setCustomOpen(true)}
+            />
+        </ScrollView>
+    );
 
-    // MOB stands outside whatever may scroll, so that it is always in reach and no scroll can take its hold.
+    // MOB is outside the scroll views, so that it is always in reach and no scroll cancels its hold.
     return (
         <>
             <Screen title={t('commands')} action={<><DemoBadge />{historyButton}</>}>
                 <Body $isWide={isWide} aria-hidden={isCustomOpen}>
                     <Fill>
-                        <ScrollView contentContainerStyle={styles.filling}>{state}{!isWide && pad}</ScrollView>
-                        <MobButton block={block} onTrigger={() => sendMob()} />
+                        <ScrollView style={statusStyle} contentContainerStyle={styles.content}>
+                            <MobBanner />
+                            <ErrorBoundary fallback={null}>
+                                {hasStartPanel && <StartPanel isSmall={isCompact} />}
+                                {block && <BlockNotice block={block} />}
+                            </ErrorBoundary>
+                        </ScrollView>
+                        {!isWide && pad}
+                        <MobButton />
                     </Fill>
-                    {isWide && <Fill><ScrollView contentContainerStyle={styles.filling}>{pad}</ScrollView></Fill>}
+                    {isWide && <Fill>{pad}</Fill>}
                 </Body>
             </Screen>
             {isCustomOpen && <CustomTimer onSet={handleCustomTimer} onClose={() => setCustomOpen(false)} />}

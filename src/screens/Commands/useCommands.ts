@@ -36,7 +36,7 @@ export default function useCommands(): Commands {
     const { haptics } = useRuntime().services;
 
     const explain = useCallback((block: CommandBlock): void => {
-        if (block === 'free') return navigation.navigate('Upgrade');
+        if (block === 'free') return navigation.navigate('Upgrade', { feature: 'commands' });
         if (block !== 'noTarget') return showToast('info', t(`blocked-${block}`), 'top');
         return prompt({
             title: t('no-target-title'),
@@ -54,8 +54,8 @@ export default function useCommands(): Commands {
 
     const sendMob = useCallback((previousRecord?: CommandRecord): void => {
         const block = selectCommandBlock(store.getState(), true);
-        // A new alarm is saved without a target too. The banner reports that, because a prompt would cover the position.
-        if (block && (block !== 'noTarget' || previousRecord)) return explain(block);
+        // A new alarm is always saved, and its banner reports what was not sent.
+        if (block && previousRecord) return explain(block);
         store.dispatch(raiseMob(announce, previousRecord));
         haptics.confirm();
     }, [store, haptics, explain]);

@@ -6,12 +6,14 @@ import { useIfUnlocked } from '@/components/guards';
 import { Fill } from '@/components/Layout';
 import { SafeGround } from '@/components/Screen';
 import { IsCoveredContext } from '@/hooks/useIsRendering';
-import MobBanner from '../Commands/components/MobBanner';
+import MobBanner from '../Mob/MobBanner';
 import { MODAL_ROUTES } from '../types';
 import BoatChoiceBanner from './components/BoatChoiceBanner';
+import LapseBanner from './components/LapseBanner';
 import LinkBanner from './components/LinkBanner';
 import Pager from './components/Pager';
 import StorageBanner from './components/StorageBanner';
+import TargetBanner from './components/TargetBanner';
 import Toolbar from './components/Toolbar';
 import TopBar from './components/TopBar';
 import type { PageProps } from './types';
@@ -41,6 +43,8 @@ export default function Display(): ReactElement {
                             <StorageBanner />
                             <LinkBanner />
                             <BoatChoiceBanner />
+                            <TargetBanner />
+                            <LapseBanner />
                         </ErrorBoundary>
                         <ErrorBoundary><Pager onEdit={handleEdit} /></ErrorBoundary>
                     </Fill>

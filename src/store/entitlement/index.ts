@@ -8,23 +8,36 @@ const EntitlementSchema = v.object({
     productId: v.string(),
     expiresAt: v.nullable(v.number()),
     lastCheckedAt: v.number(),
+    wasActive: v.optional(v.boolean(), false),
+    isLapseNoticeDismissed: v.optional(v.boolean(), false),
 });
 
-export const ENTITLEMENT_FORMAT: SliceFormat<Entitlement> = {
+export type EntitlementState = v.InferOutput<typeof EntitlementSchema>;
+
+export const ENTITLEMENT_FORMAT: SliceFormat<EntitlementState> = {
     schema: EntitlementSchema,
     migrations: [],
 };
 
-const initialState: Entitlement = { active: false, productId: PRODUCT_ID, expiresAt: null, lastCheckedAt: 0 };
+const initialState = v.parse(EntitlementSchema, {
+    active: false, productId: PRODUCT_ID, expiresAt: null, lastCheckedAt: 0,
+});
 
 const entitlement = createSlice({
     name: 'entitlement',
     initialState,
     reducers: {
-        setEntitlement: (_, { payload }: PayloadAction<Entitlement>) => payload,
+        setEntitlement: (state, { payload }: PayloadAction<Entitlement>) => ({
+            ...payload,
+            wasActive: state.wasActive || state.active,
+            isLapseNoticeDismissed: state.isLapseNoticeDismissed && !payload.active,
+        }),
+        dismissLapseNotice(state) {
+            state.isLapseNoticeDismissed = true;
+        },
     },
 });
 
-export const { setEntitlement } = entitlement.actions;
+export const { setEntitlement, dismissLapseNotice } = entitlement.actions;
 
 export default entitlement;

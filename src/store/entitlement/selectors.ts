@@ -1,14 +1,13 @@
-// What a free user may see is decided here and nowhere else. A lapse only hides: nothing stored is changed.
+// What a free user may see is decided here and nowhere else. A lapse changes no stored page.
 import { createSelector } from '@reduxjs/toolkit';
 import { FREE_CHANNELS } from '@/channels/ids';
 import type { RecordedChannels } from '@/history/RetentionPolicy';
 import { getComparisonInputs } from '@/instruments/figure/comparison';
-import { selectAllPages, selectAllSeries, selectAllTiles, selectPageCount, selectTile } from '../pages/selectors';
+import { FREE_SHAPE, FREE_TILES_ID } from '../pages/freeTiles';
+import { selectAllPages, selectAllSeries, selectAllTiles, selectPageCount } from '../pages/selectors';
 import type { Page, Tile } from '../pages/types';
 import type { AppState } from '../types';
 import { type Feature, FEATURE_TIERS } from './features';
-
-const FREE_SHAPE: Partial<Page> = { type: 'grid', cols: 2, rows: 2 };
 
 export const selectIsSubscribed = (state: AppState): boolean => state.entitlement.active;
 
@@ -33,13 +32,16 @@ export const selectCurrentPage = createSelector(
     (pages, currentPageId): Page => pages.find(({ id }) => id === currentPageId) ?? pages[0],
 );
 
-/** A tile without the second figure that only subscribers get. */
-export const selectShownTile = createSelector(
-    [selectTile, (state: AppState) => selectHasFeature(state, 'comparisons')],
-    (tile, hasComparisons): Tile | undefined => (
-        tile && { ...tile, compared: tile.compared && hasComparisons }
-    ),
-);
+/** The `pageId` under which the tiles shown on a page are stored. */
+export function selectTileOwnerId(state: AppState, pageId: string): string {
+    return state.pages.hasFreeTiles ? FREE_TILES_ID : pageId;
+}
+
+/** Hidden pages and tiles reveal a lapse from before `wasActive` was stored. */
+export function selectHasLapsed(state: AppState): boolean {
+    const { active, wasActive } = state.entitlement;
+    return !active && (wasActive || state.pages.hasFreeTiles || selectHiddenPageCount(state) > 0);
+}
 
 function getDampedChannelIds({ channelId, dampingSec, compared }: Tile): number[] {
     if (channelId === null || dampingSec === 0) return [];

@@ -1,24 +1,32 @@
 import * as v from 'valibot';
 import { COMMAND_NOTES, COMMAND_STATES, COMMAND_TYPES } from '@/commands/types';
-import type { SliceFormat } from '../persistence/format';
+import { keepState, type SliceFormat } from '../persistence/format';
 
-/** The oldest commands beyond this are dropped, which keeps the stored text well under Android's 2 MB. */
+/** The number of sends kept, which keeps the stored text well under Android's 2 MB. */
 export const MAX_HISTORY = 5000;
 export const MAX_CAUSE_LENGTH = 100;
 
-export const CommandRecordSchema = v.object({
-    id: v.string(),
-    type: v.picklist(COMMAND_TYPES),
-    argSec: v.nullable(v.number()),
-    /** When it was last sent or resent, in milliseconds since 1970. */
+const SendSchema = v.object({
+    /** In milliseconds since 1970. */
     sentAt: v.number(),
     state: v.picklist(COMMAND_STATES),
-    /** Over all its sends and their retries. */
-    attempts: v.number(),
     note: v.nullable(v.picklist(COMMAND_NOTES)),
     cause: v.nullable(v.string()),
 });
 
+/** A command with the fields of its latest send. */
+const CommandRecordSchema = v.object({
+    id: v.string(),
+    type: v.picklist(COMMAND_TYPES),
+    argSec: v.nullable(v.number()),
+    ...SendSchema.entries,
+    /** Over all its sends and their retries. */
+    attempts: v.number(),
+    /** Newest first. */
+    earlierSends: v.optional(v.array(SendSchema), []),
+});
+
+export type Send = v.InferOutput<typeof SendSchema>;
 export type CommandRecord = v.InferOutput<typeof CommandRecordSchema>;
 
 export function isWaiting({ state, note }: CommandRecord): boolean {
@@ -45,5 +53,6 @@ export type CommandHistory = v.InferOutput<typeof HistorySchema>;
 
 export const HISTORY_FORMAT: SliceFormat<CommandHistory> = {
     schema: HistorySchema,
-    migrations: [],
+    // Version 2 adds `earlierSends` and more notes.
+    migrations: [keepState],
 };

@@ -1,51 +1,55 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
-import { recordCommand } from '../history';
-import { StoredRecordSchema } from '../history/types';
-import type { SliceFormat } from '../persistence/format';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { recordOutcome, recordSend } from '../history';
+import { getElapsedMs, getNearestFix } from './alarm';
+import type { MobAlarm, MobFix, MobState } from './types';
 
-const AlarmSchema = v.object({
-    /** The time and position of the press. Nothing ever moves them. */
-    at: v.number(),
-    position: v.nullable(v.object({ lat: v.number(), lon: v.number() })),
-    /** The position is the Demo boat's. */
-    demo: v.boolean(),
-    /** Its own copy of the command, which outlives a cleared history. */
-    record: StoredRecordSchema,
-});
+/** Holds this close together are likely one casualty, and the first was made nearest to them. */
+const SAME_INCIDENT_MS = 2 * 60_000;
 
-export const MobSchema = v.object({ alarms: v.array(AlarmSchema) });
+const initialState: MobState = { alarms: [], shownId: null };
 
-export const MOB_FORMAT: SliceFormat<v.InferOutput<typeof MobSchema>> = {
-    schema: MobSchema,
-    migrations: [],
-};
+function isSameIncident(earlier: MobAlarm, later: MobAlarm): boolean {
+    const elapsedMs = getElapsedMs(earlier, later);
+    return earlier.demo === later.demo && elapsedMs >= 0 && elapsedMs < SAME_INCIDENT_MS;
+}
 
-export type MobAlarm = v.InferOutput<typeof AlarmSchema>;
+function findAlarm({ alarms }: MobState, recordId: string): MobAlarm | undefined {
+    return alarms.find(({ record }) => record.id === recordId);
+}
 
-const initialState: v.InferOutput<typeof MobSchema> = { alarms: [] };
-
-/** Every MOB press that has not been dismissed, oldest first. */
 const mob = createSlice({
     name: 'mob',
     initialState,
     reducers: {
-        /** Replaces any alarm with the same `record.id`. */
-        addAlarm(state, { payload }: PayloadAction<MobAlarm>) {
-            state.alarms = [...state.alarms.filter(({ record }) => record.id !== payload.record.id), payload];
+        /** Replaces any alarm with the same `record.id`, and shows the first of its incident. */
+        addAlarm(state, { payload: alarm }: PayloadAction<MobAlarm>) {
+            const others = state.alarms.filter(({ record }) => record.id !== alarm.record.id);
+            const first = others.find((other) => getNearestFix(other) && isSameIncident(other, alarm));
+            state.alarms = [...others, alarm];
+            state.shownId = (first ?? alarm).record.id;
+        },
+        setFixAfter(state, { payload }: PayloadAction<{ recordId: string; fix: MobFix }>) {
+            const alarm = findAlarm(state, payload.recordId);
+            if (alarm) alarm.fixAfter = payload.fix;
+        },
+        showAlarm(state, { payload: recordId }: PayloadAction<string>) {
+            state.shownId = recordId;
         },
         dismissAlarm(state, { payload: recordId }: PayloadAction<string>) {
             state.alarms = state.alarms.filter(({ record }) => record.id !== recordId);
         },
     },
     extraReducers(builder) {
-        builder.addCase(recordCommand, (state, { payload }) => {
-            const alarm = state.alarms.find(({ record }) => record.id === payload.id);
-            if (alarm) alarm.record = payload;
+        builder.addMatcher(isAnyOf(recordSend, recordOutcome), (state, { payload: record }) => {
+            const alarm = findAlarm(state, record.id);
+            if (!alarm) return;
+            alarm.record = record;
+            if (record.state === 'acked') alarm.deliveredState = 'acked';
+            if (record.state === 'sent' && record.note === null) alarm.deliveredState ??= 'sent';
         });
     },
 });
 
-export const { addAlarm, dismissAlarm } = mob.actions;
+export const { addAlarm, setFixAfter, showAlarm, dismissAlarm } = mob.actions;
 
 export default mob;

@@ -2,8 +2,12 @@ import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import moveItem from '@/utility/moveItem';
 import { newTile, pageAdapter, seriesAdapter, tileAdapter, tileId } from './entities';
+import { createFreeTiles, FREE_TILES_ID, isFirstPageFree } from './freeTiles';
 import { draftFromTemplate } from './templates';
-import { type Layout, MAX_SERIES, type PageDraft, type PageOptions, PageOptionsSchema, type TileOptions } from './types';
+import {
+    type Layout, MAX_SERIES, type PageDraft, type PageOptions, PageOptionsSchema, type PageSnapshot,
+    type Tile, type TileOptions,
+} from './types';
 
 interface Slot {
     pageId: string;
@@ -25,6 +29,21 @@ function putOrder(layout: Layout, pageIds: string[]): void {
     pageAdapter.updateMany(layout.pages, pageIds.map((id, index) => ({ id, changes: { index } })));
 }
 
+function removeTiles({ tiles }: Layout, pageId: string): void {
+    tileAdapter.removeMany(tiles, tiles.ids.filter((id) => tiles.entities[id].pageId === pageId));
+}
+
+function putPage(layout: Layout, { id, index, draft }: PageSnapshot): void {
+    const { tiles, series, ...options } = draft;
+    const order = layout.pages.ids.filter((otherId) => otherId !== id);
+    order.splice(index, 0, id);
+    pageAdapter.setOne(layout.pages, { ...options, id, index });
+    putOrder(layout, order);
+    removeTiles(layout, id);
+    tiles.forEach((tile) => putTile(layout, id, tile));
+    putSeries(layout, id, series);
+}
+
 function firstLayout(): Layout {
     const pageId = 'first';
     const draft = draftFromTemplate('first', '');
@@ -33,6 +52,7 @@ function firstLayout(): Layout {
         tiles: tileAdapter.getInitialState({}, draft.tiles.map((tile) => ({ ...tile, id: tileId(pageId, tile.slot), pageId }))),
         series: seriesAdapter.getInitialState(),
         currentPageId: pageId,
+        hasFreeTiles: false,
     };
 }
 
@@ -43,17 +63,22 @@ const pages = createSlice({
         showPage(layout, { payload }: PayloadAction<string>) {
             layout.currentPageId = payload;
         },
-        /** Adds them at the end and turns to the first of them. */
+        /** Appends the pages, and shows the first of them. */
         addPages: {
-            prepare: (drafts: PageDraft[]) => ({ payload: drafts.map((draft) => ({ ...draft, id: nanoid(10) })) }),
-            reducer(layout, { payload }: PayloadAction<(PageDraft & { id: string })[]>) {
-                payload.forEach(({ tiles, series, ...page }) => {
-                    pageAdapter.addOne(layout.pages, { ...page, index: layout.pages.ids.length });
-                    tiles.forEach((tile) => putTile(layout, page.id, tile));
-                    putSeries(layout, page.id, series);
+            prepare: (drafts: PageDraft[]) => ({
+                payload: drafts.map((draft) => ({ id: nanoid(10), draft })),
+            }),
+            reducer(layout, { payload }: PayloadAction<Omit<PageSnapshot, 'index'>[]>) {
+                payload.forEach(({ id, draft }) => {
+                    putPage(layout, { id, index: layout.pages.ids.length, draft });
                 });
                 layout.currentPageId = payload[0]?.id ?? layout.currentPageId;
             },
+        },
+        /** Replaces or restores whole pages, and shows the first of them. */
+        setPages(layout, { payload }: PayloadAction<PageSnapshot[]>) {
+            payload.forEach((snapshot) => putPage(layout, snapshot));
+            layout.currentPageId = payload[0]?.id ?? layout.currentPageId;
         },
         changePage(layout, { payload }: PayloadAction<{ id: string; changes: Partial<PageOptions> }>) {
             pageAdapter.updateOne(layout.pages, payload);
@@ -66,7 +91,7 @@ const pages = createSlice({
             const remaining = layout.pages.ids.filter((id) => id !== pageId);
             if (index < 0 || remaining.length === 0) return;
             pageAdapter.removeOne(layout.pages, pageId);
-            tileAdapter.removeMany(layout.tiles, layout.tiles.ids.filter((id) => layout.tiles.entities[id].pageId === pageId));
+            removeTiles(layout, pageId);
             putSeries(layout, pageId, []);
             putOrder(layout, remaining);
             if (layout.currentPageId === pageId) layout.currentPageId = remaining[Math.max(0, index - 1)];
@@ -82,6 +107,18 @@ const pages = createSlice({
         clearTile(layout, { payload }: PayloadAction<string>) {
             tileAdapter.removeOne(layout.tiles, payload);
         },
+        restoreTile(layout, { payload: tile }: PayloadAction<Tile>) {
+            putTile(layout, tile.pageId, tile);
+        },
+        /** A free user edits a copy of page 1's tiles, unless nothing on that page could be lost. */
+        setFreeMode(layout, { payload: isFree }: PayloadAction<boolean>) {
+            const needsFreeTiles = isFree && !isFirstPageFree(layout);
+            if (needsFreeTiles === layout.hasFreeTiles) return;
+            layout.hasFreeTiles = needsFreeTiles;
+            removeTiles(layout, FREE_TILES_ID);
+            if (!needsFreeTiles) return;
+            createFreeTiles(layout).forEach((tile) => putTile(layout, FREE_TILES_ID, tile));
+        },
         setSeries(layout, { payload }: PayloadAction<{ pageId: string; channelIds: number[] }>) {
             putSeries(layout, payload.pageId, payload.channelIds);
         },
@@ -89,7 +126,8 @@ const pages = createSlice({
 });
 
 export const {
-    showPage, addPages, changePage, movePage, deletePage, assignChannel, changeTile, clearTile, setSeries,
+    showPage, addPages, setPages, changePage, movePage, deletePage, assignChannel, changeTile,
+    clearTile, restoreTile, setFreeMode, setSeries,
 } = pages.actions;
 
 export default pages;

@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 import type { AppState } from '../types';
 import { pageAdapter, seriesAdapter, tileAdapter, tileId } from './entities';
-import type { Tile } from './types';
+import { PageDraftSchema, type PageSnapshot, type Tile } from './types';
 
 export const selectAllPages = pageAdapter.getSelectors((state: AppState) => state.pages.pages).selectAll;
 export const selectAllTiles = tileAdapter.getSelectors((state: AppState) => state.pages.tiles).selectAll;
@@ -16,4 +17,14 @@ export function selectTile(state: AppState, pageId: string, slot: number): Tile 
 export const selectGraphedChannels = createSelector(
     [selectAllSeries, (_: AppState, pageId: string) => pageId],
     (series, pageId): number[] => series.filter((one) => one.pageId === pageId).map(({ channelId }) => channelId),
+);
+
+export const selectPageSnapshots = createSelector(
+    [selectAllPages, selectAllTiles, selectAllSeries],
+    (pages, allTiles, allSeries): PageSnapshot[] => pages.map((page, index) => {
+        const { id } = page;
+        const tiles = allTiles.filter(({ pageId }) => pageId === id).sort((a, b) => a.slot - b.slot);
+        const series = allSeries.filter(({ pageId }) => pageId === id).map((one) => one.channelId);
+        return { id, index, draft: v.parse(PageDraftSchema, { ...page, tiles, series }) };
+    }),
 );

@@ -57,6 +57,8 @@ const LayoutSchema = v.object({
     tiles: entities(TileSchema),
     series: entities(SeriesSchema),
     currentPageId: v.string(),
+    /** Whether `tiles` holds the stand-ins for page 1, under `FREE_TILES_ID`. */
+    hasFreeTiles: v.optional(v.boolean(), false),
 });
 
 /** A page that is not in the layout yet: a template, or one from another phone. */
@@ -73,6 +75,13 @@ export type Tile = v.InferOutput<typeof TileSchema>;
 export type GraphSeries = v.InferOutput<typeof SeriesSchema>;
 export type Layout = v.InferOutput<typeof LayoutSchema>;
 export type PageDraft = v.InferOutput<typeof PageDraftSchema>;
+
+/** A whole page with its position in the layout. */
+export interface PageSnapshot {
+    id: string;
+    index: number;
+    draft: PageDraft;
+}
 
 export const PAGES_FORMAT: SliceFormat<Layout> = {
     schema: LayoutSchema,

@@ -17,7 +17,10 @@ async function rename(app, name) {
 
 test('everything saved in format 1 opens whole', async () => {
     const app = await runApp({ stored: Object.fromEntries(Object.entries(formatOne).map(([key, value]) => [key, JSON.stringify(value)])) });
-    Object.entries(formatOne).forEach(([key, { state }]) => expect(app.state()[key.split('.')[1]]).toMatchObject(state));
+    const { 'luffline.mob': mob, ...unchanged } = formatOne;
+    const [{ position, ...alarm }] = mob.state.alarms;
+    Object.entries(unchanged).forEach(([key, { state }]) => expect(app.state()[key.split('.')[1]]).toMatchObject(state));
+    expect(app.state().mob.alarms).toMatchObject([{ ...alarm, fixBefore: position }]);
     expect(app.state().pages.tiles.entities['plain/0']).toMatchObject({ dampingSec: 0, sided: false, compared: false });
     expect(app.state().storageProblems).toEqual([]);
 });

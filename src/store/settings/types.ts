@@ -34,6 +34,7 @@ export const SettingsSchema = v.object({
     boatAddress: v.optional(TargetIpSchema, ''),
     targetIp: v.optional(TargetIpSchema, ''),
     targetPort: v.optional(wholeNumber(PORT_LIMITS), DEFAULT_PORTS.navigation),
+    isTargetOfferDeclined: v.optional(v.boolean(), false),
     ackEnabled: v.optional(v.boolean(), true),
     ackTimeoutMs: v.optional(wholeNumber(ACK_TIMEOUT_LIMITS), 1500),
     demo: v.optional(v.boolean(), false),

@@ -10,17 +10,24 @@ export const MAX_SHARED_LENGTH = 256 * 1024;
 const VERSION = 1;
 
 // Hex has no letter case, and none of the marks that chat apps read as bold or italic. Zlib's checksum finds damage.
-const FRAME = /LUFFLINE\.(\d{1,4})\.(?:([0-9A-F]+)\.END)?/;
+const WHOLE_FRAME = /LUFFLINE\.(\d{1,4})\.([0-9A-F]+)\.END/g;
+
+/** Includes the first byte of the zlib header, so that ordinary words do not match. */
+const FRAME_START = /LUFFLINE\.\d{1,4}\.78/;
+
+/** Limits the decompression that one paste can cause. */
+const MAX_FRAME_COUNT = 16;
 
 /** Spaces, line breaks, quoting marks, and the hyphens and invisible characters that get added to long words. */
 const PADDING = /[\s>\u00ad\u200b-\u200f\u2060-]/g;
 
 const SharedLayoutSchema = v.object({
     pages: v.pipe(v.array(PageDraftSchema), v.nonEmpty()),
-    channels: v.pipe(v.array(v.pick(KnownChannelSchema, ['id', 'name', 'unit'])), v.maxLength(MAX_CHANNELS)),
+    channels: v.pipe(v.array(v.pick(KnownChannelSchema, ['id', 'name', 'sentName', 'unit'])), v.maxLength(MAX_CHANNELS)),
 });
 
 export type SharedLayout = v.InferOutput<typeof SharedLayoutSchema>;
+export type SharedChannel = SharedLayout['channels'][number];
 export type ImportFault = 'missing' | 'damaged' | 'newer' | 'oversized';
 
 export function encodeLayout(layout: SharedLayout): string {
@@ -46,15 +53,23 @@ function unpack(hex: string): string | null {
     return inflater.err || !inflater.ended ? '' : Buffer.concat(chunks).toString();
 }
 
-/** Finds a layout anywhere in pasted text. */
-export function decodeLayout(text: string): SharedLayout | ImportFault {
-    if (text.length > MAX_SHARED_LENGTH) return 'oversized';
-    const frame = FRAME.exec(text.replace(PADDING, '').toUpperCase());
-    if (!frame) return 'missing';
-    if (Number(frame[1]) > VERSION) return 'newer';
-
-    const json = unpack(frame[2] ?? '');
+function decodeFrame(version: number, hex: string): SharedLayout | ImportFault {
+    if (version > VERSION) return 'newer';
+    const json = unpack(hex);
     if (json === null) return 'oversized';
     const layout = v.safeParse(v.pipe(v.string(), v.parseJson(), SharedLayoutSchema), json);
     return layout.success ? layout.output : 'damaged';
+}
+
+/** The last whole layout in pasted text, which in a chat is the newest. */
+export function decodeLayout(text: string): SharedLayout | ImportFault {
+    if (text.length > MAX_SHARED_LENGTH) return 'oversized';
+    const compactText = text.replace(PADDING, '').toUpperCase();
+    const results = [...compactText.matchAll(WHOLE_FRAME)]
+        .slice(-MAX_FRAME_COUNT)
+        .reverse()
+        .map(([, version, hex]) => decodeFrame(Number(version), hex));
+
+    if (results.length === 0) return FRAME_START.test(compactText) ? 'damaged' : 'missing';
+    return results.find((result) => typeof result !== 'string') ?? results[0];
 }

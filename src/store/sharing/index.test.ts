@@ -6,11 +6,11 @@ import runApp from '../../../test/runApp';
 import { noteChannels } from '../channels';
 import { draftFromTemplate, TEMPLATE_NAMES } from '../pages/templates';
 import { decodeLayout, encodeLayout } from './codec';
-import { selectImportPlan, selectSharedLayout } from './selectors';
+import { selectSharedLayout } from './selectors';
 
 const LAYOUT = {
     pages: TEMPLATE_NAMES.map((name) => draftFromTemplate(name, `${name} ⛵ på`)),
-    channels: [{ id: 172, name: '<b>Jib</b> %{x}', unit: 't' }, { id: 173, name: 'Ram', unit: 'bar' }],
+    channels: [{ id: 172, name: '<b>Jib</b> %{x}', sentName: '', unit: 't' }, { id: 173, name: '', sentName: 'Ram', unit: 'bar' }],
 };
 const TEXT = encodeLayout(LAYOUT);
 const pack = (json) => `LUFFLINE.1.${deflateSync(json).toString('hex')}.END`;
@@ -20,6 +20,9 @@ test.each([
     ['among other words', `[07/01, 10:02] Ann: our Luffline pages.\n${TEXT}\nSee you at the end.`],
     ['wrapped and quoted', TEXT.replace(/.{37}/g, '$&\r\n> ')],
     ['with invisible breaks', TEXT.replace(/.{20}/g, '$&\u200b\u00a0')],
+    ['after numbered steps', `1. Install Luffline.\n2. Paste this\n${TEXT}`],
+    ['after a cut copy of itself', `${TEXT.slice(0, 90)}\n${TEXT}`],
+    ['before a damaged copy of itself', `${TEXT}\n${TEXT.slice(0, 91)}.END`],
     ['in lower case', TEXT.toLowerCase()],
 ])('a layout is read %s', (_, text) => {
     expect(decodeLayout(text)).toEqual(LAYOUT);
@@ -30,7 +33,8 @@ test.each([
     ['damaged', TEXT.slice(0, -40)],
     ['damaged', `${TEXT.slice(0, -12)}.END`],
     ['damaged', pack(JSON.stringify({ ...LAYOUT, pages: [{ name: 'Wide', cols: 4 }] }))],
-    ['newer', 'LUFFLINE.2.anything'],
+    ['newer', 'LUFFLINE.99.ABCDEF.END'],
+    ['missing', '1. Install Luffline.\n2. Ask Ann for the pages'],
     ['oversized', TEXT + ' '.repeat(256 * 1024)],
     ['oversized', pack(' '.repeat(5e6))],
 ])('text is refused as %s (%#)', (fault, text) => {
@@ -46,11 +50,10 @@ test('damage anywhere gives a reason or the same layout, never another', () => {
     }), fuzzing);
 });
 
-test('what is shared is pages and names alone, and an import adds only what is missing', async () => {
+test('what is shared is pages and names alone', async () => {
     const app = await runApp({ saved: { ...SUBSCRIBED, pages: layoutOf(...LAYOUT.pages.slice(1)) } });
     app.dispatch(noteChannels([{ id: 172, name: 'Mine' }]));
     const [, , hex] = encodeLayout(selectSharedLayout(app.state())).split('.');
     expect(JSON.parse(inflateSync(Buffer.from(hex, 'hex'))))
-        .toEqual({ pages: LAYOUT.pages.slice(1), channels: [{ id: 172, name: 'Mine', unit: '' }] });
-    expect(selectImportPlan(app.state(), LAYOUT)).toEqual({ pages: [LAYOUT.pages[0]], channels: [{ id: 172, unit: 't' }, LAYOUT.channels[1]] });
+        .toEqual({ pages: LAYOUT.pages.slice(1), channels: [{ id: 172, name: 'Mine', sentName: '', unit: '' }] });
 });

@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 import styled from 'styled-components/native';
-import type { Command, CommandType } from '@/commands/types';
-import { type ButtonProps, RowButton } from '@/components/Button';
+import { type Command, COMMAND_TYPES, type CommandType } from '@/commands/types';
+import type { ButtonProps } from '@/components/Button';
 import { Caption, TIGHT_FONT_SCALE } from '@/components/Typography';
 import useObservable from '@/hooks/useObservable';
 import useRuntime from '@/hooks/useRuntime';
 import { t } from '@/localisation';
+import { useAppSelector } from '@/store';
 import type { CommandBlock } from '@/store/entitlement/selectors';
+import { selectUnresolvedCommand } from '@/store/lastCommands/selectors';
 import { describeCommand } from '../words';
+import CommandButton from './CommandButton';
 
 interface Props {
     block: CommandBlock | null;
+    /** Omits the headings that carry no data. */
+    isCompact: boolean;
     onSend(command: Command): void;
     onCustom(): void;
 }
@@ -39,35 +45,69 @@ const Gap = styled.View`
     width: 14px;
 `;
 
-export default function CommandPad({ block, onSend, onCustom }: Props): ReactElement {
-    const mark = useObservable(useRuntime().commander.activeMark);
+/** Every timer setting that is not a preset belongs to Custom. */
+function getButtonId({ type, argSec }: Command): string {
+    const isPreset = argSec !== null && PRESET_MINUTES.includes(argSec / 60);
+    return isPreset ? `${type}-${argSec}` : type;
+}
 
-    const key = (type: CommandType, props: ButtonProps = {}, argSec: number | null = null): ReactElement => (
-        <RowButton
-            key={`${type}${argSec}`}
-            variant="command"
-            title={describeCommand({ type, argSec })}
-            aria-label={describeCommand({ type, argSec })}
-            disabled={block === 'nmea'}
-            onPress={() => onSend({ type, argSec })}
-            {...props}
-        />
+export default function CommandPad({ block, isCompact, onSend, onCustom }: Props): ReactElement {
+    const mark = useObservable(useRuntime().commander.marks.activeMark);
+    const unresolvedRecords = useAppSelector(
+        (state) => COMMAND_TYPES.flatMap((type) => selectUnresolvedCommand(state, type) ?? []),
+        shallowEqual,
     );
+
+    const renderButton = (
+        type: CommandType,
+        props: ButtonProps = {},
+        argSec: number | null = null,
+    ): ReactElement => {
+        const command = { type, argSec };
+        const id = getButtonId(command);
+        return (
+            <CommandButton
+                key={id}
+                title={describeCommand(command)}
+                aria-label={describeCommand(command)}
+                disabled={block === 'nmea'}
+                unresolvedRecord={unresolvedRecords.find((one) => getButtonId(one) === id) ?? null}
+                onPress={() => onSend(command)}
+                {...props}
+            />
+        );
+    };
+    const customProps = {
+        'title': t('custom'), 'aria-label': t('custom'), ...(!block && { onPress: onCustom }),
+    };
 
     return (
         <Pad $isDimmed={block === 'free' || block === 'dataLock'}>
-            <Heading>{t('start-line')}</Heading>
-            <Keys>{key('pingPort', { tone: 'red' })}{key('pingStbd', { tone: 'green' })}</Keys>
-            <Heading>{t('timer-minutes')}</Heading>
-            <Keys>{PRESET_MINUTES.map((minutes) => key('timerSet', { title: String(minutes) }, minutes * 60))}</Keys>
+            {!isCompact && <Heading>{t('start-line')}</Heading>}
             <Keys>
-                {key('timerSet', { 'title': t('custom'), 'aria-label': t('custom'), ...(!block && { onPress: onCustom }) })}
-                {key('timerSync')}
+                {renderButton('pingPort', { tone: 'red' })}
+                {renderButton('pingStbd', { tone: 'green' })}
+            </Keys>
+            {!isCompact && <Heading>{t('timer-minutes')}</Heading>}
+            <Keys>
+                {PRESET_MINUTES.map((minutes) => (
+                    renderButton('timerSet', { title: String(minutes) }, minutes * 60)
+                ))}
+            </Keys>
+            <Keys>
+                {renderButton('timerSet', customProps)}
+                {renderButton('timerSync')}
                 <Gap />
-                {key('timerKill')}
+                {renderButton('timerKill')}
             </Keys>
             <Heading>{mark?.name ? t('mark-named', { name: mark.name }) : t('mark')}</Heading>
-            <Keys>{key('markPrev')}<Gap />{key('markPing')}<Gap />{key('markNext')}</Keys>
+            <Keys>
+                {renderButton('markPrev')}
+                <Gap />
+                {renderButton('markPing')}
+                <Gap />
+                {renderButton('markNext')}
+            </Keys>
         </Pad>
     );
 }

@@ -9,7 +9,7 @@ import ListRow from '@/components/ListRow';
 import { Label } from '@/components/Typography';
 import useRuntime from '@/hooks/useRuntime';
 import { t } from '@/localisation';
-import type { CommandRecord } from '@/store/history/types';
+import type { CommandRecord, Send } from '@/store/history/types';
 import { describeCommand, describeOutcome, formatTimestamp } from '../words';
 
 interface Props {
@@ -24,24 +24,34 @@ const STATES = {
     unacked: { glyph: Hourglass, tone: 'amber' },
 } as const;
 
+function describeState({ state, note }: Send): string {
+    return t(`state-${note === 'demo' ? note : state}`);
+}
+
 export default memo(function HistoryRow({ record, onPress }: Props): ReactElement {
     const { clock } = useRuntime().services;
-    const { sentAt, state, attempts, note } = record;
+    const { sentAt, state, attempts, note, earlierSends } = record;
     const { glyph, tone } = STATES[state];
-    const time = formatTimestamp(sentAt, clock.wall());
-    const facts = `${time} · ${t('attempts', { count: attempts })}`;
+    const now = clock.wall();
+    const lines = [
+        `${formatTimestamp(sentAt, now)} · ${t('attempts', { count: attempts })}`,
+        ...(note ? [describeOutcome(record)] : []),
+        ...earlierSends.map((send) => t('history-earlier', {
+            time: formatTimestamp(send.sentAt, now), state: describeState(send),
+        })),
+    ];
 
     return (
         <ListRow
             testID="history-row"
             title={describeCommand(record)}
-            detail={note ? `${facts}\n${describeOutcome(record)}` : facts}
+            detail={lines.join('\n')}
             accessibilityHint={t('history-hint')}
             onPress={() => onPress(record)}
         >
             <Row $gap={4}>
                 <Icon glyph={glyph} tone={tone} size={16} />
-                <Label $tone={tone}>{t(`state-${note === 'demo' ? note : state}`)}</Label>
+                <Label $tone={tone}>{describeState(record)}</Label>
             </Row>
         </ListRow>
     );

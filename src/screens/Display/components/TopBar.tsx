@@ -12,7 +12,8 @@ import { Caption, fonts, Text, TIGHT_FONT_SCALE } from '@/components/Typography'
 import { t } from '@/localisation';
 import { useAppSelector } from '@/store';
 import { selectCurrentPage, selectVisiblePages } from '@/store/entitlement/selectors';
-import { pageName } from '../../pageWords';
+import MobButton from '../../Mob/MobButton';
+import { getPageName } from '../../pageWords';
 import LinkStatus from './LinkStatus';
 
 const MAX_DOTS = 6;
@@ -55,12 +56,12 @@ export default function TopBar({ onEditPage }: { onEditPage(): void }): ReactEle
         <Bar $gap={0}>
             <PageTitle
                 testID="page-title"
-                aria-label={t('page-place', { ...place, name: pageName(page) })}
+                aria-label={t('page-place', { ...place, name: getPageName(page) })}
                 accessibilityHint={t('page-title-hint')}
                 onPress={() => ifUnlocked(() => showToast('info', t('page-title-hint')))}
                 onLongPress={() => onEditPage()}
             >
-                <Name numberOfLines={1} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{pageName(page)}</Name>
+                <Name numberOfLines={1} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{getPageName(page)}</Name>
                 {pages.length > MAX_DOTS && <Caption maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{t('place', place)}</Caption>}
                 {pages.length > 1 && pages.length <= MAX_DOTS && (
                     <Row $gap={4}>{pages.map(({ id }) => <Dot key={id} $isCurrent={id === page.id} />)}</Row>
@@ -68,6 +69,7 @@ export default function TopBar({ onEditPage }: { onEditPage(): void }): ReactEle
                 {isLocked && <Icon glyph={Lock} size={14} />}
             </PageTitle>
             <ErrorBoundary fallback={null}><LinkStatus /></ErrorBoundary>
+            <MobButton isCompact />
         </Bar>
     );
 }

@@ -1,34 +1,20 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import Button from '@/components/Button';
 import Field from '@/components/Field';
 import { addressRule, numberRule } from '@/components/Field/rules';
 import { Columns, Fill, Wide } from '@/components/Layout';
 import { List } from '@/components/ListRow';
 import SwitchRow from '@/components/SwitchRow';
-import { showToast } from '@/components/Toasts';
 import { Title } from '@/components/Typography';
-import useObservable from '@/hooks/useObservable';
-import useRuntime from '@/hooks/useRuntime';
 import { t } from '@/localisation';
 import { ACK_TIMEOUT_LIMITS, PORT_LIMITS } from '@/store/settings/types';
+import useSenderAsTarget from '../../Commands/useSenderAsTarget';
 import useSettings from '../useSettings';
 
 /** Where commands go, and how they are acknowledged. */
 export default function CommandTarget(): ReactElement {
-    const { instruments, commander } = useRuntime();
-    const [{ listenPort, targetIp, targetPort, ackEnabled, ackTimeoutMs, dataLock }, change] = useSettings();
-    const sender = useObservable(instruments.link.senderAddress);
-    const [isProbing, setProbing] = useState(false);
-
-    // With "Tx on port + 1" ticked, Expedition listens on the port below the one it sends to.
-    const handleUseSender = async (address: string): Promise<void> => {
-        setProbing(true);
-        const answers = async (port: number): Promise<number> => (port > 0 && await commander.probe({ address, port }) ? port : 0);
-        const port = await answers(listenPort) || await answers(listenPort - 1);
-        showToast(port ? 'success' : 'error', t(port ? 'target-found' : 'target-silent', { address, port }));
-        change({ targetIp: address, ...(port > 0 && { targetPort: port }) });
-        setProbing(false);
-    };
+    const [{ targetIp, targetPort, ackEnabled, ackTimeoutMs, dataLock }, change] = useSettings();
+    const { address: sender, isProbing, setTarget } = useSenderAsTarget();
 
     return (
         <>
@@ -58,7 +44,7 @@ export default function CommandTarget(): ReactElement {
                 <Button
                     title={t(isProbing ? 'target-probing' : 'use-sender', { address: sender })}
                     disabled={isProbing || dataLock}
-                    onPress={() => handleUseSender(sender)}
+                    onPress={setTarget}
                 />
             )}
             <List>

@@ -1,51 +1,102 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { getChannel } from '@/channels/catalogue';
 import Button from '@/components/Button';
 import { useFeatureGuard, useHasFeature, useIfUnlocked } from '@/components/guards';
 import { Stack } from '@/components/Layout';
+import Segmented from '@/components/Segmented';
 import { showToast } from '@/components/Toasts';
 import { Caption, Label } from '@/components/Typography';
+import useUndo from '@/components/useUndo';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { noteChannels } from '@/store/channels';
-import { addPages } from '@/store/pages';
-import { selectPageCount } from '@/store/pages/selectors';
-import { MAX_PAGES } from '@/store/pages/types';
+import { setPages } from '@/store/pages';
+import { selectPageSnapshots } from '@/store/pages/selectors';
+import { MAX_PAGES, type PageDraft } from '@/store/pages/types';
 import type { SharedLayout } from '@/store/sharing/codec';
 import { selectImportPlan } from '@/store/sharing/selectors';
-import { describeShape, pageName } from '../../pageWords';
+import { describeShape, getPageName } from '../../pageWords';
+import useAddPages from '../../useAddPages';
 import Fact from './Fact';
 
-/** What a pasted layout would add, and the button that adds it. */
+function renderPage(page: PageDraft, index: number): ReactElement {
+    return <Fact key={index} label={getPageName(page)} value={describeShape(page)} />;
+}
+
+/** What a pasted layout would add or replace, and the button that imports it. */
 export default function ImportPreview({ layout }: { layout: SharedLayout }): ReactElement {
     const navigation = useNavigation();
     const dispatch = useAppDispatch();
     const ifUnlocked = useIfUnlocked();
+    const addPages = useAddPages();
+    const offerUndo = useUndo();
     const requireFeature = useFeatureGuard();
     const canImport = useHasFeature('layoutImport');
-    const pageCount = useAppSelector(selectPageCount);
-    const { pages, channels } = useAppSelector((state) => selectImportPlan(state, layout));
+    const ownPages = useAppSelector(selectPageSnapshots);
+    const plan = useAppSelector((state) => selectImportPlan(state, layout));
+    const [keepsBoth, setKeepsBoth] = useState(false);
 
-    const handleAdd = (): void => ifUnlocked(() => requireFeature('layoutImport', () => {
-        dispatch(noteChannels(channels));
-        dispatch(addPages(pages));
-        showToast('success', t('import-done'));
+    const namesakes = plan.replacements.map(({ draft }) => draft);
+    const addedPages = keepsBoth ? [...namesakes, ...plan.additions] : plan.additions;
+    const isReplacing = namesakes.length > 0 && !keepsBoth;
+    const hasAdditions = plan.additions.length + plan.channels.length > 0;
+    const isOverLimit = ownPages.length + addedPages.length > MAX_PAGES;
+
+    const handleImport = (): void => ifUnlocked(() => requireFeature('layoutImport', () => {
+        dispatch(noteChannels(plan.channels));
+        addPages(addedPages);
+        if (isReplacing) {
+            dispatch(setPages(plan.replacements));
+            const replacedPages = plan.replacements.map(({ index }) => ownPages[index]);
+            offerUndo(t('import-replaced', { count: namesakes.length }), setPages(replacedPages));
+        } else {
+            showToast('success', t('import-done'));
+        }
         navigation.dispatch(StackActions.popToTop());
     }));
 
-    if (pages.length + channels.length === 0) return <Caption role="alert">{t('import-nothing-new')}</Caption>;
-    if (pageCount + pages.length > MAX_PAGES) return <Caption $tone="red" role="alert">{t('pages-full', { max: MAX_PAGES })}</Caption>;
+    const limitMessage = (
+        <Caption $tone="red" role="alert">{t('pages-full', { max: MAX_PAGES })}</Caption>
+    );
+    if (plan.additions.length > MAX_PAGES) return limitMessage;
+    if (!hasAdditions && namesakes.length === 0) {
+        return <Caption role="alert">{t('import-nothing-new')}</Caption>;
+    }
 
     return (
         <Stack testID="import-preview">
-            <Label>{t('import-adds')}</Label>
-            {pages.map((page, index) => <Fact key={index} label={pageName(page)} value={describeShape(page)} />)}
-            {channels.map(({ id, name, unit }, index) => (
-                <Fact key={index} label={getChannel(id).label} value={[name, unit].filter(Boolean).join(', ')} />
+            {hasAdditions && <Label>{t(isReplacing ? 'import-new' : 'import-adds')}</Label>}
+            {plan.additions.map(renderPage)}
+            {plan.channels.map(({ id, name, sentName, unit }, index) => (
+                <Fact
+                    key={index}
+                    label={getChannel(id).label}
+                    value={[name || sentName, unit].filter(Boolean).join(', ')}
+                />
             ))}
-            <Button variant="filled" icon={canImport ? undefined : Lock} title={t('import-add')} onPress={handleAdd} />
+            {namesakes.length > 0 && (
+                <>
+                    <Label>{t('import-namesakes', { count: namesakes.length })}</Label>
+                    {namesakes.map(renderPage)}
+                    <Segmented
+                        label={t('import-choice')}
+                        choices={[false, true]}
+                        value={keepsBoth}
+                        describe={(choice) => t(choice ? 'import-keep-both' : 'import-replace-mine')}
+                        onChange={setKeepsBoth}
+                    />
+                </>
+            )}
+            {isOverLimit && limitMessage}
+            <Button
+                variant="filled"
+                icon={canImport ? undefined : Lock}
+                title={t(isReplacing ? 'import-replace' : 'import-add')}
+                disabled={isOverLimit}
+                onPress={handleImport}
+            />
         </Stack>
     );
 }

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '@/components/Button';
 import Input from '@/components/Input';
+import { Fill, Row } from '@/components/Layout';
 import { ScrollScreen } from '@/components/Screen';
 import { showToast } from '@/components/Toasts';
 import { Caption, Prose, Title } from '@/components/Typography';
@@ -30,7 +31,10 @@ export default function ShareLayout(): ReactElement {
         <ScrollScreen title={t('share-layout')} keyboardShouldPersistTaps="handled">
             <Prose>{t('share-intro')}</Prose>
             <Button variant="filled" icon={Share2} title={t('share-pages')} onPress={handleShare} />
-            <Title>{t('import')}</Title>
+            <Row>
+                <Fill><Title>{t('import')}</Title></Fill>
+                <Button variant="plain" title={t('clear')} disabled={pasted === ''} onPress={() => setPasted('')} />
+            </Row>
             <Input
                 multiline
                 aria-label={t('import-paste')}

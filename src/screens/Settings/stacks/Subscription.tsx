@@ -3,7 +3,7 @@ import { ScrollScreen } from '@/components/Screen';
 import { Label, Prose } from '@/components/Typography';
 import { t } from '@/localisation';
 import { useAppSelector } from '@/store';
-import { selectHiddenPageCount, selectIsSubscribed } from '@/store/entitlement/selectors';
+import { selectHasLapsed, selectHiddenPageCount, selectIsSubscribed } from '@/store/entitlement/selectors';
 import Benefits from '../components/Benefits';
 import Fact from '../components/Fact';
 import Purchase from '../components/Purchase';
@@ -11,7 +11,8 @@ import Purchase from '../components/Purchase';
 export default function Subscription(): ReactElement {
     const isSubscribed = useAppSelector(selectIsSubscribed);
     const hidden = useAppSelector(selectHiddenPageCount);
-    const status = isSubscribed ? 'active' : 'free';
+    const inactiveStatus = useAppSelector(selectHasLapsed) ? 'lapsed' : 'free';
+    const status = isSubscribed ? 'active' : inactiveStatus;
 
     return (
         <ScrollScreen title={t('subscription')}>

@@ -11,7 +11,7 @@ import { changePage } from '@/store/pages';
 import {
     COLUMN_CHOICES, ORIENTATIONS, type Page, PAGE_TYPES, type PageOptions, ROW_CHOICES, TREND_PERIOD_LIMITS, TRENDS, WINDOW_CHOICES,
 } from '@/store/pages/types';
-import { pageName } from '../../pageWords';
+import { getPageName } from '../../pageWords';
 import SeriesList from './SeriesList';
 
 interface Props {
@@ -52,7 +52,7 @@ export default function PageForm({ page, onAddChannel }: Props): ReactElement {
 
     return (
         <>
-            <Field label={t('name')} value={pageName(page)} rule={textRule({ isRequired: true })} onCommit={(name) => change({ name })} />
+            <Field label={t('name')} value={getPageName(page)} rule={textRule({ isRequired: true })} onCommit={(name) => change({ name })} />
             {choice('type', PAGE_TYPES, (type) => t(`type-${type}`))}
             {page.type === 'grid' && choice('cols', COLUMN_CHOICES)}
             {page.type === 'grid' && choice('rows', ROW_CHOICES)}

@@ -7,12 +7,14 @@ import ListRow from '@/components/ListRow';
 import { usePrompt } from '@/components/Prompt';
 import SortableList from '@/components/SortableList';
 import { Caption } from '@/components/Typography';
+import useUndo from '@/components/useUndo';
 import { t } from '@/localisation';
-import { useAppDispatch, useAppSelector } from '@/store';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store';
 import { selectHiddenPageCount, selectVisiblePages } from '@/store/entitlement/selectors';
-import { deletePage, movePage, showPage } from '@/store/pages';
+import { deletePage, movePage, setPages, showPage } from '@/store/pages';
+import { selectPageSnapshots } from '@/store/pages/selectors';
 import type { Page } from '@/store/pages/types';
-import { describeShape, pageName } from '../../pageWords';
+import { describeShape, getPageName } from '../../pageWords';
 
 const PageRow = styled(ListRow)`
     flex: 1;
@@ -21,26 +23,32 @@ const PageRow = styled(ListRow)`
 
 export default function PageList({ current }: { current: Page }): ReactElement {
     const dispatch = useAppDispatch();
+    const store = useAppStore();
+    const offerUndo = useUndo();
     const prompt = usePrompt();
     const pages = useAppSelector(selectVisiblePages);
     const hidden = useAppSelector(selectHiddenPageCount);
 
     const handleDelete = (): void => prompt({
-        title: t('delete-page-title', { name: pageName(current) }),
+        title: t('delete-page-title', { name: getPageName(current) }),
         message: t('delete-page-message'),
         action: t('delete'),
         isDestructive: true,
-        onConfirm: () => dispatch(deletePage(current.id)),
+        onConfirm() {
+            const snapshots = selectPageSnapshots(store.getState()).filter(({ id }) => id === current.id);
+            dispatch(deletePage(current.id));
+            offerUndo(t('undo-deleted', { name: getPageName(current) }), setPages(snapshots));
+        },
     });
 
     const items = pages.map((page) => ({
         key: page.id,
-        name: pageName(page),
+        name: getPageName(page),
         content: (
             <PageRow
                 role="radio"
                 aria-checked={page === current}
-                title={pageName(page)}
+                title={getPageName(page)}
                 titleLines={1}
                 isChosen={page === current}
                 onPress={() => dispatch(showPage(page.id))}

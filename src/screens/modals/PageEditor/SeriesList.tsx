@@ -7,6 +7,7 @@ import Button from '@/components/Button';
 import { Fill } from '@/components/Layout';
 import SortableList from '@/components/SortableList';
 import { Caption, Label, TIGHT_FONT_SCALE } from '@/components/Typography';
+import useUndo from '@/components/useUndo';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { selectChannel } from '@/store/channels/selectors';
@@ -18,11 +19,17 @@ import moveItem from '@/utility/moveItem';
 /** The channels of a graph page. */
 export default function SeriesList({ pageId, onAdd }: { pageId: string; onAdd(): void }): ReactElement {
     const dispatch = useAppDispatch();
+    const offerUndo = useUndo();
     const ids = useAppSelector((state) => selectGraphedChannels(state, pageId));
     const channels = useAppSelector((state) => ids.map((id) => selectChannel(state, id)), shallowEqual);
 
     const change = (channelIds: number[]): void => {
         dispatch(setSeries({ pageId, channelIds }));
+    };
+
+    const handleRemove = (channelId: number, name: string): void => {
+        change(ids.filter((id) => id !== channelId));
+        offerUndo(t('undo-removed', { name }), setSeries({ pageId, channelIds: ids }));
     };
 
     const items = channels.map(({ id, label, name }) => ({
@@ -39,7 +46,7 @@ export default function SeriesList({ pageId, onAdd }: { pageId: string; onAdd():
                     tone="secondary"
                     icon={X}
                     aria-label={t('remove', { name: label })}
-                    onPress={() => change(ids.filter((other) => other !== id))}
+                    onPress={() => handleRemove(id, label)}
                 />
             </>
         ),

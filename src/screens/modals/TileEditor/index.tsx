@@ -6,11 +6,12 @@ import Button from '@/components/Button';
 import { color } from '@/components/Colors';
 import { Fill } from '@/components/Layout';
 import Sheet from '@/components/Sheet';
+import useUndo from '@/components/useUndo';
 import useSize from '@/hooks/useSize';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { selectIsChannelOpen } from '@/store/entitlement/selectors';
-import { assignChannel, clearTile } from '@/store/pages';
+import { assignChannel, clearTile, restoreTile } from '@/store/pages';
 import { selectTile } from '@/store/pages/selectors';
 import type { Routes } from '../../types';
 import ChannelPicker from '../ChannelPicker';
@@ -37,6 +38,7 @@ const LowerHalf = styled(Half)<{ $isAlone: boolean }>`
 export default function TileEditor({ route }: { route: RouteProp<Routes, 'TileEditor'> }): ReactElement {
     const { pageId, slot } = route.params;
     const dispatch = useAppDispatch();
+    const offerUndo = useUndo();
     const tile = useAppSelector((state) => selectTile(state, pageId, slot));
     const channelId = tile?.channelId ?? null;
     const isOpen = useAppSelector((state) => channelId !== null && selectIsChannelOpen(state, channelId));
@@ -47,9 +49,16 @@ export default function TileEditor({ route }: { route: RouteProp<Routes, 'TileEd
 
     const handlePick = useCallback((picked: number) => {
         dispatch(assignChannel({ pageId, slot, channelId: picked }));
+        if (tile && tile.channelId !== picked) offerUndo(t('undo-tile-replaced'), restoreTile(tile));
         setSearching(null);
         Keyboard.dismiss();
-    }, [dispatch, pageId, slot]);
+    }, [dispatch, offerUndo, pageId, slot, tile]);
+
+    const handleClear = (): void => {
+        if (!tile) return;
+        dispatch(clearTile(tile.id));
+        offerUndo(t('undo-tile-cleared'), restoreTile(tile));
+    };
 
     const format = tile && channelId !== null && isOpen && (
         <ScrollView keyboardShouldPersistTaps="handled">
@@ -61,7 +70,7 @@ export default function TileEditor({ route }: { route: RouteProp<Routes, 'TileEd
         <Sheet
             title={t('tile')}
             maxWidth={860}
-            action={tile && <Button variant="plain" title={t('clear')} onPress={() => dispatch(clearTile(tile.id))} />}
+            action={tile && <Button variant="plain" title={t('clear')} onPress={handleClear} />}
         >
             <Halves $isWide={isWide} onLayout={handleLayout}>
                 <Half $isHidden={isCramped && isOpen && isSearching === false}>

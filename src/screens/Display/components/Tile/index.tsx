@@ -7,7 +7,8 @@ import type { Size } from '@/hooks/useSize';
 import { t } from '@/localisation';
 import { useAppSelector } from '@/store';
 import { selectChannel } from '@/store/channels/selectors';
-import { selectIsChannelOpen, selectShownTile } from '@/store/entitlement/selectors';
+import { selectIsChannelOpen } from '@/store/entitlement/selectors';
+import { selectTile } from '@/store/pages/selectors';
 import { selectUnits } from '@/store/settings/selectors';
 import { Lettering } from '@/components/Lettering';
 import Face from './Face';
@@ -20,7 +21,7 @@ interface Props extends Size {
 
 /** One slot of a grid: live, locked or empty. */
 export default function Tile({ pageId, slot, width, height }: Props): ReactElement {
-    const tile = useAppSelector((state) => selectShownTile(state, pageId, slot));
+    const tile = useAppSelector((state) => selectTile(state, pageId, slot));
     const channelId = tile?.channelId ?? null;
     const channel = useAppSelector((state) => (channelId === null ? null : selectChannel(state, channelId)));
     const isOpen = useAppSelector((state) => channelId !== null && selectIsChannelOpen(state, channelId));

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useIfUnlocked } from '@/components/guards';
+import { t } from '@/localisation';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { dismissLapseNotice } from '@/store/entitlement';
+import { selectHasLapsed } from '@/store/entitlement/selectors';
+import Banner from './Banner';
+
+export default function LapseBanner(): ReactElement | null {
+    const navigation = useNavigation();
+    const dispatch = useAppDispatch();
+    const ifUnlocked = useIfUnlocked('display');
+    const hasLapsed = useAppSelector(selectHasLapsed);
+    const isDismissed = useAppSelector((state) => state.entitlement.isLapseNoticeDismissed);
+    if (!hasLapsed || isDismissed) return null;
+
+    const handleRenew = (): void => ifUnlocked(() => navigation.navigate('Subscription'));
+    return (
+        <Banner
+            icon={Lock}
+            message={t('banner-lapsed')}
+            actions={[
+                { title: t('dismiss'), onPress: () => dispatch(dismissLapseNotice()) },
+                { title: t('renew'), onPress: handleRenew },
+            ]}
+        />
+    );
+}
