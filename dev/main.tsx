@@ -21,7 +21,7 @@ const hasWifi = readSwitch('wifi', ['on', 'off']) !== 'off';
 const socket = new BridgeSocket();
 
 const services: Services = {
-    socket: scene === 'graphs' ? withFullHistory(socket) : socket,
+    socket: scene === 'graphs' || scene === 'tactician' ? withFullHistory(socket) : socket,
     tcp: socket,
     wifi: { isConnected: async () => hasWifi, getGatewayAddress: async () => '127.0.0.1' },
     entitlement: new LocalEntitlement(

@@ -7,7 +7,8 @@ import { BUCKET_MS } from '@/history/Series';
 import { type Datagram, PRODUCT_ID, type SocketService } from '@/services';
 import SLICE_FORMATS from '@/store/formats';
 import pages, { addPages, deletePage } from '@/store/pages';
-import { newTile } from '@/store/pages/entities';
+import { draftFromTemplate } from '@/store/pages/templates';
+import { newTile } from '@/store/pages/tiles';
 import { type Layout, PageDraftSchema } from '@/store/pages/types';
 import type { SavedPart } from '@/store/persistence/faults';
 import { serializeState } from '@/store/persistence/format';
@@ -18,7 +19,7 @@ import clock from './services/clock';
 export const NUMBER_CHANNELS = [5, 6, 1, 13, 51, 50, 3, 2, 4, 31, 238, 57, 10, 20, 17];
 export const GRAPH_CHANNELS = NUMBER_CHANNELS.slice(0, 4);
 
-export const SCENE_NAMES = ['numbers', 'graphs', 'commands'] as const;
+export const SCENE_NAMES = ['numbers', 'graphs', 'commands', 'tactician'] as const;
 export type SceneName = typeof SCENE_NAMES[number];
 
 type Saved = Partial<Record<SavedPart, object>>;
@@ -47,6 +48,10 @@ export const SCENES: Record<SceneName, () => Saved> = {
     graphs: () => ({
         settings: { isTargetOfferDeclined: true },
         pages: layoutOf({ name: 'Graphs', type: 'graph', windowMin: 30, trend: 'ema', trendPeriodSec: 30, series: GRAPH_CHANNELS }),
+    }),
+    tactician: () => ({
+        settings: { isTargetOfferDeclined: true },
+        pages: layoutOf(draftFromTemplate('tactician', 'Tactician')),
     }),
     commands: () => ({ settings: { targetIp: '127.0.0.1', targetPort: 5000 } }),
 };

@@ -1,4 +1,5 @@
 import { activity, recreateActivity } from '../test/doubles/activity';
+import { phone } from '../test/doubles/phone';
 import screen from './screen';
 
 it('keeps the screen on until told otherwise', () => {
@@ -24,4 +25,10 @@ it('applies the same bars again to a new Activity', () => {
     screen.setSystemBars({ hidden: true, icons: 'dark' });
     expect(activity.navigationBar).toEqual({ hidden: true, style: 'dark-content' });
     expect(activity.statusBar).toEqual(activity.navigationBar);
+});
+
+it.each([[0.1, 0.1], [null, -1]])('sets brightness %p as %p on the window', (brightness, expected) => {
+    screen.setBrightness(1);
+    screen.setBrightness(brightness);
+    expect(phone.brightness).toBe(expected);
 });

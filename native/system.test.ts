@@ -43,3 +43,17 @@ it('reports pauses and returns until unsubscribed', () => {
     phone.pause();
     expect(listener.mock.calls).toEqual([[false], [true]]);
 });
+
+it('reports the volume keys while they are captured', () => {
+    const listener = jest.fn();
+    system.captureVolumeKeys(listener);
+    phone.volumeKeys.emit('down');
+    expect(listener.mock.calls).toEqual([['down']]);
+});
+
+it('gives the volume keys back to Android', () => {
+    const release = system.captureVolumeKeys(() => {});
+    expect(phone.areVolumeKeysCaptured).toBe(true);
+    release();
+    expect(phone.areVolumeKeysCaptured).toBe(false);
+});

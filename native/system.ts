@@ -1,5 +1,6 @@
 import { AppState, BackHandler, Linking, Share } from 'react-native';
-import type { SystemService } from '@/services';
+import type { SystemService, VolumeKey } from '@/services';
+import Device from './specs/NativeLufflineDevice';
 
 const system: SystemService = {
     async share(text) {
@@ -10,6 +11,14 @@ const system: SystemService = {
     onBack(handler) {
         const subscription = BackHandler.addEventListener('hardwareBackPress', handler);
         return () => subscription.remove();
+    },
+    captureVolumeKeys(listener) {
+        const subscription = Device.onVolumeKey((key) => listener(key as VolumeKey));
+        Device.setVolumeKeysCaptured(true);
+        return () => {
+            Device.setVolumeKeysCaptured(false);
+            subscription.remove();
+        };
     },
     onForegroundChange(listener) {
         const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));

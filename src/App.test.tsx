@@ -67,7 +67,9 @@ describe('a MOB hold', () => {
 test.each([
     [[/TWD/], 'Orientation'],
     [[/TWD/, 'Add channel'], 'Boat speed'],
-    [[/TWD/, 'Add page', /^Helm/, /^TWA/], 'Show against target'],
+    [[/TWD/, 'Add page', /^Helm/, /^TWA/], '0–180 P/S'],
+    [[/TWD/, 'Add page', /^Tactician/, /^TWA/, 'Arrange'], 'Columns wide'],
+    [[/^Wind, page 1/], 'Brightness'],
     [['Commands', 'Custom'], 'Custom timer'],
     [['Commands', 'Sync', 'History', 'Clear'], 'Clear the history?'],
     [['Settings', /^Connection/, 'Test'], 'Channels found'],

@@ -1,15 +1,17 @@
-import type { SystemService } from '@/services';
+import type { SystemService, VolumeKey } from '@/services';
 import Emitter, { type Unsubscribe } from '@/utility/Emitter';
 
 /** Android's share sheet, settings, Back and life cycle, worked by hand. */
 export default class FakeSystem implements SystemService {
     readonly foreground = new Emitter<boolean>();
+    readonly volumeKeys = new Emitter<VolumeKey>();
     /** What each system screen that the app opens would hold. */
     readonly screens = new Emitter<string>();
 
     private backHandlers: (() => boolean)[] = [];
 
     onForegroundChange = this.foreground.subscribe;
+    captureVolumeKeys = this.volumeKeys.subscribe;
 
     async share(text: string): Promise<void> {
         this.screens.emit(text);

@@ -7,6 +7,10 @@ const { dataset } = document.documentElement;
 
 export const screen: ScreenService = {
     setKeepAwake: (on) => Object.assign(dataset, { keepAwake: on }),
+    setBrightness(brightness) {
+        dataset.brightness = String(brightness ?? 'system');
+        document.body.style.opacity = brightness === null ? '' : String(brightness ** 0.25);
+    },
     setSystemBars: ({ hidden, icons }) => Object.assign(dataset, { fullscreen: hidden, barIcons: icons }),
 };
 
@@ -43,5 +47,9 @@ export function createSystem(): SystemService {
     });
     document.addEventListener('visibilitychange', () => system.foreground.emit(!document.hidden));
     window.addEventListener('keydown', ({ key }) => key === 'Escape' && !dialog?.open && system.pressBack(), true);
+    window.addEventListener('keydown', ({ key }) => {
+        if (key === 'PageUp' || key === 'AudioVolumeUp') system.volumeKeys.emit('up');
+        if (key === 'PageDown' || key === 'AudioVolumeDown') system.volumeKeys.emit('down');
+    });
     return system;
 }

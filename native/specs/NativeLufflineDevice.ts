@@ -1,4 +1,4 @@
-import { type TurboModule, TurboModuleRegistry } from 'react-native';
+import { type CodegenTypes, type TurboModule, TurboModuleRegistry } from 'react-native';
 
 /** LufflineDeviceModule.kt. A method that returns a value is synchronous: it has taken effect when it returns. */
 export interface Spec extends TurboModule {
@@ -15,6 +15,12 @@ export interface Spec extends TurboModule {
     /** Whether Android has found working internet on any network. */
     isOnline(): boolean;
     getApplicationId(): string;
+    /** The window's brightness from 0 to 1, or -1 for the system's. */
+    setBrightness(brightness: number): void;
+    /** While captured, the volume keys emit `onVolumeKey` and leave the volume alone. */
+    setVolumeKeysCaptured(captured: boolean): void;
+    /** "up" or "down". */
+    readonly onVolumeKey: CodegenTypes.EventEmitter<string>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('LufflineDevice');

@@ -10,6 +10,7 @@ test.each([
     ['Mark Time', 3599.7, '1:00:00'], ['GPS Time', 86_399.8, '00:00:00'], ['Lat', -33.999_999, '34°00.000\'S'],
     ['Lon', 2.65, '002°39.000\'E'], ['Below Line', 214.3, '214'], ['Mark Range', 2778, '1.50'],
     ['BSP', 10, '5.1', { speedUnit: 'm/s' }], ['BSP', 10, '18.5', { speedUnit: 'km/h' }], ['BSP', 10, '11.5', { speedUnit: 'mph' }],
+    ['BSP', 6.35, '6.4'], ['BSP', 1.45, '1.5'], ['VMG', -1.005, '-1.01'], ['HDG', 10.5, '011'],
     ['Depth', 10, '32.8', { depthUnit: 'ft' }], ['Depth', 10, '5.5', { depthUnit: 'fm' }],
 ].map(([label, value, text, units]) => ({ label, value, text, units })))('$label $value shows as $text', ({ label, value, text, units }) => {
     expect(formatValue(CATALOGUE.find((channel) => channel.label === label), value, { ...UNITS, ...units })).toBe(text);

@@ -11,6 +11,7 @@ interface Props {
     /** Inline content rendered before `text`, on the same baseline. */
     prefix?: ReactNode;
     style?: TextStyle;
+    testID?: string;
 }
 
 /** Advance widths in ems. They must match the figure font, whose punctuation is narrowed (see LOOK.md). */
@@ -31,10 +32,11 @@ export function figureWidth(text: string): number {
     return width;
 }
 
-export default function Figure({ text, size, tone = 'text', prefix, style }: Props): ReactElement {
-    const color = useTheme()[tone];
+export default function Figure(props: Props): ReactElement {
+    const { text, size, tone = 'text', prefix, style, testID = 'figure' } = props;
+    const textStyle = { fontSize: size, lineHeight: size, color: useTheme()[tone], ...style };
     return (
-        <Text testID="figure" allowFontScaling={false} style={[styles.figure, { fontSize: size, lineHeight: size, color, ...style }]}>
+        <Text testID={testID} allowFontScaling={false} style={[styles.figure, textStyle]}>
             {prefix}
             {text}
         </Text>

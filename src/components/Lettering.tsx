@@ -25,12 +25,7 @@ export function Age({ seconds, size }: { seconds: number; size: number }): React
     return <Lettering $size={size} $tone="amber">{describeAge(seconds)}</Lettering>;
 }
 
-const TrailingLettering = styled(Lettering)`
-    margin-right: auto;
-`;
-
-/** Follows the label of a value in which GPS replaces a missing log or compass. */
-export function EstimateMark({ labelSize }: { labelSize: number }): ReactElement {
-    const size = Math.max(11, Math.round(labelSize * 0.75));
-    return <TrailingLettering $size={size} $tone="amber">{t('estimate-mark')}</TrailingLettering>;
+/** Marks a value in which GPS replaces a missing log or compass. */
+export function EstimateMark({ size }: { size: number }): ReactElement {
+    return <Lettering $size={size} $tone="amber">{t('estimate-mark')}</Lettering>;
 }

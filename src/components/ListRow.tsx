@@ -10,6 +10,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
     title: string;
     detail?: string;
     icon?: LucideIcon;
+    /** Stands in place of the icon. */
+    image?: ReactNode;
     isChosen?: boolean;
     titleLines?: number;
     /** What stands at the end of the row. */
@@ -31,10 +33,12 @@ export const List = styled.View`
     margin: 0 -12px;
 `;
 
-export default function ListRow({ title, detail, icon, isChosen, titleLines, children, ...props }: ListRowProps): ReactElement {
+export default function ListRow({
+    title, detail, icon, image, isChosen, titleLines, children, ...props
+}: ListRowProps): ReactElement {
     return (
         <Body $isChosen={isChosen} {...props}>
-            {icon && <Icon glyph={icon} size={22} />}
+            {icon ? <Icon glyph={icon} size={22} /> : image}
             <Fill>
                 <Label $tone={isChosen ? 'accent' : 'text'} numberOfLines={titleLines}>{title}</Label>
                 {detail ? <Caption>{detail}</Caption> : null}

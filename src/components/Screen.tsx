@@ -40,9 +40,11 @@ export const Content = styled(Stack).attrs({ $gap: 16 })`
 `;
 
 /** Fills the window, and keeps its content clear of the system bars and cut-outs. */
-export function SafeGround({ children }: PropsWithChildren): ReactElement {
+export function SafeGround({ isRow, children }: PropsWithChildren<{ isRow?: boolean }>): ReactElement {
     const { top, right, bottom, left } = useSafeAreaInsets();
-    return <Ground style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}>{children}</Ground>;
+    const padding = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+    const flexDirection = isRow ? 'row' : 'column';
+    return <Ground style={{ ...padding, flexDirection }}>{children}</Ground>;
 }
 
 export function Header({ title, action, onBack }: HeaderProps): ReactElement {

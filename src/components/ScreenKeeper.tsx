@@ -4,19 +4,21 @@ import { useAppSelector } from '@/store';
 import { selectSettings } from '@/store/settings/selectors';
 import { barIcons } from './Colors';
 
-/** The one owner of keep-awake and the system bars. Android may drop both while the app is away, so they are reapplied. */
+/** The one owner of the window's settings. A new Activity lacks them, so they are reapplied. */
 export default function ScreenKeeper(): null {
     const { screen, system } = useRuntime().services;
     const { keepAwake, pageLock, palette } = useAppSelector(selectSettings);
+    const brightness = useAppSelector((state) => state.dimmer.brightness);
 
     useEffect(() => {
         const apply = (): void => {
             screen.setKeepAwake(keepAwake);
+            screen.setBrightness(brightness);
             screen.setSystemBars({ hidden: pageLock, icons: barIcons[palette] });
         };
         apply();
         return system.onForegroundChange((inForeground) => inForeground && apply());
-    }, [screen, system, keepAwake, pageLock, palette]);
+    }, [screen, system, keepAwake, brightness, pageLock, palette]);
 
     return null;
 }

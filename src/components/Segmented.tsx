@@ -1,7 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { t } from '@/localisation';
-import { RowButton } from './Button';
+import Button from './Button';
 import { Row, Stack } from './Layout';
 import { Caption } from './Typography';
 
@@ -15,18 +16,28 @@ interface Props<Choice> {
     onChange(choice: Choice): void;
 }
 
+const Choices = styled(Row)`
+    flex-wrap: wrap;
+`;
+
+/** As wide as its title needs, plus an equal share of the rest. */
+const ChoiceButton = styled(Button)`
+    flex-grow: 1;
+    padding: 0 2px;
+`;
+
 /** A few short choices in a row. */
 export default function Segmented<Choice>({ label, choices, value, describe = String, isLocked, onChange }: Props<Choice>): ReactElement {
     return (
         <Stack $gap={6}>
             <Caption>{label}</Caption>
-            <Row $gap={6} role="radiogroup" aria-label={label}>
+            <Choices $gap={6} role="radiogroup" aria-label={label}>
                 {choices.map((choice) => {
                     const title = describe(choice);
                     const isChosen = choice === value;
                     const hasLock = isLocked && !isChosen;
                     return (
-                        <RowButton
+                        <ChoiceButton
                             key={title}
                             role="radio"
                             aria-checked={isChosen}
@@ -39,7 +50,7 @@ export default function Segmented<Choice>({ label, choices, value, describe = St
                         />
                     );
                 })}
-            </Row>
+            </Choices>
         </Stack>
     );
 }

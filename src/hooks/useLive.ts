@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import type { LiveQuery } from '@/instruments/types';
-import { combine } from '@/utility/Emitter';
+import { combine, type Unsubscribe } from '@/utility/Emitter';
+import { after } from '@/utility/timers';
 import useRuntime from './useRuntime';
 import useView, { type ViewSource } from './useView';
 
@@ -11,10 +12,19 @@ export default function useLive<View extends object | null>(query: LiveQuery<Vie
     return useView(useMemo((): ViewSource<View> => ({
         read: () => query.read(instruments, instruments.clock.now()),
         subscribe(refresh) {
-            const handleChange = (): void => frameScheduler.schedule(refresh);
+            const { intervalMs } = query;
+            let cancelDeferral: Unsubscribe | null = null;
+            const handleChange = (): void => {
+                if (intervalMs === undefined) return frameScheduler.schedule(refresh);
+                cancelDeferral ??= after(intervalMs - instruments.clock.now() % intervalMs, () => {
+                    cancelDeferral = null;
+                    refresh();
+                });
+            };
             // A packet may have arrived between the render and this subscription.
-            handleChange();
+            frameScheduler.schedule(refresh);
             return combine([
+                () => cancelDeferral?.(),
                 instruments.ticks.subscribe(refresh),
                 ...query.channelIds.map((id) => instruments.subscribeToChannel(id, handleChange)),
             ]);

@@ -6,6 +6,11 @@ export interface Size {
     height: number;
 }
 
+export interface Box extends Size {
+    left: number;
+    top: number;
+}
+
 /** A view's size, once known, and the handler for its `onLayout`. A hidden view keeps its last size. */
 export default function useSize(): [Size | null, (event: LayoutChangeEvent) => void] {
     const [size, setSize] = useState<Size | null>(null);

@@ -26,6 +26,8 @@ export interface LiveData {
 /** Derives a view from live data. It is read when one of `channelIds` changes, and on each tick. */
 export interface LiveQuery<View> {
     channelIds: readonly number[];
+    /** Defers a change to the next multiple of this time, so that such views share their frames. */
+    intervalMs?: number;
     read(live: LiveData, now: number): View;
 }
 

@@ -11,6 +11,7 @@ import Commands from './Commands';
 import History from './Commands/stacks/History';
 import Display from './Display';
 import PageEditor from './modals/PageEditor';
+import PagePicker from './modals/PagePicker';
 import TileEditor from './modals/TileEditor';
 import Upgrade from './modals/Upgrade';
 import ScreenError from './ScreenError';
@@ -83,6 +84,7 @@ export default function Screens(): ReactElement {
                 <Stack.Group screenLayout={renderScreenBoundary} screenOptions={MODAL_OPTIONS}>
                     <Stack.Screen name="TileEditor" component={TileEditor} />
                     <Stack.Screen name="PageEditor" component={PageEditor} />
+                    <Stack.Screen name="PagePicker" component={PagePicker} />
                     <Stack.Screen name="Upgrade" component={Upgrade} />
                 </Stack.Group>
             </Stack.Navigator>

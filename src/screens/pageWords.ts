@@ -9,3 +9,8 @@ export function getPageName({ name }: PageOptions): string {
 export function describeShape({ type, cols, rows }: PageOptions): string {
     return type === 'grid' ? `${cols}×${rows}` : t('type-graph');
 }
+
+export function describePage(page: PageOptions): string {
+    const shape = describeShape(page);
+    return page.phase ? `${t(`phase-${page.phase}`)} · ${shape}` : shape;
+}

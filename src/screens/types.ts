@@ -19,11 +19,14 @@ export type Routes = {
     Privacy: undefined;
     TileEditor: { pageId: string; slot: number };
     PageEditor: undefined;
+    PagePicker: undefined;
     Upgrade: { feature: Feature };
 };
 
 /** The routes that leave the screen under them in sight. */
-export const MODAL_ROUTES: readonly string[] = ['TileEditor', 'PageEditor', 'Upgrade'] satisfies (keyof Routes)[];
+export const MODAL_ROUTES: readonly string[] = [
+    'TileEditor', 'PageEditor', 'PagePicker', 'Upgrade',
+] satisfies (keyof Routes)[];
 
 declare global {
     namespace ReactNavigation {

@@ -26,6 +26,8 @@ export interface SystemBars {
 
 export interface ScreenService {
     setKeepAwake(on: boolean): void;
+    /** From 0 to 1 while the app is in front, or null for the phone's own brightness. */
+    setBrightness(brightness: number | null): void;
     /** Applies to both the status bar and the navigation bar. */
     setSystemBars(bars: SystemBars): void;
 }
@@ -35,12 +37,16 @@ export interface HapticsService {
     confirm(): void;
 }
 
+export type VolumeKey = 'up' | 'down';
+
 export interface SystemService {
     share(text: string): Promise<void>;
     /** Opens the system screen that holds app pinning. Rejects if the phone has none. */
     openPinningSettings(): Promise<void>;
     /** Android's Back. The newest handler goes first, and returns true if it dealt with the press. */
     onBack(handler: () => boolean): Unsubscribe;
+    /** Takes the volume keys from Android until the result is called. One listener at a time. */
+    captureVolumeKeys(listener: (key: VolumeKey) => void): Unsubscribe;
     /** False when the app is paused, true when it returns to the foreground. */
     onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
 }

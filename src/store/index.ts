@@ -2,6 +2,7 @@ import { combineReducers, configureStore, type Reducer, type Slice, type Store }
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { persistReducer } from 'redux-persist';
 import channels from './channels';
+import dimmer from './dimmer';
 import entitlement from './entitlement';
 import SLICE_FORMATS from './formats';
 import history from './history';
@@ -48,6 +49,7 @@ export function createAppStore(context: ThunkContext): AppStore {
             history: persistSlice(history),
             mob: persistSlice(mob),
             entitlement: persistSlice(entitlement),
+            dimmer: dimmer.reducer,
             lastCommands: lastCommands.reducer,
             storageProblems: storageProblems.reducer,
         }),

@@ -4,6 +4,7 @@ import type Commander from '@/commands';
 import type Instruments from '@/instruments';
 import type { Services } from '@/services';
 import type { ChannelsSchema } from './channels';
+import type { DimmerState } from './dimmer';
 import type { EntitlementState } from './entitlement';
 import type { CommandHistory, CommandRecord } from './history/types';
 import type { MobState } from './mob/types';
@@ -26,6 +27,7 @@ export interface AppState {
     mob: MobState;
     lastCommands: CommandRecord[];
     entitlement: EntitlementState;
+    dimmer: DimmerState;
     storageProblems: StorageProblem[];
 }
 

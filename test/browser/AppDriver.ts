@@ -55,6 +55,7 @@ export default class AppDriver {
     title = () => this.page.getByTestId('page-title');
     sheet = () => this.page.getByRole('dialog');
     back = () => this.page.keyboard.press('Escape');
+    pressVolumeKey = (key) => this.page.keyboard.press(key === 'up' ? 'PageUp' : 'PageDown');
     flip = (name) => this.press(this.control('switch', name));
 
     /** Waits until the app would not ignore a tap on `locator` as a bounce of the previous tap. */

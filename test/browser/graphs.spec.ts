@@ -18,7 +18,7 @@ test('a 5-minute graph with a 30 s EMA draws its line, trend and shading across 
     await expect(graph).toContainText(/TWD°MEMA \d{3}\d{3}/);
     await expect(graph.getByTestId('time-tick')).toHaveText(['now', '1', '2', '3', '4', '5 min']);
     await expect(graph.getByTestId('value-tick')).toContainText(['000', '010']);
-    const { width } = await graph.locator('svg').boundingBox();
+    const { width } = await graph.getByTestId('plot').boundingBox();
     for (const part of ['line', 'trend', 'above', 'below']) {
         expect((await graph.getByTestId(part).boundingBox()).width).toBeGreaterThan(width - 4);
     }
@@ -46,4 +46,18 @@ test('a gust is recorded while its page is out of sight', async ({ app, page, bo
     await boat.say(exp('0,3,40') + exp('0,3,10'));
     await app.swipe('left');
     await expect(page.getByTestId('value-tick').last()).toHaveText('40');
+});
+
+test('four Vertical plots fall into two by two at 640×360, with the time axis under the lower two', async ({ app, page }) => {
+    await page.setViewportSize({ width: 640, height: 360 });
+    await app.launch({ subscribed: true, pages: layoutOf({ name: 'Wind', type: 'graph', series: [6, 5, 1, 4] }) });
+    await expect(page.getByTestId(/^graph-/).filter({ hasText: '5 min' })).toHaveText([/^BSP/, /^TWA/]);
+});
+
+test('a wind angle\'s scale can use P and S', async ({ app, page, boat }) => {
+    boat.broadcast(exp('0,4,-40'));
+    await app.launch({ subscribed: true, pages: layoutOf({ name: 'Wind', type: 'graph', series: [4] }) });
+    await app.editPages();
+    await app.choose('0–180 P/S');
+    await expect(page.getByTestId('value-tick')).toContainText(['P40']);
 });

@@ -52,6 +52,7 @@ test('pages are renamed, dragged into order, and deleted after a question', asyn
     await app.launch({ subscribed: true, pages: THREE });
     await app.editPages();
     await app.type('Name', 'Mast');
+    await app.button('Delete page').scrollIntoViewIfNeeded();
     await app.drag('Mast', 70);
     await expect(rows).toHaveText([/Two/, /Mast/, /Three/]);
     await app.tap('Delete page', 'Cancel');

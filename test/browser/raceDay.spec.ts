@@ -14,8 +14,8 @@ test('a tile is damped, shows its side and compares with its target', async ({ a
     await app.pickChannel('TWA');
     await app.choose('0–180 P/S');
     await app.type('Damping, s', '30');
-    await app.flip('Show against target');
-    await expect(app.tile(0)).toHaveText('TWA°P45Targ 42+3');
+    await app.choose('Target');
+    await expect(app.tile(0)).toHaveText('TWA°P45Targ 42+3HIGHLOW');
 });
 
 test('a locked display follows the race from the Start template to Helm', async ({ app, boat }) => {

@@ -36,7 +36,7 @@ test('after a reinstall, Restore opens the locked features again', async ({ app,
     await expect(app.text('Subscription restored')).toBeVisible();
     await expect(status).toHaveText('Active');
     await app.tap('Back', 'Pages', 'Add page', /^Navigator/);
-    await expect(page.getByTestId(/^tile-/)).toHaveCount(10);
+    await expect(page.getByTestId(/^tile-/)).toHaveCount(9);
 });
 
 test('buying from the prompt returns to what was being done', async ({ app }) => {
@@ -58,7 +58,7 @@ for (const [billing, message] of [['offline', 'cannot be reached'], ['refusing',
 }
 
 test('a lapse hides pages and blanks locked tiles, and renewing brings them back', async ({ app, page, boat }) => {
-    const tiles = [1, 17].map((channelId, slot) => ({ slot, channelId, decimals: 1, compared: true }));
+    const tiles = [1, 17].map((channelId, slot) => ({ slot, channelId, decimals: 1, kind: slot === 0 ? 'target' : 'number' }));
     await app.launch({ subscribed: true, pages: layoutOf({ name: 'Big', cols: 3, rows: 5, tiles }, { name: 'Second' }) });
     boat.broadcast(exp('0,1,7,17,12,238,7.5'));
     await app.restart('billing=lapsed');

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { TILE_KINDS } from '@/store/pages/tiles';
 import { layoutOf, NUMBER_CHANNELS } from '../../dev/scenes';
 
 const tiles = (...channels) => channels.map(([channelId, options], slot) => ({ slot, channelId, decimals: 1, ...options }));
@@ -6,8 +7,8 @@ const tiles = (...channels) => channels.map(([channelId, options], slot) => ({ s
 const GRAPH = { type: 'graph', trend: 'ema', trendPeriodSec: 60 };
 
 export const TOUR_PAGES = layoutOf(
-    { name: 'Helm', cols: 1, rows: 3, tiles: tiles([1, { decimals: 2, compared: true }], [4, { sided: true, compared: true }], [6, { compared: true }]) },
-    { name: 'Everything at once, crowded', cols: 3, rows: 5, tiles: tiles([1, { compared: true }], [48], [204], [116], [146], ...NUMBER_CHANNELS.slice(6).map((id) => [id])) },
+    { name: 'Helm', cols: 1, rows: 5, tiles: tiles(...TILE_KINDS.map((kind) => [4, { kind, sided: true }])) },
+    { name: 'Everything at once, crowded', cols: 3, rows: 5, tiles: tiles([6, { compared: true }], [48], [204], [116], [146], ...NUMBER_CHANNELS.slice(6).map((id) => [id])) },
     { name: 'Wind', ...GRAPH, series: [6, 5, 1, 4] },
     { name: 'Strips', ...GRAPH, orientation: 'horizontal', windowMin: 10, series: [6, 5, 1] },
 );
@@ -18,6 +19,11 @@ export async function tourSubscribed(app, look) {
     await app.press(app.tile(0));
     await app.control('textbox', 'Search channels').fill('wind');
     await look('tile-editor');
+    await app.tap('Arrange');
+    await look('tile-placement');
+    await app.tap('Done');
+    await app.press(app.title());
+    await look('page-picker');
     await app.back();
     for (const name of ['grid', 'graphs', 'strips']) {
         await app.swipe('left');

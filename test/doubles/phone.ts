@@ -10,6 +10,9 @@ const initial = () => ({
     multicastLock: false,
     processNetwork: null as number | null,
     sleptMs: 0,
+    brightness: -1,
+    areVolumeKeysCaptured: false,
+    volumeKeys: new Emitter<string>(),
     appState: new Emitter<AppStateStatus>(),
 });
 
@@ -45,6 +48,9 @@ export const device: Spec = {
     },
     isOnline: () => phone.online,
     getApplicationId: () => 'com.luffline',
+    setBrightness: (brightness) => Object.assign(phone, { brightness }),
+    setVolumeKeysCaptured: (areVolumeKeysCaptured) => Object.assign(phone, { areVolumeKeysCaptured }),
+    onVolumeKey: (listener) => ({ remove: phone.volumeKeys.subscribe(listener) }),
 };
 
 export const wait = (ms = 50) => jest.advanceTimersByTimeAsync(ms);

@@ -1,6 +1,6 @@
 // `npm run screenshots` writes the store listing's screenshots, which the README also embeds.
 import { resolve } from 'node:path';
-import { newTile } from '@/store/pages/entities';
+import { newTile } from '@/store/pages/tiles';
 import { draftFromTemplate } from '@/store/pages/templates';
 import { layoutOf, NUMBER_CHANNELS } from '../../dev/scenes';
 import { expect, test } from '../browser/fixtures';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { wrap360 } from '@/channels/angles';
 import { getChannel } from '@/channels/catalogue';
+import { formatValue } from '@/channels/format';
 import { HDG, TWD, TWS } from '@/channels/ids';
 import { unevenSamples } from '../../../test/arbitraries';
 import { createHistory, createSamples } from '../../../test/history';
@@ -21,13 +22,19 @@ const OPTIONS = {
     length: 300,
     breadth: 200,
     isStrip: false,
+    labelExtent: 13,
 };
 
 const getPoints = (path) => path.match(/-?\d+,-?\d+/g).map((point) => point.split(',').map(Number));
 
-function createPlot(samples, options = {}) {
-    const { channel } = { ...OPTIONS, ...options };
-    return new Plot(createHistory(channel.id, samples), { ...OPTIONS, ...options });
+function createOptions(overrides = {}) {
+    const options = { ...OPTIONS, ...overrides };
+    return { ...options, formatLabel: (value, decimals) => formatValue(options.channel, value, options.units, decimals) };
+}
+
+function createPlot(samples, overrides) {
+    const options = createOptions(overrides);
+    return new Plot(createHistory(options.channel.id, samples), options);
 }
 
 describe('columns', () => {
@@ -95,9 +102,14 @@ test.each([[5000, 1], [5100, 2]])('after %d ms of silence every path is in %d pa
     expect([line, trend, above, below].map((path) => path.match(/M/g).length)).toEqual(Array(4).fill(parts));
 });
 
+test('only a sample with a gap on both sides is a dot', () => {
+    const samples = [0, 1000, 10_000, 20_000, 21_000].map((at) => ({ at, value: 7 }));
+    expect(createPlot(samples).draw(21_000).dots.match(/M/g)).toHaveLength(1);
+});
+
 test('noise neither fills the scale nor moves it', () => {
     const history = createHistory(TWS, [{ at: 0, value: 12 }]);
-    const plot = new Plot(history, OPTIONS);
+    const plot = new Plot(history, createOptions());
     const { ticks } = plot.draw(0);
     for (let at = 500; at < 200_000; at += 500) {
         history.addSample({ at, value: 12 + 0.2 * Math.sin(at) });
@@ -115,15 +127,15 @@ test('a path is empty, or whole numbers after a move, whatever the samples and t
     const examples = [[], [7], [7, 7, 7], [1e33, 1e33], [1e33, -1e33]].map((values) => [values, {}]);
     fc.assert(fc.property(fc.array(value), options, (values, chosen) => {
         const frame = createPlot(createSamples(values.length, 1000, (index) => values[index]), chosen).draw(20_000);
-        ['line', 'trend', 'above', 'below'].forEach((name) => expect(frame[name]).toMatch(/^(M(-?\d+,-?\d+ )+Z?)*$/));
-        expect(frame.ticks.filter(({ fraction }) => !Number.isFinite(fraction))).toEqual([]);
+        ['line', 'dots', 'trend', 'above', 'below'].forEach((name) => expect(frame[name]).toMatch(/^(M(-?\d+,-?\d+ )+Z?)*$/));
+        expect(frame.ticks.filter(({ offset }) => !Number.isFinite(offset))).toEqual([]);
     }), { ...seeded, numRuns: 500, examples });
 });
 
 test('a change of north turns the whole history, and shows as no shift', () => {
     const pipeline = createPipeline('navigation', 'true');
     const history = new History(pipeline.readings);
-    const plot = new Plot(history, { ...OPTIONS, channel: getChannel(TWD) });
+    const plot = new Plot(history, createOptions({ channel: getChannel(TWD) }));
     const heightsAt = (now) => new Set(getPoints(plot.draw(now).line + plot.draw(now).trend).map(([, y]) => y)).size;
 
     pipeline.receiveText(exp('0,6,355'), 0);

@@ -1,29 +1,18 @@
 import { isCircular } from '@/channels/angles';
-import { formatValue } from '@/channels/format';
-import type { Channel, UnitChoices } from '@/channels/types';
-import { unitFactor } from '@/channels/units';
 import { STALE_AFTER_MS } from '@/live/freshness';
-import clamp from '@/utility/clamp';
 import type History from '..';
 import type { Bucket } from '../Chunk';
 import type { TrendKind } from '../Trend';
-import { fitRange, type Range, roundTicks } from './axis';
+import fitRange, { type Range } from './axis';
 import Columns, { type Column } from './Columns';
 import { type Canvas, drawPaths, NO_PATHS, type Paths } from './paths';
+import chooseTicks, { type Tick, type TickOptions } from './ticks';
 import wrapColumns from './wrapColumns';
 
-export interface PlotOptions extends Canvas {
-    channel: Channel;
-    units: UnitChoices;
+export interface PlotOptions extends Canvas, TickOptions {
     windowMin: number;
     trend: TrendKind | 'none';
     trendPeriodSec: number;
-}
-
-export interface Tick {
-    label: string;
-    /** From 0 at the low end of the scale to 1 at the high end. */
-    fraction: number;
 }
 
 export interface Frame extends Paths {
@@ -34,8 +23,6 @@ export interface Frame extends Paths {
 }
 
 const EMPTY_FRAME: Frame = { ...NO_PATHS, ticks: [], trendValue: null };
-
-const TICK_SPACING = 56;
 
 function extent(columns: readonly Column[]): Range {
     let least = Infinity;
@@ -75,12 +62,12 @@ export default class Plot {
         if (columns.length === 0) return EMPTY_FRAME;
 
         const range = fitRange(options.channel, extent(columns), this.range);
-        if (range !== this.range) this.ticks = this.labelTicks(range);
+        if (range !== this.range) this.ticks = chooseTicks(range, options);
         this.range = range;
 
         const { trend } = columns[columns.length - 1];
         const isFresh = history.getBuckets(options.channel.id, now - STALE_AFTER_MS).length > 0;
-        const trendValue = isFresh && !Number.isNaN(trend) ? formatValue(options.channel, trend, options.units) : null;
+        const trendValue = isFresh && !Number.isNaN(trend) ? options.formatLabel(trend) : null;
         return { ...drawPaths(columns, newestIndex, range, options), ticks: this.ticks, trendValue };
     }
 
@@ -102,19 +89,5 @@ export default class Plot {
         if (!this.isCircular) return columns;
         const [min, max] = extent(columns);
         return max - min > 360 ? wrapColumns(columns, this.options.channel.kind === 'windAngle' ? -180 : 0) : columns;
-    }
-
-    private labelTicks([low, high]: Range): Tick[] {
-        const { channel, units, breadth } = this.options;
-        const factor = unitFactor(channel, units);
-        // Ticks more than 180° apart would have ambiguous labels.
-        const minTickCount = this.isCircular ? (high - low) / 180 : 0;
-        const tickCount = clamp(Math.max(breadth / TICK_SPACING, minTickCount), 1.5, 8);
-        const ticks = roundTicks(channel.kind, [low * factor, high * factor], tickCount);
-        const decimals = clamp(Math.ceil(-Math.log10(ticks[1] - ticks[0]) - 1e-6), 0, 3);
-        return ticks.map((tick) => ({
-            label: formatValue(channel, tick / factor, units, decimals),
-            fraction: (tick / factor - low) / (high - low),
-        }));
     }
 }

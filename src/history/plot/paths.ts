@@ -3,6 +3,8 @@ import type { Column } from './Columns';
 
 export interface Paths {
     line: string;
+    /** The columns that have a gap on both sides. */
+    dots: string;
     trend: string;
     /** The shading where the data is above its trend, and below it. */
     above: string;
@@ -20,7 +22,7 @@ export interface Canvas {
 /** Path coordinates are whole numbers of this many to the pixel, which are much quicker to print than fractions. */
 export const PATH_SCALE = 4;
 
-export const NO_PATHS: Paths = { line: '', trend: '', above: '', below: '' };
+export const NO_PATHS: Paths = { line: '', dots: '', trend: '', above: '', below: '' };
 
 /** SVG paths for the columns up to `newestIndex`. Every coordinate is a whole number, since NaN crashes Android. */
 export function drawPaths(columns: readonly Column[], newestIndex: number, [least, most]: Range, canvas: Canvas): Paths {
@@ -42,8 +44,9 @@ export function drawPaths(columns: readonly Column[], newestIndex: number, [leas
         const low = point(age, column.low);
         const high = column.high === column.low ? low : point(age, column.high);
         const startsRun = position === 0 || column.followsGap;
+        const endsRun = position + 1 === columns.length || columns[position + 1].followsGap;
 
-        // A run starts with two points, so that a lone sample still draws as a dot.
+        if (startsRun && endsRun) paths.dots += `M${low}${high}`;
         if (startsRun) paths.line += 'M';
         if (column.high === column.low && !startsRun) paths.line += low;
         else paths.line += column.isRising ? low + high : high + low;
@@ -53,7 +56,7 @@ export function drawPaths(columns: readonly Column[], newestIndex: number, [leas
         trendRun += trend;
         aboveBack = (column.high > column.trend ? high : trend) + aboveBack;
         belowBack = (column.low < column.trend ? low : trend) + belowBack;
-        if (position + 1 < columns.length && !columns[position + 1].followsGap) continue;
+        if (!endsRun) continue;
 
         paths.trend += `M${trendRun}`;
         paths.above += `M${trendRun}${aboveBack}Z`;

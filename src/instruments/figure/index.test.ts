@@ -46,6 +46,23 @@ test('BSP and TWA compare with their targets on either tack, but not with a stal
     expect(show(BSP, { compared: true }).comparison).toBeNull();
 });
 
+test.each([
+    [45, 42, 'target', '7.0'], [-90, 42, 'polar', '9.0'], [100, 150, 'polar', '9.0'], [170, 150, 'target', '7.0'],
+])('at TWA %d with a target of %d, BSP is compared with its %s speed', async (twa, targetTwa, comparison, target) => {
+    await sail(`1,8,238,7,57,9,4,${twa},237,${targetTwa}`);
+    expect(show(BSP, { compared: true })).toMatchObject({ comparison, target });
+});
+
+test('a reach has no target angle', async () => {
+    await sail('4,90,237,42');
+    expect(show(TWA, { compared: true }).comparison).toBeNull();
+});
+
+test('a number that does not fit loses decimal places', async () => {
+    await sail('172,1234.567');
+    expect(show(172, { decimals: 3, canFit: (text) => text.length <= 6 }).text).toBe('1234.6');
+});
+
 test.each([[40, 6, 'lift'], [-40, 6, 'header'], [40, 350, 'header'], [-40, 350, 'lift']])(
     'at TWA %d a shift from 358 to %d is a %s',
     async (twa, twd, comparison) => {

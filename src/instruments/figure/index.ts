@@ -1,5 +1,5 @@
 import { formatSided, formatValue, NO_VALUE, type Side } from '@/channels/format';
-import { TIME_TO_GUN } from '@/channels/ids';
+import { TIME_TO_BURN, TIME_TO_GUN } from '@/channels/ids';
 import type { Channel, UnitChoices } from '@/channels/types';
 import { unitLabel } from '@/channels/units';
 import RecentMean from '@/history/RecentMean';
@@ -14,6 +14,8 @@ export interface FigureOptions {
     compared?: boolean;
     /** Updates on the 2 Hz tick only, instead of on every packet. */
     throttled?: boolean;
+    /** A number that fails this check loses decimal places until it passes. */
+    canFit?(text: string): boolean;
 }
 
 export interface FigureView extends Comparison {
@@ -26,6 +28,9 @@ export interface FigureView extends Comparison {
     /** Whole seconds, once the value is old enough for its age to be shown. */
     age: number | null;
 }
+
+/** For what cannot be read any faster: needles, and times in whole seconds. */
+export const SLOW_INTERVAL_MS = 200;
 
 const EMPTY_VIEW = {
     text: NO_VALUE, side: null, isStale: false, isEstimate: false, age: null, ...NO_COMPARISON,
@@ -44,14 +49,19 @@ export default function createFigureQuery(
 ): LiveQuery<FigureView> {
     const { decimals = channel.decimals, dampingSec = 0, sided, compared, throttled } = options;
     const isCountdown = channel.id === TIME_TO_GUN;
+    const isSlow = channel.kind === 'duration' && !isCountdown && channel.id !== TIME_TO_BURN;
     const isSided = sided && channel.kind === 'windAngle';
     const mean = new RecentMean(takesDamping(channel) ? dampingSec : 0);
-    const format = (value: number): string => formatValue(channel, value, units, decimals);
+    const format = (value: number, places: number = decimals): string => {
+        const text = formatValue(channel, value, units, places);
+        return places > 0 && options.canFit?.(text) === false ? format(value, places - 1) : text;
+    };
     const compare = compared ? createComparer(channel.id, format, dampingSec) : null;
     const comparisonIds = compared ? getComparisonInputs(channel.id) : [];
 
     return {
         channelIds: throttled ? [] : [channel.id, ...comparisonIds],
+        intervalMs: isSlow ? SLOW_INTERVAL_MS : undefined,
         read(live, now) {
             const reading = live.readings.get(channel.id);
             const unit = unitLabel(channel, units, reading?.north);

@@ -5,9 +5,12 @@ import ErrorBoundary from '@/components/ErrorBoundary';
 import { useIfUnlocked } from '@/components/guards';
 import { Fill } from '@/components/Layout';
 import { SafeGround } from '@/components/Screen';
+import useIsLandscape from '@/hooks/useIsLandscape';
 import { IsCoveredContext } from '@/hooks/useIsRendering';
 import MobBanner from '../Mob/MobBanner';
+import RacingSetOffer from '../RacingSetOffer';
 import { MODAL_ROUTES } from '../types';
+import Banner from './components/Banner';
 import BoatChoiceBanner from './components/BoatChoiceBanner';
 import LapseBanner from './components/LapseBanner';
 import LinkBanner from './components/LinkBanner';
@@ -18,6 +21,7 @@ import Toolbar from './components/Toolbar';
 import TopBar from './components/TopBar';
 import type { PageProps } from './types';
 import useToolbarRequest from './useToolbarRequest';
+import useVolumeKeys from './useVolumeKeys';
 
 export default function Display(): ReactElement {
     const navigation = useNavigation();
@@ -26,6 +30,8 @@ export default function Display(): ReactElement {
         routes.slice(1).some(({ name }) => !MODAL_ROUTES.includes(name))
     ));
     const { isToolbarVisible, twoFingerTap } = useToolbarRequest();
+    const isLandscape = useIsLandscape();
+    useVolumeKeys();
 
     const handleEdit = useCallback<PageProps['onEdit']>((tile) => ifUnlocked(() => {
         if (tile) navigation.navigate('TileEditor', tile);
@@ -34,7 +40,7 @@ export default function Display(): ReactElement {
 
     return (
         <IsCoveredContext value={isCovered}>
-            <SafeGround>
+            <SafeGround isRow={isLandscape}>
                 <GestureDetector gesture={twoFingerTap}>
                     <Fill collapsable={false}>
                         <TopBar onEditPage={handleEdit} />
@@ -45,6 +51,7 @@ export default function Display(): ReactElement {
                             <BoatChoiceBanner />
                             <TargetBanner />
                             <LapseBanner />
+                            <RacingSetOffer container={Banner} />
                         </ErrorBoundary>
                         <ErrorBoundary><Pager onEdit={handleEdit} /></ErrorBoundary>
                     </Fill>

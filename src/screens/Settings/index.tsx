@@ -10,6 +10,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Share2 from 'lucide-react-native/icons/share-2';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Waypoints from 'lucide-react-native/icons/waypoints';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { useFeatureGuard, useHasFeature, useIfUnlocked } from '@/components/guards';
@@ -29,10 +30,15 @@ export default function Settings(): ReactElement {
     const ifUnlocked = useIfUnlocked();
     const requireFeature = useFeatureGuard();
     const settings = useAppSelector(selectSettings);
+    const hasPages = useHasFeature('pages');
     const canFollowRace = useHasFeature('followRace');
     const { network, format } = useAppSelector(selectInstrumentSettings);
     const source = describeConnection(network, format);
     const units = [settings.speedUnit, settings.depthUnit, t(`north-${settings.north}`)].join(' · ');
+
+    const handleVolumeKeys = (volumeKeysTurnPages: boolean): void => {
+        requireFeature('pages', () => dispatch(changeSettings({ volumeKeysTurnPages })));
+    };
 
     return (
         <ScrollScreen title={t('settings')}>
@@ -67,6 +73,14 @@ export default function Settings(): ReactElement {
                     detail={t('data-lock-detail')}
                     value={settings.dataLock}
                     onChange={(dataLock) => dispatch(changeSettings({ dataLock }))}
+                />
+                <SwitchRow
+                    icon={Volume2}
+                    title={t('volume-keys')}
+                    detail={t('volume-keys-detail')}
+                    value={settings.volumeKeysTurnPages}
+                    isLocked={!hasPages}
+                    onChange={handleVolumeKeys}
                 />
                 <LinkRow icon={Pin} title={t('pinning')} onPress={() => navigate('Pinning')} />
             </Section>

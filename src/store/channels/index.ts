@@ -1,7 +1,7 @@
 import { createEntityAdapter, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { CATALOGUE, MAX_CHANNELS } from '@/channels/catalogue';
-import { NameSchema } from '../pages/types';
+import { NameSchema } from '../pages/options';
 import { keepState, type SliceFormat } from '../persistence/format';
 import { ChannelIdSchema, entities } from '../schema';
 

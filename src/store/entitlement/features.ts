@@ -4,6 +4,8 @@ export const FEATURE_TIERS = {
     allChannels: 'subscription',
     pages: 'subscription',
     gridSizes: 'subscription',
+    tileLayout: 'subscription',
+    dial: 'subscription',
     graphs: 'subscription',
     comparisons: 'subscription',
     followRace: 'subscription',

@@ -10,6 +10,8 @@ const EntitlementSchema = v.object({
     lastCheckedAt: v.number(),
     wasActive: v.optional(v.boolean(), false),
     isLapseNoticeDismissed: v.optional(v.boolean(), false),
+    /** From the first purchase until the racing set is declined. */
+    isNewSubscriber: v.optional(v.boolean(), false),
 });
 
 export type EntitlementState = v.InferOutput<typeof EntitlementSchema>;
@@ -31,13 +33,17 @@ const entitlement = createSlice({
             ...payload,
             wasActive: state.wasActive || state.active,
             isLapseNoticeDismissed: state.isLapseNoticeDismissed && !payload.active,
+            isNewSubscriber: state.active || state.wasActive ? state.isNewSubscriber : payload.active,
         }),
+        declineRacingSet(state) {
+            state.isNewSubscriber = false;
+        },
         dismissLapseNotice(state) {
             state.isLapseNoticeDismissed = true;
         },
     },
 });
 
-export const { setEntitlement, dismissLapseNotice } = entitlement.actions;
+export const { setEntitlement, declineRacingSet, dismissLapseNotice } = entitlement.actions;
 
 export default entitlement;

@@ -2,7 +2,7 @@ import { BSP, DEPTH, FREE_CHANNELS, TWS } from '@/channels/ids';
 import { layoutOf, SUBSCRIBED } from '../../../dev/scenes';
 import runApp, { wait } from '../../../test/runApp';
 import { assignChannel } from '../pages';
-import { newTile } from '../pages/entities';
+import { newTile } from '../pages/tiles';
 import { selectTile } from '../pages/selectors';
 import { selectCurrentPage, selectHasLapsed, selectTileOwnerId } from './selectors';
 

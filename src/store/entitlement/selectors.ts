@@ -2,10 +2,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { FREE_CHANNELS } from '@/channels/ids';
 import type { RecordedChannels } from '@/history/RetentionPolicy';
-import { getComparisonInputs } from '@/instruments/figure/comparison';
 import { FREE_SHAPE, FREE_TILES_ID } from '../pages/freeTiles';
-import { selectAllPages, selectAllSeries, selectAllTiles, selectPageCount } from '../pages/selectors';
-import type { Page, Tile } from '../pages/types';
+import {
+    selectAllPages, selectAllSeries, selectAllTiles, selectPageCount, selectPageSnapshots,
+} from '../pages/selectors';
+import { getDampedChannelIds } from '../pages/tiles';
+import type { Page, PageSnapshot } from '../pages/types';
 import type { AppState } from '../types';
 import { type Feature, FEATURE_TIERS } from './features';
 
@@ -23,6 +25,11 @@ export function selectIsChannelOpen(state: AppState, channelId: number): boolean
 export const selectVisiblePages = createSelector(
     [selectAllPages, (state: AppState) => selectHasFeature(state, 'pages')],
     (pages, hasPages): Page[] => (hasPages ? [...pages] : [{ ...pages[0], ...FREE_SHAPE }]),
+);
+
+export const selectVisibleSnapshots = createSelector(
+    [selectPageSnapshots, selectVisiblePages],
+    (snapshots, visiblePages): PageSnapshot[] => snapshots.slice(0, visiblePages.length),
 );
 
 export const selectHiddenPageCount = (state: AppState): number => selectPageCount(state) - selectVisiblePages(state).length;
@@ -43,18 +50,22 @@ export function selectHasLapsed(state: AppState): boolean {
     return !active && (wasActive || state.pages.hasFreeTiles || selectHiddenPageCount(state) > 0);
 }
 
-function getDampedChannelIds({ channelId, dampingSec, compared }: Tile): number[] {
-    if (channelId === null || dampingSec === 0) return [];
-    return compared ? [channelId, ...getComparisonInputs(channelId)] : [channelId];
+/** The offer lasts until the user declines it or adds a page. */
+export function selectIsRacingSetOffered(state: AppState): boolean {
+    const { active, isNewSubscriber } = state.entitlement;
+    return active && isNewSubscriber && selectPageCount(state) === 1 && !state.settings.pageLock;
 }
 
 /** The channels whose samples must be kept. */
 export const selectRecordedChannels = createSelector(
     [selectAllSeries, selectAllTiles, (state: AppState) => selectHasFeature(state, 'graphs')],
-    (series, tiles, hasGraphs): RecordedChannels => ({
-        graphed: hasGraphs ? series.map(({ channelId }) => channelId) : [],
-        damped: tiles.flatMap(getDampedChannelIds),
-    }),
+    (series, tiles, hasGraphs): RecordedChannels => {
+        const graphs = [...series, ...tiles.filter((tile) => tile.kind === 'graph')];
+        return {
+            graphed: hasGraphs ? graphs.map(({ channelId }) => channelId) : [],
+            damped: tiles.flatMap(getDampedChannelIds),
+        };
+    },
 );
 
 export type CommandBlock = 'free' | 'nmea' | 'dataLock' | 'noTarget';

@@ -1,55 +1,45 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import moveItem from '@/utility/moveItem';
-import { newTile, pageAdapter, seriesAdapter, tileAdapter, tileId } from './entities';
+import { pageAdapter, seriesAdapter, tileAdapter, tileId } from './entities';
 import { createFreeTiles, FREE_TILES_ID, isFirstPageFree } from './freeTiles';
+import {
+    moveTileToSlot, prepareColumnChange, putOrder, putPage, putTile, replaceSeries, replaceTiles,
+} from './mutations';
 import { draftFromTemplate } from './templates';
 import {
-    type Layout, MAX_SERIES, type PageDraft, type PageOptions, PageOptionsSchema, type PageSnapshot,
-    type Tile, type TileOptions,
+    applyChanges, changeChannel, getChannelId, newTile, type TileChanges, type TileOptions,
+} from './tiles';
+import {
+    type Layout, type PageDraft, type PageOptions, PageOptionsSchema, type PageSnapshot, type Tile,
 } from './types';
 
-interface Slot {
+interface PageUpdate {
+    id: string;
+    changes: Partial<PageOptions>;
+}
+
+interface ChannelAssignment {
     pageId: string;
     slot: number;
+    channelId: number;
 }
 
-function putTile(layout: Layout, pageId: string, tile: TileOptions): void {
-    tileAdapter.setOne(layout.tiles, { ...tile, id: tileId(pageId, tile.slot), pageId });
+interface TileUpdate {
+    id: string;
+    /** The channel that the changes were made for. */
+    channelId: number | null;
+    changes: TileChanges;
 }
 
-function putSeries(layout: Layout, pageId: string, channelIds: number[]): void {
-    seriesAdapter.removeMany(layout.series, layout.series.ids.filter((id) => layout.series.entities[id].pageId === pageId));
-    seriesAdapter.addMany(layout.series, [...new Set(channelIds)].slice(0, MAX_SERIES).map((channelId, order) => (
-        { id: `${pageId}/${channelId}`, pageId, channelId, order }
-    )));
-}
-
-function putOrder(layout: Layout, pageIds: string[]): void {
-    pageAdapter.updateMany(layout.pages, pageIds.map((id, index) => ({ id, changes: { index } })));
-}
-
-function removeTiles({ tiles }: Layout, pageId: string): void {
-    tileAdapter.removeMany(tiles, tiles.ids.filter((id) => tiles.entities[id].pageId === pageId));
-}
-
-function putPage(layout: Layout, { id, index, draft }: PageSnapshot): void {
-    const { tiles, series, ...options } = draft;
-    const order = layout.pages.ids.filter((otherId) => otherId !== id);
-    order.splice(index, 0, id);
-    pageAdapter.setOne(layout.pages, { ...options, id, index });
-    putOrder(layout, order);
-    removeTiles(layout, id);
-    tiles.forEach((tile) => putTile(layout, id, tile));
-    putSeries(layout, id, series);
-}
-
-function firstLayout(): Layout {
+function createFirstLayout(): Layout {
     const pageId = 'first';
     const draft = draftFromTemplate('first', '');
+    const page = { ...v.parse(PageOptionsSchema, draft), id: pageId, index: 0 };
+    const tiles = draft.tiles.map((tile) => ({ ...tile, id: tileId(pageId, tile.slot), pageId }));
     return {
-        pages: pageAdapter.getInitialState({}, [{ ...v.parse(PageOptionsSchema, draft), id: pageId, index: 0 }]),
-        tiles: tileAdapter.getInitialState({}, draft.tiles.map((tile) => ({ ...tile, id: tileId(pageId, tile.slot), pageId }))),
+        pages: pageAdapter.getInitialState({}, [page]),
+        tiles: tileAdapter.getInitialState({}, tiles),
         series: seriesAdapter.getInitialState(),
         currentPageId: pageId,
         hasFreeTiles: false,
@@ -58,7 +48,7 @@ function firstLayout(): Layout {
 
 const pages = createSlice({
     name: 'pages',
-    initialState: firstLayout(),
+    initialState: createFirstLayout(),
     reducers: {
         showPage(layout, { payload }: PayloadAction<string>) {
             layout.currentPageId = payload;
@@ -80,7 +70,8 @@ const pages = createSlice({
             payload.forEach((snapshot) => putPage(layout, snapshot));
             layout.currentPageId = payload[0]?.id ?? layout.currentPageId;
         },
-        changePage(layout, { payload }: PayloadAction<{ id: string; changes: Partial<PageOptions> }>) {
+        changePage(layout, { payload }: PayloadAction<PageUpdate>) {
+            if (payload.changes.cols) prepareColumnChange(layout, payload.id, payload.changes.cols);
             pageAdapter.updateOne(layout.pages, payload);
         },
         movePage(layout, { payload }: PayloadAction<{ from: number; to: number }>) {
@@ -88,46 +79,53 @@ const pages = createSlice({
         },
         deletePage(layout, { payload: pageId }: PayloadAction<string>) {
             const index = layout.pages.ids.indexOf(pageId);
-            const remaining = layout.pages.ids.filter((id) => id !== pageId);
-            if (index < 0 || remaining.length === 0) return;
+            const remainingIds = layout.pages.ids.filter((id) => id !== pageId);
+            if (index < 0 || remainingIds.length === 0) return;
+
             pageAdapter.removeOne(layout.pages, pageId);
-            removeTiles(layout, pageId);
-            putSeries(layout, pageId, []);
-            putOrder(layout, remaining);
-            if (layout.currentPageId === pageId) layout.currentPageId = remaining[Math.max(0, index - 1)];
+            replaceTiles(layout, pageId, []);
+            replaceSeries(layout, pageId, []);
+            putOrder(layout, remainingIds);
+            if (layout.currentPageId === pageId) {
+                layout.currentPageId = remainingIds[Math.max(0, index - 1)];
+            }
         },
-        /** A label or format set for one channel would misname another, so a new channel starts afresh. */
-        assignChannel(layout, { payload: { pageId, slot, channelId } }: PayloadAction<Slot & { channelId: number }>) {
-            if (layout.tiles.entities[tileId(pageId, slot)]?.channelId !== channelId) putTile(layout, pageId, newTile(slot, channelId));
+        assignChannel(layout, { payload }: PayloadAction<ChannelAssignment>) {
+            const { pageId, slot, channelId } = payload;
+            const tile: Tile | undefined = layout.tiles.entities[tileId(pageId, slot)];
+            putTile(layout, pageId, tile ? changeChannel(tile, channelId) : newTile(slot, channelId));
         },
-        /** Changes made for one channel never land on the next. */
-        changeTile(layout, { payload }: PayloadAction<{ id: string; channelId: number; changes: Partial<TileOptions> }>) {
-            if (layout.tiles.entities[payload.id]?.channelId === payload.channelId) tileAdapter.updateOne(layout.tiles, payload);
+        /** A field commits when it unmounts, so changes made for an earlier channel are ignored. */
+        changeTile(layout, { payload: { id, channelId, changes } }: PayloadAction<TileUpdate>) {
+            const tile: Tile | undefined = layout.tiles.entities[id];
+            if (!tile || getChannelId(tile) !== channelId) return;
+            putTile(layout, tile.pageId, applyChanges(tile, changes));
+        },
+        setTile(layout, { payload: tile }: PayloadAction<TileOptions & { pageId: string }>) {
+            putTile(layout, tile.pageId, tile);
+        },
+        moveTile(layout, { payload }: PayloadAction<{ id: string; slot: number }>) {
+            moveTileToSlot(layout, layout.tiles.entities[payload.id], payload.slot);
         },
         clearTile(layout, { payload }: PayloadAction<string>) {
             tileAdapter.removeOne(layout.tiles, payload);
-        },
-        restoreTile(layout, { payload: tile }: PayloadAction<Tile>) {
-            putTile(layout, tile.pageId, tile);
         },
         /** A free user edits a copy of page 1's tiles, unless nothing on that page could be lost. */
         setFreeMode(layout, { payload: isFree }: PayloadAction<boolean>) {
             const needsFreeTiles = isFree && !isFirstPageFree(layout);
             if (needsFreeTiles === layout.hasFreeTiles) return;
             layout.hasFreeTiles = needsFreeTiles;
-            removeTiles(layout, FREE_TILES_ID);
-            if (!needsFreeTiles) return;
-            createFreeTiles(layout).forEach((tile) => putTile(layout, FREE_TILES_ID, tile));
+            replaceTiles(layout, FREE_TILES_ID, needsFreeTiles ? createFreeTiles(layout) : []);
         },
         setSeries(layout, { payload }: PayloadAction<{ pageId: string; channelIds: number[] }>) {
-            putSeries(layout, payload.pageId, payload.channelIds);
+            replaceSeries(layout, payload.pageId, payload.channelIds);
         },
     },
 });
 
 export const {
     showPage, addPages, setPages, changePage, movePage, deletePage, assignChannel, changeTile,
-    clearTile, restoreTile, setFreeMode, setSeries,
+    setTile, moveTile, clearTile, setFreeMode, setSeries,
 } = pages.actions;
 
 export default pages;

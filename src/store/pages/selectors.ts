@@ -14,6 +14,11 @@ export function selectTile(state: AppState, pageId: string, slot: number): Tile 
     return state.pages.tiles.entities[tileId(pageId, slot)];
 }
 
+export const selectPageTiles = createSelector(
+    [selectAllTiles, (_: AppState, pageId: string) => pageId],
+    (tiles, pageId): Tile[] => tiles.filter((tile) => tile.pageId === pageId),
+);
+
 export const selectGraphedChannels = createSelector(
     [selectAllSeries, (_: AppState, pageId: string) => pageId],
     (series, pageId): number[] => series.filter((one) => one.pageId === pageId).map(({ channelId }) => channelId),

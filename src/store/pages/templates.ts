@@ -1,70 +1,92 @@
 import * as v from 'valibot';
 import * as id from '@/channels/ids';
-import { newTile } from './entities';
-import { type PageDraft, PageDraftSchema, type PageOptions, type TileOptions } from './types';
+import { newTile, type TileOptions } from './tiles';
+import { type PageDraft, PageDraftSchema } from './types';
 
-export const TEMPLATE_NAMES = ['blank', 'start', 'helm', 'trimmer', 'tactician', 'navigator', 'wind'] as const;
+/** The pages that a racing crew needs, in the order in which they are added together. */
+export const RACING_SET = [
+    'start', 'helm', 'downwind', 'trimmer', 'tactician', 'navigator', 'wind',
+] as const;
+export const TEMPLATE_NAMES = ['blank', ...RACING_SET] as const;
 export type TemplateName = typeof TEMPLATE_NAMES[number];
 
-interface Template extends Partial<PageOptions> {
-    tiles?: [channelId: number, options?: Partial<TileOptions>][];
-    series?: number[];
+type Template = Omit<v.InferInput<typeof PageDraftSchema>, 'name'>;
+
+const WIND_TREND = { windowMin: 10, trend: 'ma', trendPeriodSec: 180 } as const;
+
+function createSpeedBar(slot: number, colSpan: number): TileOptions {
+    return newTile(slot, id.BSP, { kind: 'target', colSpan, rowSpan: 2, dampingSec: 2, decimals: 2 });
+}
+
+function createAngleBar(slot: number, colSpan: number): TileOptions {
+    return newTile(slot, id.TWA, { kind: 'target', colSpan, rowSpan: 2, dampingSec: 3, sided: true });
 }
 
 const TEMPLATES: Record<TemplateName | 'first', Template> = {
-    first: { tiles: id.FREE_CHANNELS.map((channelId) => [channelId]) },
-    blank: {},
+    first: {
+        rearranges: false,
+        tiles: id.FREE_CHANNELS.map((channelId, slot) => newTile(slot, channelId)),
+    },
+    blank: { rearranges: false },
     start: {
         cols: 1,
         rows: 4,
         phase: 'prestart',
-        tiles: [[id.TIME_TO_GUN], [id.TIME_TO_BURN], [id.BELOW_LINE], [id.BSP]],
+        tiles: [id.TIME_TO_GUN, id.TIME_TO_BURN, id.BELOW_LINE, id.BSP]
+            .map((channelId, slot) => newTile(slot, channelId)),
     },
     helm: {
         cols: 1,
-        rows: 3,
+        rows: 5,
         phase: 'upwind',
+        tiles: [createSpeedBar(0, 1), createAngleBar(2, 1), { slot: 4, kind: 'shift', dampingSec: 5 }],
+    },
+    downwind: {
+        rows: 5,
+        phase: 'downwind',
         tiles: [
-            [id.BSP, { decimals: 2, dampingSec: 2, compared: true }],
-            [id.TWA, { dampingSec: 3, sided: true, compared: true }],
-            [id.HDG, { dampingSec: 1 }],
+            createAngleBar(0, 2),
+            createSpeedBar(4, 2),
+            newTile(8, id.AWA, { dampingSec: 2, sided: true }),
+            newTile(9, id.TWS, { dampingSec: 3 }),
         ],
     },
     trimmer: {
-        rows: 3,
+        rows: 4,
         tiles: [
-            [id.BSP, { decimals: 2, dampingSec: 2, compared: true }], [id.TARG_BSP, { decimals: 2, dampingSec: 5 }],
-            [id.TWA, { dampingSec: 3, sided: true }], [id.AWA, { dampingSec: 2, sided: true }],
-            [id.TWS, { dampingSec: 3 }], [id.HEEL, { dampingSec: 2 }],
+            createSpeedBar(0, 2),
+            newTile(4, id.TWA, { dampingSec: 3, sided: true }),
+            newTile(5, id.AWA, { dampingSec: 2, sided: true }),
+            newTile(6, id.TWS, { dampingSec: 3 }),
+            newTile(7, id.HEEL, { dampingSec: 2 }),
         ],
     },
     tactician: {
-        rows: 4,
+        rows: 5,
         tiles: [
-            [id.TWD, { dampingSec: 5, compared: true }], [id.TWS, { dampingSec: 5 }],
-            [id.HDG, { dampingSec: 2 }], [id.BSP, { dampingSec: 2, compared: true }],
-            [id.MARK_BRG], [id.MARK_RANGE],
-            [id.LAY_TIME], [id.VMG, { dampingSec: 5 }],
+            { slot: 0, kind: 'dial', colSpan: 2, rowSpan: 3, dampingSec: 2 },
+            newTile(6, id.TWD, { kind: 'graph', colSpan: 2, ...WIND_TREND }),
+            newTile(8, id.TIME_ON_PORT),
+            newTile(9, id.TIME_ON_STBD),
         ],
     },
     navigator: {
         rows: 5,
         tiles: [
-            [id.COG, { dampingSec: 2 }], [id.SOG, { dampingSec: 2 }],
-            [id.MARK_BRG], [id.MARK_RANGE],
-            [id.SET, { dampingSec: 15 }], [id.DRIFT, { dampingSec: 15 }],
-            [id.DEPTH], [id.GPS_TIME],
-            [id.LAT], [id.LON],
+            newTile(0, id.COG, { dampingSec: 2 }),
+            newTile(1, id.SOG, { dampingSec: 2 }),
+            newTile(2, id.MARK_BRG),
+            newTile(3, id.MARK_RANGE),
+            newTile(4, id.SET, { dampingSec: 15 }),
+            newTile(5, id.DRIFT, { dampingSec: 15 }),
+            newTile(6, id.DEPTH, { kind: 'graph', colSpan: 2, windowMin: 10 }),
+            newTile(8, id.LAT),
+            newTile(9, id.LON),
         ],
     },
-    wind: { type: 'graph', windowMin: 10, trend: 'ma', trendPeriodSec: 180, series: [id.TWD, id.TWS] },
+    wind: { type: 'graph', ...WIND_TREND, sided: true, series: [id.TWD, id.TWS] },
 };
 
 export function draftFromTemplate(template: TemplateName | 'first', name: string): PageDraft {
-    const { tiles = [], ...options } = TEMPLATES[template];
-    return v.parse(PageDraftSchema, {
-        ...options,
-        name,
-        tiles: tiles.map(([channelId, tile], slot) => ({ ...newTile(slot, channelId), ...tile })),
-    });
+    return v.parse(PageDraftSchema, { rearranges: true, ...TEMPLATES[template], name });
 }

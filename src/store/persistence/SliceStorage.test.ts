@@ -17,7 +17,7 @@ async function rename(app, name) {
 
 test('everything saved in format 1 opens whole', async () => {
     const app = await runApp({ stored: Object.fromEntries(Object.entries(formatOne).map(([key, value]) => [key, JSON.stringify(value)])) });
-    const { 'luffline.mob': mob, ...unchanged } = formatOne;
+    const { 'luffline.mob': mob, ...unchanged } = JSON.parse(JSON.stringify(formatOne).replace('"compared":true', '"kind":"target"'));
     const [{ position, ...alarm }] = mob.state.alarms;
     Object.entries(unchanged).forEach(([key, { state }]) => expect(app.state()[key.split('.')[1]]).toMatchObject(state));
     expect(app.state().mob.alarms).toMatchObject([{ ...alarm, fixBefore: position }]);

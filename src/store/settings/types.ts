@@ -41,6 +41,7 @@ export const SettingsSchema = v.object({
     keepAwake: v.optional(v.boolean(), true),
     dataLock: v.optional(v.boolean(), false),
     pageLock: v.optional(v.boolean(), false),
+    volumeKeysTurnPages: v.optional(v.boolean(), false),
     followRace: v.optional(v.boolean(), false),
     speedUnit: v.optional(v.picklist(SPEED_UNITS), 'kn'),
     depthUnit: v.optional(v.picklist(DEPTH_UNITS), 'm'),

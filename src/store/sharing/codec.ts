@@ -3,11 +3,12 @@ import { deflate, Inflate } from 'pako';
 import * as v from 'valibot';
 import { MAX_CHANNELS } from '@/channels/catalogue';
 import { KnownChannelSchema } from '../channels';
+import { Version1TilesSchema } from '../pages/migrations';
 import { PageDraftSchema } from '../pages/types';
 
 export const MAX_SHARED_LENGTH = 256 * 1024;
 
-const VERSION = 1;
+const VERSION = 2;
 
 // Hex has no letter case, and none of the marks that chat apps read as bold or italic. Zlib's checksum finds damage.
 const WHOLE_FRAME = /LUFFLINE\.(\d{1,4})\.([0-9A-F]+)\.END/g;
@@ -25,6 +26,12 @@ const SharedLayoutSchema = v.object({
     pages: v.pipe(v.array(PageDraftSchema), v.nonEmpty()),
     channels: v.pipe(v.array(v.pick(KnownChannelSchema, ['id', 'name', 'sentName', 'unit'])), v.maxLength(MAX_CHANNELS)),
 });
+
+const Version1LayoutSchema = v.pipe(
+    v.looseObject({ pages: v.array(v.looseObject({ tiles: v.optional(Version1TilesSchema) })) }),
+    v.transform((layout): unknown => layout),
+    SharedLayoutSchema,
+);
 
 export type SharedLayout = v.InferOutput<typeof SharedLayoutSchema>;
 export type SharedChannel = SharedLayout['channels'][number];
@@ -57,7 +64,8 @@ function decodeFrame(version: number, hex: string): SharedLayout | ImportFault {
     if (version > VERSION) return 'newer';
     const json = unpack(hex);
     if (json === null) return 'oversized';
-    const layout = v.safeParse(v.pipe(v.string(), v.parseJson(), SharedLayoutSchema), json);
+    const schema = version === 1 ? Version1LayoutSchema : SharedLayoutSchema;
+    const layout = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), json);
     return layout.success ? layout.output : 'damaged';
 }
 

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { ChannelNote } from '../channels';
 import { selectKnownChannels } from '../channels/selectors';
-import { selectVisiblePages } from '../entitlement/selectors';
+import { selectVisibleSnapshots } from '../entitlement/selectors';
 import { selectPageSnapshots } from '../pages/selectors';
 import type { AppState } from '../types';
 import type { SharedLayout } from './codec';
@@ -13,9 +13,9 @@ export interface ImportPlan extends PagePlan {
 
 /** The pages and channel names, without ids, settings or the entitlement. */
 export const selectSharedLayout = createSelector(
-    [selectPageSnapshots, selectVisiblePages, selectKnownChannels],
-    (snapshots, visiblePages, channels): SharedLayout => ({
-        pages: snapshots.slice(0, visiblePages.length).map(({ draft }) => draft),
+    [selectVisibleSnapshots, selectKnownChannels],
+    (snapshots, channels): SharedLayout => ({
+        pages: snapshots.map(({ draft }) => draft),
         channels: channels
             .map(({ id, name, sentName, unit }) => ({ id, name, sentName, unit }))
             .filter(({ name, sentName, unit }) => name || sentName || unit),

@@ -1,17 +1,25 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
 import { t } from '@/localisation';
 import { useAppSelector } from '@/store';
 import { selectGraphedChannels } from '@/store/pages/selectors';
 import type { PageProps } from '../types';
-import Cells from './Cells';
 import Graph from './Graph';
+import arrangePlots from './Graph/arrangePlots';
+import layOutGraph from './Graph/layOutGraph';
+import useScaleWidth from './Graph/useScaleWidth';
+import PageCell from './PageCell';
 
-export default memo(function GraphPage({ page, onEdit, ...size }: PageProps): ReactElement {
+export default memo(function GraphPage({ page, width, height, onEdit }: PageProps): ReactNode {
     const channelIds = useAppSelector((state) => selectGraphedChannels(state, page.id));
-    const [cols, rows] = page.orientation === 'horizontal' ? [channelIds.length, 1] : [1, channelIds.length];
+    // One width for every scale keeps the plots aligned on the time axis.
+    const [scaleWidth, handleScaleWidth] = useScaleWidth(channelIds.join());
+    const cells = useMemo(() => (
+        arrangePlots(channelIds.length, page.orientation, { width, height })
+            .map(({ box, ...axes }) => ({ box, layout: layOutGraph(box, { ...axes, scaleWidth }) }))
+    ), [channelIds.length, page.orientation, width, height, scaleWidth]);
 
     if (channelIds.length === 0) {
         return (
@@ -21,9 +29,14 @@ export default memo(function GraphPage({ page, onEdit, ...size }: PageProps): Re
         );
     }
 
-    return (
-        <Cells cols={cols} rows={rows} {...size} name="graph" onPress={() => onEdit()}>
-            {(index, cell) => <Graph page={page} channelId={channelIds[index]} {...cell} />}
-        </Cells>
-    );
+    return cells.map(({ box, layout }, index) => (
+        <PageCell key={channelIds[index]} box={box} testID={`graph-${index}`} onPress={() => onEdit()}>
+            <Graph
+                channelId={channelIds[index]}
+                options={page}
+                layout={layout}
+                onScaleWidth={handleScaleWidth}
+            />
+        </PageCell>
+    ));
 });

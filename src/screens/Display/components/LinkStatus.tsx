@@ -25,10 +25,10 @@ const DOTS = {
 
 const Body = styled(Touchable)`
     height: 48px;
-    padding: 0 12px;
+    padding: 0 8px 0 6px;
     flex-direction: row;
     align-items: center;
-    gap: 8px;
+    gap: 6px;
 `;
 
 const Dot = styled.View<{ $tone: Tone }>`

@@ -10,10 +10,10 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { color } from '@/components/Colors';
 import Icon from '@/components/Icon';
-import { Row } from '@/components/Layout';
 import { showToast } from '@/components/Toasts';
 import Touchable from '@/components/Touchable';
 import { Label, TIGHT_FONT_SCALE } from '@/components/Typography';
+import useIsLandscape from '@/hooks/useIsLandscape';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { changeSettings } from '@/store/settings';
@@ -27,17 +27,26 @@ interface ToolProps {
     onPress(): void;
 }
 
-const Bar = styled(Row)`
+const Bar = styled.View`
+    flex-direction: row;
     justify-content: center;
     border-top-width: 1px;
     border-color: ${color('hairline')};
     background-color: ${color('sheet')};
 `;
 
+const Rail = styled(Bar)`
+    flex-direction: column;
+    padding: 0 3px;
+    border-top-width: 0;
+    border-left-width: 1px;
+`;
+
 const Body = styled(Touchable)`
     flex: 1;
     max-width: 180px;
-    height: 58px;
+    min-height: 58px;
+    max-height: 140px;
     align-items: center;
     justify-content: center;
     gap: 3px;
@@ -60,6 +69,7 @@ function Tool({ title, icon, isOn, onPress }: ToolProps): ReactElement {
 export default function Toolbar(): ReactElement {
     const navigation = useNavigation();
     const dispatch = useAppDispatch();
+    const Container = useIsLandscape() ? Rail : Bar;
     const { dataLock, pageLock } = useAppSelector(selectSettings);
 
     const handleDataLock = (): void => {
@@ -72,11 +82,11 @@ export default function Toolbar(): ReactElement {
     };
 
     return (
-        <Bar $gap={0} role="toolbar">
+        <Container role="toolbar">
             <Tool title={t('data-lock')} icon={dataLock ? Lock : LockOpen} isOn={dataLock} onPress={handleDataLock} />
             <Tool title={t('page-lock')} icon={pageLock ? Minimize : Maximize} isOn={pageLock} onPress={handlePageLock} />
             <Tool title={t('commands')} icon={Flag} onPress={() => navigation.navigate('Commands')} />
             <Tool title={t('settings')} icon={SettingsIcon} onPress={() => navigation.navigate('Settings')} />
-        </Bar>
+        </Container>
     );
 }

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
@@ -6,7 +8,6 @@ import ErrorBoundary from '@/components/ErrorBoundary';
 import { useIfUnlocked } from '@/components/guards';
 import Icon from '@/components/Icon';
 import { Row } from '@/components/Layout';
-import { showToast } from '@/components/Toasts';
 import Touchable from '@/components/Touchable';
 import { Caption, fonts, Text, TIGHT_FONT_SCALE } from '@/components/Typography';
 import { t } from '@/localisation';
@@ -16,7 +17,7 @@ import MobButton from '../../Mob/MobButton';
 import { getPageName } from '../../pageWords';
 import LinkStatus from './LinkStatus';
 
-const MAX_DOTS = 6;
+const MAX_DOTS = 8;
 
 const Bar = styled(Row)`
     border-bottom-width: 1px;
@@ -27,9 +28,9 @@ const PageTitle = styled(Touchable)`
     flex: 1;
     height: 48px;
     padding-left: 12px;
-    flex-direction: row;
-    align-items: center;
-    gap: 8px;
+    min-width: 48px;
+    justify-content: center;
+    gap: 2px;
 `;
 
 const Name = styled(Text)`
@@ -39,13 +40,14 @@ const Name = styled(Text)`
 `;
 
 const Dot = styled.View<{ $isCurrent: boolean }>`
-    width: ${({ $isCurrent }) => ($isCurrent ? 14 : 6)}px;
-    height: 6px;
-    border-radius: 3px;
+    width: ${({ $isCurrent }) => ($isCurrent ? 12 : 4)}px;
+    height: 4px;
+    border-radius: 2px;
     background-color: ${({ theme, $isCurrent }) => ($isCurrent ? theme.accent : theme.stale)};
 `;
 
 export default function TopBar({ onEditPage }: { onEditPage(): void }): ReactElement {
+    const navigation = useNavigation();
     const ifUnlocked = useIfUnlocked('display');
     const pages = useAppSelector(selectVisiblePages);
     const page = useAppSelector(selectCurrentPage);
@@ -58,15 +60,17 @@ export default function TopBar({ onEditPage }: { onEditPage(): void }): ReactEle
                 testID="page-title"
                 aria-label={t('page-place', { ...place, name: getPageName(page) })}
                 accessibilityHint={t('page-title-hint')}
-                onPress={() => ifUnlocked(() => showToast('info', t('page-title-hint')))}
+                onPress={() => ifUnlocked(() => navigation.navigate('PagePicker'))}
                 onLongPress={() => onEditPage()}
             >
-                <Name numberOfLines={1} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{getPageName(page)}</Name>
+                <Row $gap={3}>
+                    <Name numberOfLines={1} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{getPageName(page)}</Name>
+                    <Icon glyph={isLocked ? Lock : ChevronDown} size={14} />
+                </Row>
                 {pages.length > MAX_DOTS && <Caption maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{t('place', place)}</Caption>}
                 {pages.length > 1 && pages.length <= MAX_DOTS && (
-                    <Row $gap={4}>{pages.map(({ id }) => <Dot key={id} $isCurrent={id === page.id} />)}</Row>
+                    <Row $gap={3}>{pages.map(({ id }) => <Dot key={id} $isCurrent={id === page.id} />)}</Row>
                 )}
-                {isLocked && <Icon glyph={Lock} size={14} />}
             </PageTitle>
             <ErrorBoundary fallback={null}><LinkStatus /></ErrorBoundary>
             <MobButton isCompact />

@@ -33,7 +33,12 @@ export default function ShareLayout(): ReactElement {
             <Button variant="filled" icon={Share2} title={t('share-pages')} onPress={handleShare} />
             <Row>
                 <Fill><Title>{t('import')}</Title></Fill>
-                <Button variant="plain" title={t('clear')} disabled={pasted === ''} onPress={() => setPasted('')} />
+                <Button
+                    variant="plain"
+                    title={t('clear')}
+                    disabled={pasted === ''}
+                    onPress={() => setPasted('')}
+                />
             </Row>
             <Input
                 multiline

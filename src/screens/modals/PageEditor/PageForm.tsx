@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
+import { getChannel } from '@/channels/catalogue';
 import Field from '@/components/Field';
-import { numberRule, textRule } from '@/components/Field/rules';
+import { textRule } from '@/components/Field/rules';
 import { useFeatureGuard, useHasFeature } from '@/components/guards';
+import { List } from '@/components/ListRow';
 import Segmented from '@/components/Segmented';
-import { PHASES } from '@/race/PhaseTracker';
+import SwitchRow from '@/components/SwitchRow';
 import { t } from '@/localisation';
-import { useAppDispatch } from '@/store';
+import { PHASES } from '@/race/PhaseTracker';
+import { useAppDispatch, useAppSelector } from '@/store';
 import type { Feature } from '@/store/entitlement/features';
 import { changePage } from '@/store/pages';
-import {
-    COLUMN_CHOICES, ORIENTATIONS, type Page, PAGE_TYPES, type PageOptions, ROW_CHOICES, TREND_PERIOD_LIMITS, TRENDS, WINDOW_CHOICES,
-} from '@/store/pages/types';
+import { COLUMN_CHOICES, ROW_CHOICES } from '@/store/pages/options';
+import { selectGraphedChannels } from '@/store/pages/selectors';
+import { ORIENTATIONS, type Page, PAGE_TYPES, type PageOptions } from '@/store/pages/types';
 import { getPageName } from '../../pageWords';
+import AngleFormatField from '../AngleFormatField';
+import GraphFields from '../GraphFields';
 import SeriesList from './SeriesList';
 
 interface Props {
@@ -19,26 +24,29 @@ interface Props {
     onAddChannel(): void;
 }
 
-type Choosable = Exclude<keyof PageOptions, 'name' | 'trendPeriodSec'>;
-
-function getFeature(option: Choosable): Feature {
-    if (option === 'cols' || option === 'rows') return 'gridSizes';
-    return option === 'phase' ? 'followRace' : 'graphs';
-}
+const OPTION_FEATURES = {
+    type: 'graphs', cols: 'gridSizes', rows: 'gridSizes', orientation: 'graphs', phase: 'followRace',
+} satisfies Partial<Record<keyof PageOptions, Feature>>;
 
 export default function PageForm({ page, onAddChannel }: Props): ReactElement {
     const dispatch = useAppDispatch();
     const requireFeature = useFeatureGuard();
     const hasPages = useHasFeature('pages');
+    const graphsWindAngle = useAppSelector((state) => (
+        selectGraphedChannels(state, page.id).some((id) => getChannel(id).kind === 'windAngle')
+    ));
 
-    const change = (changes: Partial<PageOptions>): void => {
+    const handleChange = (changes: Partial<PageOptions>): void => {
         dispatch(changePage({ id: page.id, changes }));
     };
+    const handleRearranges = (rearranges: boolean): void => {
+        requireFeature('tileLayout', () => handleChange({ rearranges }));
+    };
 
-    const choice = <Key extends Choosable>(
+    const renderChoices = <Key extends keyof typeof OPTION_FEATURES>(
         key: Key,
         choices: readonly Page[Key][],
-        describe?: (one: Page[Key]) => string,
+        describe?: (choice: Page[Key]) => string,
     ): ReactElement => (
         <Segmented
             label={t(`page-${key}`)}
@@ -46,33 +54,43 @@ export default function PageForm({ page, onAddChannel }: Props): ReactElement {
             value={page[key]}
             describe={describe}
             isLocked={!hasPages}
-            onChange={(value) => requireFeature(getFeature(key), () => change({ [key]: value }))}
+            onChange={(value) => requireFeature(OPTION_FEATURES[key], () => handleChange({ [key]: value }))}
         />
     );
 
     return (
         <>
-            <Field label={t('name')} value={getPageName(page)} rule={textRule({ isRequired: true })} onCommit={(name) => change({ name })} />
-            {choice('type', PAGE_TYPES, (type) => t(`type-${type}`))}
-            {page.type === 'grid' && choice('cols', COLUMN_CHOICES)}
-            {page.type === 'grid' && choice('rows', ROW_CHOICES)}
+            <Field
+                label={t('name')}
+                value={getPageName(page)}
+                rule={textRule({ isRequired: true })}
+                onCommit={(name) => handleChange({ name })}
+            />
+            {renderChoices('type', PAGE_TYPES, (type) => t(`type-${type}`))}
+            {page.type === 'grid' && (
+                <>
+                    {renderChoices('cols', COLUMN_CHOICES)}
+                    {renderChoices('rows', ROW_CHOICES)}
+                    <List>
+                        <SwitchRow
+                            title={t('page-rearranges')}
+                            detail={t('page-rearranges-detail')}
+                            value={page.rearranges}
+                            isLocked={!hasPages}
+                            onChange={handleRearranges}
+                        />
+                    </List>
+                </>
+            )}
             {page.type === 'graph' && (
                 <>
                     <SeriesList pageId={page.id} onAdd={onAddChannel} />
-                    {choice('orientation', ORIENTATIONS, (orientation) => t(`orientation-${orientation}`))}
-                    {choice('windowMin', WINDOW_CHOICES, (count) => t('minutes', { count }))}
-                    {choice('trend', TRENDS, (trend) => t(`trend-${trend}`))}
+                    {renderChoices('orientation', ORIENTATIONS, (choice) => t(`orientation-${choice}`))}
+                    <GraphFields options={page} onChange={handleChange} />
+                    {graphsWindAngle && <AngleFormatField sided={page.sided} onChange={handleChange} />}
                 </>
             )}
-            {page.type === 'graph' && page.trend !== 'none' && (
-                <Field
-                    label={t('trend-period')}
-                    value={page.trendPeriodSec}
-                    rule={numberRule(TREND_PERIOD_LIMITS)}
-                    onCommit={(trendPeriodSec) => change({ trendPeriodSec })}
-                />
-            )}
-            {hasPages && choice('phase', [null, ...PHASES], (phase) => t(`phase-${phase ?? 'none'}`))}
+            {hasPages && renderChoices('phase', [null, ...PHASES], (phase) => t(`phase-${phase ?? 'none'}`))}
         </>
     );
 }

@@ -14,7 +14,7 @@ import { selectHiddenPageCount, selectVisiblePages } from '@/store/entitlement/s
 import { deletePage, movePage, setPages, showPage } from '@/store/pages';
 import { selectPageSnapshots } from '@/store/pages/selectors';
 import type { Page } from '@/store/pages/types';
-import { describeShape, getPageName } from '../../pageWords';
+import { describePage, getPageName } from '../../pageWords';
 
 const PageRow = styled(ListRow)`
     flex: 1;
@@ -53,7 +53,7 @@ export default function PageList({ current }: { current: Page }): ReactElement {
                 isChosen={page === current}
                 onPress={() => dispatch(showPage(page.id))}
             >
-                <Caption>{describeShape(page)}</Caption>
+                <Caption>{describePage(page)}</Caption>
             </PageRow>
         ),
     }));

@@ -7,16 +7,16 @@ import Button from '@/components/Button';
 import { useFeatureGuard, useHasFeature } from '@/components/guards';
 import { Content } from '@/components/Screen';
 import Sheet from '@/components/Sheet';
-import { showToast } from '@/components/Toasts';
+import DragScrollView from '@/components/SortableList/DragScrollView';
 import useBack from '@/hooks/useBack';
 import useRuntime from '@/hooks/useRuntime';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { selectCurrentPage } from '@/store/entitlement/selectors';
-import { addPages, setSeries } from '@/store/pages';
-import { selectGraphedChannels, selectPageCount } from '@/store/pages/selectors';
-import { draftFromTemplate, type TemplateName } from '@/store/pages/templates';
-import { MAX_PAGES } from '@/store/pages/types';
+import { setSeries } from '@/store/pages';
+import { selectGraphedChannels } from '@/store/pages/selectors';
+import type { TemplateName } from '@/store/pages/templates';
+import useAddTemplates from '../../useAddTemplates';
 import ChannelPicker from '../ChannelPicker';
 import PageForm from './PageForm';
 import PageList from './PageList';
@@ -30,7 +30,7 @@ export default function PageEditor(): ReactElement {
     const requireFeature = useFeatureGuard();
     const hasPages = useHasFeature('pages');
     const page = useAppSelector(selectCurrentPage);
-    const pageCount = useAppSelector(selectPageCount);
+    const addTemplates = useAddTemplates();
     const channelIds = useAppSelector((state) => selectGraphedChannels(state, page.id));
     const [step, setStep] = useState<'page' | 'add-page' | 'add-channel'>('page');
 
@@ -40,16 +40,11 @@ export default function PageEditor(): ReactElement {
     const handleBack = (): void => setStep('page');
     useBack(step !== 'page', handleBack);
 
-    const handleAddPage = (): void => requireFeature('pages', () => {
-        if (pageCount < MAX_PAGES) setStep('add-page');
-        else showToast('error', t('pages-full', { max: MAX_PAGES }));
-    });
+    const handleAddPage = (): void => requireFeature('pages', () => setStep('add-page'));
 
-    const handleTemplate = (template: TemplateName): void => {
-        const isBlank = template === 'blank';
-        const name = isBlank ? t('page-numbered', { number: pageCount + 1 }) : t(`template-${template}`);
-        dispatch(addPages([draftFromTemplate(template, name)]));
-        if (isBlank) handleBack();
+    const handleTemplates = (templates: readonly TemplateName[]): void => {
+        if (!addTemplates(templates)) return;
+        if (templates.includes('blank')) handleBack();
         else navigation.dispatch(StackActions.popToTop());
     };
 
@@ -63,14 +58,14 @@ export default function PageEditor(): ReactElement {
     return (
         <Sheet title={t(step)} action={step === 'page' && addButton} onBack={step === 'page' ? undefined : handleBack}>
             {step === 'add-channel' && <ChannelPicker chosenIds={channelIds} onPick={handleChannel} />}
-            {step === 'add-page' && <ScrollView><Content><Templates onPick={handleTemplate} /></Content></ScrollView>}
+            {step === 'add-page' && <ScrollView><Content><Templates onPick={handleTemplates} /></Content></ScrollView>}
             {step === 'page' && (
-                <ScrollView keyboardShouldPersistTaps="handled">
+                <DragScrollView>
                     <Content>
                         <PageForm key={page.id} page={page} onAddChannel={() => setStep('add-channel')} />
                         <PageList current={page} />
                     </Content>
-                </ScrollView>
+                </DragScrollView>
             )}
         </Sheet>
     );

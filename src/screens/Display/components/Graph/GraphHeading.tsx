@@ -1,71 +1,60 @@
-import { memo, type ReactElement } from 'react';
-import styled from 'styled-components/native';
+import { memo, type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Channel } from '@/channels/types';
-import Figure, { figureWidth } from '@/components/Figure';
-import { Row } from '@/components/Layout';
+import { figureWidth } from '@/components/Figure';
+import { Lettering } from '@/components/Lettering';
+import Region from '@/components/Region';
 import useFigure from '@/hooks/useFigure';
-import { Age, EstimateMark, Lettering, ShrinkingLettering } from '@/components/Lettering';
-import type { GraphMetrics } from './measure';
+import Heading from '../../tiles/components/Heading';
+import MainFigure from '../../tiles/components/MainFigure';
+import { SIDE_MARK_WIDTH } from '../../tiles/components/SideMark';
+import { LETTER_WIDTH, MIN_GUTTER } from '../../tiles/sizes';
+import { createFitCheck } from '../../tiles/useChannelFigure';
+import type { GraphLayout } from './layOutGraph';
 
 interface Props {
     channel: Channel;
+    sided: boolean;
+    /** The trend's name and value. */
     trend: string | null;
-    metrics: GraphMetrics;
+    layout: GraphLayout;
 }
 
-interface TitleProps {
-    label: string;
-    unit: string;
-    isEstimate: boolean;
-    metrics: GraphMetrics;
-}
+const styles = StyleSheet.create({ trend: { alignItems: 'flex-end', justifyContent: 'center' } });
 
-const FIGURE_OPTIONS = { throttled: true };
+/** A graph's label and live figure, and its trend's value where that fits. */
+export default memo(function GraphHeading({ channel, sided, trend, layout }: Props): ReactElement {
+    const { heading, figure: { box, fontSize }, align } = layout;
+    const figure = useFigure(channel, useMemo(
+        () => ({ sided, throttled: true, canFit: createFitCheck(box.width + 2 * MIN_GUTTER) }),
+        [sided, box],
+    ));
+    const textWidth = figureWidth(figure.text) + (figure.side ? SIDE_MARK_WIDTH : 0);
+    const figureSize = Math.min(fontSize, Math.floor((box.width - 1) / textWidth));
 
-const Body = styled.View<{ $isStacked: boolean }>`
-    flex: 1;
-    flex-direction: ${({ $isStacked }) => ($isStacked ? 'column' : 'row')};
-    align-items: center;
-    justify-content: center;
-    column-gap: 12px;
-`;
+    const trendSize = Math.max(12, Math.round(heading.fontSize * 0.8));
+    const letterCount = channel.label.length + figure.unit.length + (figure.isEstimate ? 5 : 2);
+    const freeWidth = heading.box.width - letterCount * LETTER_WIDTH * heading.fontSize;
+    const hasTrend = trend !== null && figure.age === null
+        && trend.length * LETTER_WIDTH * trendSize * 1.1 <= freeWidth;
 
-const Name = styled(Row)<{ $isStacked: boolean }>`
-    max-width: 100%;
-    flex-grow: ${({ $isStacked }) => Number(!$isStacked)};
-    flex-shrink: 1;
-`;
-
-const Title = memo(function GraphTitle({ label, unit, isEstimate, metrics }: TitleProps): ReactElement {
-    return (
-        <Name $gap={5} $isStacked={metrics.isHeadingStacked}>
-            <ShrinkingLettering $size={metrics.labelSize}>{label}</ShrinkingLettering>
-            <Lettering $size={metrics.labelSize} $tone="secondary">{unit}</Lettering>
-            {isEstimate && <EstimateMark labelSize={metrics.labelSize} />}
-        </Name>
-    );
-});
-
-const Note = memo(function GraphNote({ trend, age, size }: { trend: string | null; age: number | null; size: number }): ReactElement {
-    return age === null ? <Lettering $size={size} $tone="accent">{trend ?? '\u00a0'}</Lettering> : <Age seconds={age} size={size} />;
-});
-
-function LiveParts({ channel, trend, metrics }: Props): ReactElement {
-    const { text, unit, isStale, isEstimate, age } = useFigure(channel, FIGURE_OPTIONS);
-    const { isHeadingStacked, figureSize, labelSize, heading } = metrics;
-    const size = Math.min(figureSize, Math.floor(heading.width * (isHeadingStacked ? 1 : 0.4) / figureWidth(text)));
-    const note = <Note trend={trend} age={age} size={Math.max(13, labelSize - 3)} />;
     return (
         <>
-            <Title label={channel.label} unit={unit} isEstimate={isEstimate} metrics={metrics} />
-            {!isHeadingStacked && note}
-            <Figure text={text} size={size} tone={isStale ? 'stale' : 'text'} />
-            {isHeadingStacked && note}
+            <Heading
+                {...heading}
+                label={channel.label}
+                unit={figure.unit}
+                unitPosition="after"
+                align={align === 'center' && !hasTrend ? 'center' : 'left'}
+                age={figure.age}
+                isEstimate={figure.isEstimate}
+            />
+            {hasTrend && (
+                <Region box={heading.box} style={styles.trend}>
+                    <Lettering $size={trendSize} $tone="accent">{trend}</Lettering>
+                </Region>
+            )}
+            <MainFigure box={box} fontSize={figureSize} figure={figure} align={align} />
         </>
     );
-}
-
-/** A graph's label, unit, current value and trend value. */
-export default memo(function GraphHeading(props: Props): ReactElement {
-    return <Body $isStacked={props.metrics.isHeadingStacked}><LiveParts {...props} /></Body>;
 });

@@ -1,55 +1,70 @@
-import { type ReactElement, useMemo } from 'react';
-import styled from 'styled-components/native';
+import { type ReactElement, useLayoutEffect, useMemo } from 'react';
+import { formatSided, formatValue } from '@/channels/format';
+import { figureWidth } from '@/components/Figure';
 import { Centred } from '@/components/Layout';
+import { Lettering } from '@/components/Lettering';
+import Region from '@/components/Region';
+import type { PlotOptions } from '@/history/plot';
 import usePlot from '@/hooks/usePlot';
-import type { Size } from '@/hooks/useSize';
 import { t } from '@/localisation';
 import { useAppSelector } from '@/store';
 import { selectChannel } from '@/store/channels/selectors';
-import type { Page } from '@/store/pages/types';
+import type { GraphOptions } from '@/store/pages/options';
 import { selectUnits } from '@/store/settings/selectors';
-import { Lettering } from '@/components/Lettering';
-import { TimeAxis, ValueAxis } from './Axes';
 import Curves from './Curves';
 import GraphHeading from './GraphHeading';
-import measureGraph from './measure';
+import type { GraphLayout } from './layOutGraph';
+import TimeAxis from './TimeAxis';
+import ValueAxis from './ValueAxis';
 
-interface Props extends Size {
-    page: Page;
+interface Props {
     channelId: number;
+    /** A graph page, or a graph tile with its own label and decimal places. */
+    options: GraphOptions & { labelOverride?: string | null; decimals?: number };
+    layout: GraphLayout;
+    /** Receives the width of the widest scale label, in ems. */
+    onScaleWidth(width: number): void;
 }
 
-const Placed = styled.View`
-    position: absolute;
-`;
+function formatSidedLabel(degrees: number): string {
+    const { text, side } = formatSided(degrees);
+    return side ? t(`side-${side}`) + text : text;
+}
 
-export default function Graph({ page, channelId, width, height }: Props): ReactElement {
-    const { orientation, windowMin, trend, trendPeriodSec } = page;
-    const channel = useAppSelector((state) => selectChannel(state, channelId));
+export default function Graph({ channelId, options, layout, onScaleWidth }: Props): ReactElement {
     const units = useAppSelector(selectUnits);
-    const metrics = useMemo(
-        () => measureGraph({ width, height }, orientation === 'horizontal', channel),
-        [width, height, orientation, channel],
-    );
+    const namedChannel = useAppSelector((state) => selectChannel(state, channelId));
+    const { windowMin, trend, trendPeriodSec, sided, decimals = namedChannel.decimals } = options;
+    const label = options.labelOverride ?? namedChannel.label;
+    const channel = useMemo(() => ({ ...namedChannel, label, decimals }), [namedChannel, label, decimals]);
 
-    const { ticks, trendValue, ...paths } = usePlot(useMemo(() => {
-        const { isStrip, plot } = metrics;
+    const { ticks, trendValue, ...paths } = usePlot(useMemo((): PlotOptions => {
+        const { isStrip, plot, tickLabel, tickRowCount } = layout;
         const [length, breadth] = isStrip ? [plot.height, plot.width] : [plot.width, plot.height];
-        return { channel, units, windowMin, trend, trendPeriodSec, isStrip, length, breadth };
-    }, [channel, units, windowMin, trend, trendPeriodSec, metrics]));
+        const stripLabelExtent = tickRowCount > 1 ? breadth / 3 : tickLabel.width;
+        const labelExtent = isStrip ? stripLabelExtent : tickLabel.height;
+        const formatLabel: PlotOptions['formatLabel'] = sided && channel.kind === 'windAngle'
+            ? formatSidedLabel
+            : (value, labelDecimals) => formatValue(channel, value, units, labelDecimals);
+        const canvas = { isStrip, length, breadth, labelExtent };
+        return { channel, units, windowMin, trend, trendPeriodSec, formatLabel, ...canvas };
+    }, [channel, units, windowMin, trend, trendPeriodSec, sided, layout]));
 
+    useLayoutEffect(() => {
+        onScaleWidth(Math.max(0, ...ticks.map((tick) => figureWidth(tick.label))));
+    }, [ticks, onScaleWidth]);
+
+    const trendText = trendValue && `${t(`trend-${trend}`)} ${trendValue}`;
     return (
         <>
-            <Placed style={metrics.heading}>
-                <GraphHeading channel={channel} trend={trendValue && `${t(`trend-${trend}`)} ${trendValue}`} metrics={metrics} />
-            </Placed>
-            <Placed style={metrics.plot} aria-hidden>
-                <TimeAxis windowMin={windowMin} metrics={metrics} />
-                <ValueAxis ticks={ticks} metrics={metrics} />
+            <GraphHeading channel={channel} sided={sided} trend={trendText} layout={layout} />
+            <Region testID="plot" box={layout.plot} aria-hidden>
+                <TimeAxis windowMin={windowMin} layout={layout} />
+                <ValueAxis ticks={ticks} layout={layout} />
                 {paths.line === ''
                     ? <Centred><Lettering $size={13} $tone="secondary">{t('graph-no-data')}</Lettering></Centred>
-                    : <Curves {...paths} width={metrics.plot.width} height={metrics.plot.height} />}
-            </Placed>
+                    : <Curves {...paths} width={layout.plot.width} height={layout.plot.height} />}
+            </Region>
         </>
     );
 }
