@@ -6,6 +6,7 @@ import { useFeatureGuard, useHasFeature } from '@/components/guards';
 import { List } from '@/components/ListRow';
 import Segmented from '@/components/Segmented';
 import SwitchRow from '@/components/SwitchRow';
+import { hideToast } from '@/components/Toasts';
 import { t } from '@/localisation';
 import { PHASES } from '@/race/PhaseTracker';
 import { useAppDispatch, useAppSelector } from '@/store';
@@ -37,6 +38,8 @@ export default function PageForm({ page, onAddChannel }: Props): ReactElement {
     ));
 
     const handleChange = (changes: Partial<PageOptions>): void => {
+        // New columns can renumber the slots, and an earlier Undo would overwrite another tile.
+        if (changes.cols) hideToast();
         dispatch(changePage({ id: page.id, changes }));
     };
     const handleRearranges = (rearranges: boolean): void => {
