@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import situationAt from '@/sources/demo/situation';
 import { nmea } from '../test/lines';
+import { getPolarPath } from '../test/polars';
 import readLog from './boat/readLog';
 import { expeditionLine, nmeaLines } from './boat/wire';
 
@@ -44,6 +45,17 @@ test.each([
 ])('the file %s is refused with its cause', (text, expectedMessage) => {
     const { status, stderr } = decode('--source', 'nmea', save('bad.json', text));
     expect({ status, stderr }).toEqual({ status: 1, stderr: expect.stringMatching(expectedMessage) });
+});
+
+test('--polar adds the targets', () => {
+    const file = save('wind.log', nmea('IIMWV,41,T,10,N,A'));
+    const { stdout } = decode('--source', 'nmea', '--polar', getPolarPath('orc-diagonal.csv'), file);
+    expect(JSON.parse(stdout).values).toMatchObject({ 'Targ BSP': 6.43, 'Targ TWA': 39 });
+});
+
+test('a refused polar exits with 1 and the cause', () => {
+    const { status, stderr } = decode('--source', 'nmea', '--polar', save('bad.pol', 'TWA 6 8\n40 4 5\n90 6'), 'any.log');
+    expect({ status, stderr }).toEqual({ status: 1, stderr: expect.stringContaining('Line 3: the table has 2 wind speeds') });
 });
 
 test.each([['nmea', nmeaLines], ['navigation', expeditionLine]])('a %s log is paced by its GPS times, through midnight', (sourceType, write) => {

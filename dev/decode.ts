@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import * as v from 'valibot';
+import { type Boat, DEFAULT_BOAT } from '@/calculations/boat';
 import { getChannel } from '@/channels/catalogue';
 import { type North, NORTHS } from '@/channels/types';
 import Pipeline from '@/instruments/Pipeline';
@@ -10,8 +11,9 @@ import { SOURCE_TYPES, type SourceType } from '@/protocols/types';
 import type { Datagram } from '@/services';
 import readLog from './boat/readLog';
 import parseDatagrams, { DEFAULT_SENDER } from './parseDatagrams';
+import readPolar from './readPolar';
 
-const USAGE = 'Usage: npm run -s decode -- --source nmea|navigation [--north true|magnetic] FILE...';
+const USAGE = 'Usage: npm run -s decode -- --source nmea|navigation [--north true|magnetic] [--polar FILE] FILE...';
 
 function readDatagrams(file: string): Datagram[] {
     if (file.toLowerCase().endsWith('.json')) {
@@ -20,11 +22,12 @@ function readDatagrams(file: string): Datagram[] {
     return readLog(file).lines.map((line) => ({ ...DEFAULT_SENDER, ...line }));
 }
 
-function decodeFile(file: string, sourceType: SourceType, north: North): object {
+function decodeFile(file: string, sourceType: SourceType, north: North, boat: Boat): object {
     const pipeline = new Pipeline({ sourceType });
     const { readings, decoder: { statistics } } = pipeline;
     const datagrams = readDatagrams(file);
     readings.setNorth(north);
+    pipeline.setBoat(boat);
     datagrams.forEach((datagram) => pipeline.processPacket(datagram));
 
     const endAt = datagrams.at(-1)?.at ?? 0;
@@ -41,23 +44,37 @@ function decodeFile(file: string, sourceType: SourceType, north: North): object 
     return { file, lines: statistics.lineCount, dropped: statistics.droppedCount, values, stale };
 }
 
+/** Returns null, and sets the exit code, if `read` throws. */
+function tryReading<Result>(file: string, read: (file: string) => Result): Result | null {
+    try {
+        return read(file);
+    } catch (error) {
+        console.error(`${file}: ${(error as Error).message}`);
+        process.exitCode = 1;
+        return null;
+    }
+}
+
 function main(): void {
     const { values, positionals: files } = parseArgs({
-        options: { source: { type: 'string', default: '' }, north: { type: 'string', default: 'magnetic' } },
+        options: {
+            source: { type: 'string', default: '' },
+            north: { type: 'string', default: 'magnetic' },
+            polar: { type: 'string' },
+        },
         allowPositionals: true,
     });
     const source = v.parse(v.picklist(SOURCE_TYPES, '--source must be nmea or navigation'), values.source.trim().toLowerCase());
     const north = v.parse(v.picklist(NORTHS, '--north must be true or magnetic'), values.north.trim().toLowerCase());
     if (files.length === 0) throw new Error('Name at least one file');
 
-    files.forEach((file) => {
-        try {
-            console.log(JSON.stringify(decodeFile(file, source, north)));
-        } catch (error) {
-            console.error(`${file}: ${(error as Error).message}`);
-            process.exitCode = 1;
-        }
-    });
+    const polar = values.polar === undefined ? DEFAULT_BOAT.polar : tryReading(values.polar, readPolar);
+    if (!polar) return;
+
+    for (const file of files) {
+        const result = tryReading(file, () => decodeFile(file, source, north, { ...DEFAULT_BOAT, polar }));
+        if (result) console.log(JSON.stringify(result));
+    }
 }
 
 try {

@@ -3,11 +3,14 @@ import { AppRegistry, TextInput } from 'react-native';
 import App from '@/App';
 import createRuntime from '@/runtime';
 import type { Services } from '@/services';
-import { asStored, SCENE_NAMES, SCENES, SUBSCRIBED, withFullHistory } from './scenes';
+import { asStored, createSimulatedBoat, SCENE_NAMES, SCENES, SUBSCRIBED, withFullHistory } from './scenes';
 import BridgeSocket from './services/BridgeSocket';
-import { account, createStorage, createSystem, haptics, screen } from './services/browser';
+import { account, createStorage, createSystem, files, haptics, screen } from './services/browser';
 import clock from './services/clock';
 import LocalEntitlement, { BILLING_MODES } from './services/LocalEntitlement';
+
+/** Defined by the dev server. */
+declare const HAS_SIMULATED_BOAT: boolean;
 
 function readSwitch<Choice extends string>(name: string, choices: readonly Choice[]): Choice | undefined {
     const value = new URLSearchParams(location.search).get(name)?.trim().toLowerCase();
@@ -19,6 +22,10 @@ function readSwitch<Choice extends string>(name: string, choices: readonly Choic
 const scene = readSwitch('scene', SCENE_NAMES);
 const hasWifi = readSwitch('wifi', ['on', 'off']) !== 'off';
 const socket = new BridgeSocket();
+const presetState = {
+    ...(HAS_SIMULATED_BOAT && { boat: createSimulatedBoat() }),
+    ...(scene && { ...SUBSCRIBED, ...SCENES[scene]() }),
+};
 
 const services: Services = {
     socket: scene === 'graphs' || scene === 'tactician' ? withFullHistory(socket) : socket,
@@ -28,7 +35,8 @@ const services: Services = {
         scene ? { expiresAt: null } : account,
         readSwitch('billing', BILLING_MODES) ?? (scene && 'subscribed'),
     ),
-    storage: scene ? createStorage(`${scene}/`, asStored({ ...SUBSCRIBED, ...SCENES[scene]() })) : createStorage('', {}),
+    storage: createStorage(scene ? `${scene}/` : '', asStored(presetState)),
+    files,
     clock,
     screen,
     haptics,

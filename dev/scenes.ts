@@ -1,10 +1,14 @@
 // Ready-made set-ups, opened with ?scene=. Each is subscribed, and keeps its own storage.
 import * as v from 'valibot';
+import parsePolar from '@/calculations/polar/parser';
 import { getChannel } from '@/channels/catalogue';
 import situationAt from '@/sources/demo/situation';
 import { MAX_WINDOW_SEC } from '@/history/RetentionPolicy';
 import { BUCKET_MS } from '@/history/Series';
 import { type Datagram, PRODUCT_ID, type SocketService } from '@/services';
+import { createModelPolarText } from '@/sources/demo/polar';
+import boat from '@/store/boat';
+import type { BoatState } from '@/store/boat/types';
 import SLICE_FORMATS from '@/store/formats';
 import pages, { addPages, deletePage } from '@/store/pages';
 import { draftFromTemplate } from '@/store/pages/templates';
@@ -39,6 +43,11 @@ export function asStored(saved: Saved): Record<string, string> {
 }
 
 export const SUBSCRIBED: Saved = { entitlement: { active: true, productId: PRODUCT_ID, expiresAt: null, lastCheckedAt: 0 } };
+
+export function createSimulatedBoat(): BoatState {
+    const importedPolar = { name: 'Simulated boat', curves: parsePolar(createModelPolarText()) };
+    return { ...boat.getInitialState(), importedPolar };
+}
 
 export const SCENES: Record<SceneName, () => Saved> = {
     numbers: () => ({

@@ -1,6 +1,7 @@
 import type { Services } from '@/services';
 import clock from './clock';
 import PlayEntitlement from './entitlement';
+import files from './files';
 import haptics from './haptics';
 import screen from './screen';
 import UdpService from './socket';
@@ -16,6 +17,7 @@ const services: Services = {
     tcp,
     wifi,
     storage,
+    files,
     clock,
     screen,
     haptics,

@@ -15,6 +15,7 @@ export default function createServices({ stored = {}, billing = 'offline' } = {}
         wifi: { isConnected: jest.fn(async () => true), getGatewayAddress: async () => '127.0.0.1' },
         clock: { now: () => clock.now() + slept, wall: () => clock.wall() + slept, sleep: (ms) => (slept += ms) },
         screen: { setKeepAwake: jest.fn(), setBrightness: jest.fn(), setSystemBars: jest.fn() },
+        files: { pickFile: jest.fn(async () => null) },
         haptics: { confirm: jest.fn() },
         storage: {
             getItem: jest.fn(async (key) => stored[key] ?? null),

@@ -16,13 +16,14 @@ async function main(): Promise<void> {
     if (!(speed > 0 && speed <= 1000)) throw new Error('BOAT_SPEED takes a number above 0, up to 1000');
     const replay = /^(on|off)$/i.test(boat) ? null : replayLog(boat, speed);
 
-    const config = viteConfig(port);
+    const hasSimulatedBoat = boat.toLowerCase() === 'on';
+    const config = viteConfig(port, hasSimulatedBoat);
     if (values.production) await build(config);
     const server = values.production ? await preview(config) : await (await createServer(config)).listen();
     if (server.httpServer) attachBridge(server.httpServer, process.env.BOAT_NETWORK?.trim().toLowerCase() === 'on');
 
     if (replay) await replay();
-    else if (boat.toLowerCase() === 'on') await startBoat();
+    else if (hasSimulatedBoat) await startBoat();
     server.printUrls();
 }
 

@@ -17,7 +17,7 @@ const disableCompression: Plugin = {
     },
 };
 
-export default function viteConfig(port: number): InlineConfig {
+export default function viteConfig(port: number, hasSimulatedBoat: boolean = false): InlineConfig {
     const address = { host: LOOPBACK, port, strictPort: true };
     return {
         configFile: false,
@@ -25,6 +25,7 @@ export default function viteConfig(port: number): InlineConfig {
         cacheDir: resolve(PROJECT, 'node_modules/.vite'),
         plugins: [rnw({ babel: { plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]] } }), disableCompression],
         resolve: { alias: ALIAS },
+        define: { HAS_SIMULATED_BOAT: hasSimulatedBoat },
         server: address,
         preview: address,
         build: {

@@ -1,5 +1,5 @@
 // What stands in for the phone's own parts in a browser. State that a browser cannot show goes on <html data-…>.
-import type { HapticsService, ScreenService, StorageService, SystemService } from '@/services';
+import type { FileService, HapticsService, ScreenService, StorageService, SystemService } from '@/services';
 import FakeSystem from './FakeSystem';
 import type { Account } from './LocalEntitlement';
 
@@ -16,6 +16,18 @@ export const screen: ScreenService = {
 
 export const haptics: HapticsService = {
     confirm: () => Object.assign(dataset, { buzzes: Number(dataset.buzzes ?? 0) + 1 }),
+};
+
+export const files: FileService = {
+    pickFile: () => new Promise((resolve) => {
+        const input = Object.assign(document.createElement('input'), { type: 'file' });
+        input.addEventListener('cancel', () => resolve(null));
+        input.addEventListener('change', () => {
+            const file = input.files?.[0];
+            resolve(file ? { name: file.name, size: file.size, readText: () => file.text() } : null);
+        });
+        input.click();
+    }),
 };
 
 /** In a cookie, so that clearing the app's storage is like reinstalling. */

@@ -1,8 +1,9 @@
 import { BSP, COG, COURSE, DRIFT, SET, SOG } from '@/channels/ids';
 import { createVector, getDirection, getLength, subtractVectors } from '@/channels/vector';
 import { SILENT_AFTER_MS } from '@/live/freshness';
+import type { Boat } from './boat';
 import TurnDetector from './TurnDetector';
-import type { Calculation, Results } from './types';
+import type { Calculation, CalculationContext, Results } from './types';
 import VectorMean from './VectorMean';
 
 const MEAN_DURATION_MS = 15_000;
@@ -27,7 +28,11 @@ export default class CurrentCalculation implements Calculation {
     private steadyMs = 0;
     private lastSampleAt = -Infinity;
 
-    calculate([cog, sog, course, bsp]: readonly number[], now: number): Results {
+    isEnabled({ speedSource }: Boat): boolean {
+        return speedSource === 'log';
+    }
+
+    calculate([cog, sog, course, bsp]: readonly number[], { now }: CalculationContext): Results | null {
         const intervalMs = now - this.lastSampleAt;
         if (intervalMs > MAX_HOLD_MS) this.reset();
 
@@ -37,7 +42,7 @@ export default class CurrentCalculation implements Calculation {
             const sample = subtractVectors(createVector(cog, sog), createVector(course, bsp));
             this.meanCurrent.add(sample, this.steadyMs);
         }
-        if (this.steadyMs < MIN_STEADY_MS) return [null, null];
+        if (this.steadyMs < MIN_STEADY_MS) return null;
 
         const current = this.meanCurrent.get();
         const drift = getLength(current);

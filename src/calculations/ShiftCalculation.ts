@@ -1,7 +1,7 @@
 import { wrap180 } from '@/channels/angles';
 import { SHIFT, TWA, TWD } from '@/channels/ids';
 import { createVector, getDirection } from '@/channels/vector';
-import type { Calculation, Results } from './types';
+import type { Calculation, CalculationContext, Results } from './types';
 import VectorMean from './VectorMean';
 
 const MEAN_DURATION_MS = 5 * 60_000;
@@ -13,7 +13,7 @@ export default class ShiftCalculation implements Calculation {
 
     private meanTwd = new VectorMean(MEAN_DURATION_MS);
 
-    calculate([twd, twa]: readonly number[], now: number): Results {
+    calculate([twd, twa]: readonly number[], { now }: CalculationContext): Results {
         this.meanTwd.add(createVector(twd), now);
         const clockwiseShift = wrap180(twd - getDirection(this.meanTwd.get()));
         // A clockwise shift lifts starboard tack and heads port tack.

@@ -1,6 +1,12 @@
 import createCalculations from '.';
+import type { Boat } from './boat';
 
-const CALCULATIONS = createCalculations();
+const CALCULATIONS = createCalculations().filter(({ isEstimate }) => !isEstimate);
+
+export interface InputState {
+    boat: Boat;
+    hasValue(channelId: number): boolean;
+}
 
 /**
  * The fewest channels that must still be provided for `channelId` to be calculated. That is
@@ -8,16 +14,17 @@ const CALCULATIONS = createCalculations();
  */
 export default function findMissingInputs(
     channelId: number,
-    hasValue: (channelId: number) => boolean,
+    state: InputState,
     dependentIds: readonly number[] = [],
 ): number[] {
     const visitedIds = [...dependentIds, channelId];
     const alternatives = CALCULATIONS
-        .filter(({ outputIds, isEstimate }) => !isEstimate && outputIds.includes(channelId))
+        .filter((calculation) => calculation.outputIds.includes(channelId))
+        .filter((calculation) => calculation.isEnabled?.(state.boat) ?? true)
         .filter(({ inputIds }) => !inputIds.some((inputId) => visitedIds.includes(inputId)))
         .map(({ inputIds }) => new Set(inputIds
-            .filter((inputId) => !hasValue(inputId))
-            .flatMap((inputId) => findMissingInputs(inputId, hasValue, visitedIds))));
+            .filter((inputId) => !state.hasValue(inputId))
+            .flatMap((inputId) => findMissingInputs(inputId, state, visitedIds))));
 
     const shortest = alternatives.sort((first, second) => first.size - second.size).at(0);
     return shortest ? [...shortest] : [channelId];

@@ -1,6 +1,9 @@
 import { COURSE, COURSE_WITHOUT_LEEWAY, OPPOSITE_TRACK, VMC, VMG } from './course';
 import CurrentCalculation from './CurrentCalculation';
+import { BSP_FROM_SOG } from './gpsSpeed';
+import { COURSE_LAYLINES, createTargetLaylines } from './laylines';
 import { LEEWAY_FROM_HEEL, LEEWAY_FROM_WIND_ANGLE } from './leeway';
+import { createPolarSpeed, createTargets, PERCENTAGES, TARGET_VMG } from './performance';
 import ShiftCalculation from './ShiftCalculation';
 import { TRUE_WIND, TRUE_WIND_FROM_SOG, TWA_FROM_TWD, TWD_FROM_COG, TWD_FROM_HDG } from './trueWind';
 import type { Calculation } from './types';
@@ -11,6 +14,7 @@ import type { Calculation } from './types';
  */
 export default function createCalculations(): Calculation[] {
     return [
+        BSP_FROM_SOG,
         TRUE_WIND,
         TWA_FROM_TWD,
         TRUE_WIND_FROM_SOG,
@@ -25,6 +29,12 @@ export default function createCalculations(): Calculation[] {
         OPPOSITE_TRACK,
         new CurrentCalculation(),
         new ShiftCalculation(),
+        createPolarSpeed(),
+        createTargets(),
+        TARGET_VMG,
+        ...PERCENTAGES,
+        createTargetLaylines(),
+        COURSE_LAYLINES,
     ];
 }
 

@@ -2,7 +2,6 @@ import { BSP, HEEL, LEEWAY, TWA } from '@/channels/ids';
 import clamp from '@/utility/clamp';
 import type { Calculation } from './types';
 
-const LEEWAY_COEFFICIENT = 10;
 const MAX_LEEWAY_DEGREES = 10;
 
 // Without a heel sensor, leeway is constant upwind and falls linearly to zero on a broad reach.
@@ -21,8 +20,9 @@ export function signToLeeward(degrees: number, twa: number): number {
 export const LEEWAY_FROM_HEEL: Calculation = {
     inputIds: [HEEL, BSP, TWA],
     outputIds: [LEEWAY],
-    calculate([heel, bsp, twa]) {
-        const degrees = heel === 0 ? 0 : LEEWAY_COEFFICIENT * Math.abs(heel) / bsp ** 2;
+    calculate([heel, bsp, twa], { boat }) {
+        const sideForce = boat.leewayCoefficient * Math.abs(heel);
+        const degrees = sideForce === 0 ? 0 : sideForce / bsp ** 2;
         return [signToLeeward(Math.min(degrees, MAX_LEEWAY_DEGREES), twa)];
     },
 };

@@ -1,13 +1,29 @@
+import type { Boat } from './boat';
+
 /** One value for each output. Null empties that channel. */
 export type Results = readonly (number | null)[];
 
+export interface CalculationContext {
+    now: number;
+    boat: Boat;
+    /** In the order of `optionalInputIds`. Null if that channel has no fresh value. */
+    optionalInputs: readonly (number | null)[];
+}
+
 export interface Calculation {
     readonly inputIds: readonly number[];
+    /** Used when they are fresh. Their changes do not run the calculation. */
+    readonly optionalInputIds?: readonly number[];
     readonly outputIds: readonly number[];
     /** Whether GPS replaces a missing log or compass. */
     readonly isEstimate?: boolean;
-    /** `inputs` are fresh, in the order of `inputIds`, with every bearing from the same north. */
-    calculate(inputs: readonly number[], now: number): Results;
+    /** Whether it applies to `boat`. The default is true. */
+    isEnabled?(boat: Boat): boolean;
+    /**
+     * `inputs` are fresh, in the order of `inputIds`, with every bearing from the same north.
+     * Null empties every output.
+     */
+    calculate(inputs: readonly number[], context: CalculationContext): Results | null;
     /** Discards any state kept from earlier inputs. */
     reset?(): void;
 }

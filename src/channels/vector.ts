@@ -11,8 +11,17 @@ export function createVector(degrees: number, length: number = 1): Vector {
     return { x: length * Math.cos(radians), y: length * Math.sin(radians) };
 }
 
+export function addVectors(first: Vector, second: Vector): Vector {
+    return { x: first.x + second.x, y: first.y + second.y };
+}
+
 export function subtractVectors(first: Vector, second: Vector): Vector {
     return { x: first.x - second.x, y: first.y - second.y };
+}
+
+/** Positive if `second` is clockwise from `first`. */
+export function getCrossProduct(first: Vector, second: Vector): number {
+    return first.x * second.y - first.y * second.x;
 }
 
 /** Degrees from -180 to 180. */

@@ -6,15 +6,18 @@ import { datagrams as fuzzedDatagrams, fuzzing } from '../../test/arbitraries';
 import expeditionCases from '../../test/cases/expedition.json';
 import fieldCases from '../../test/cases/nmea-in-the-field.json';
 import nmeaCases from '../../test/cases/nmea.json';
+import polarCases from '../../test/cases/polars.json';
 import createPipeline, { expectValues } from '../../test/pipeline';
+import { createBoat } from '../../test/polars';
 
 const CASES = [
     ...expeditionCases.map((testCase) => ({ ...testCase, sourceType: 'navigation' })),
-    ...[...nmeaCases, ...fieldCases].map((testCase) => ({ ...testCase, sourceType: 'nmea' })),
+    ...[...nmeaCases, ...fieldCases, ...polarCases].map((testCase) => ({ ...testCase, sourceType: 'nmea' })),
 ];
 
-function runCase({ sourceType, datagrams }) {
+function runCase({ sourceType, datagrams, polar }) {
     const pipeline = createPipeline(sourceType);
+    pipeline.setBoat(createBoat({ file: polar }));
     parseDatagrams(datagrams).forEach((datagram) => pipeline.processPacket(datagram));
     return pipeline;
 }

@@ -1,5 +1,7 @@
 import createCalculations from '@/calculations';
+import { type Boat, DEFAULT_BOAT } from '@/calculations/boat';
 import CalculationRunner from '@/calculations/CalculationRunner';
+import { dependsOnLog } from '@/calculations/gpsSpeed';
 import VariationCalculator from '@/calculations/variation';
 import PacketProcessor from '@/live/PacketProcessor';
 import Readings from '@/live/Readings';
@@ -18,6 +20,7 @@ export default class Pipeline {
     readonly decoder: PacketDecoder;
     readonly processor: PacketProcessor;
 
+    private boat = DEFAULT_BOAT;
     private calculators: Calculators;
 
     constructor(format: WireFormat, readings: Readings = new Readings()) {
@@ -35,6 +38,24 @@ export default class Pipeline {
         });
     }
 
+    getBoat(): Boat {
+        return this.boat;
+    }
+
+    setBoat(boat: Boat): void {
+        const { readings, processor } = this;
+        if (boat.speedSource !== this.boat.speedSource) {
+            const isFromLog = (channelId: number): boolean => dependsOnLog(channelId, readings);
+            const outdatedIds = readings.getChannelIds().filter(isFromLog);
+            processor.isIgnored = boat.speedSource === 'gps' ? isFromLog : null;
+            processor.sourceSelector.clear(outdatedIds);
+            readings.clear(outdatedIds);
+        }
+        this.boat = boat;
+        this.calculators.runner.setBoat(boat);
+        readings.commit();
+    }
+
     /** Returns whether the packet came from the selected boat. */
     processPacket(packet: Datagram): boolean {
         try {
@@ -50,9 +71,8 @@ export default class Pipeline {
 
     private createCalculators(): Calculators {
         const { readings, processor } = this;
-        return {
-            variation: new VariationCalculator(readings),
-            runner: new CalculationRunner(createCalculations(), readings, processor.sourceSelector),
-        };
+        const runner = new CalculationRunner(createCalculations(), readings, processor.sourceSelector);
+        runner.setBoat(this.boat);
+        return { variation: new VariationCalculator(readings), runner };
     }
 }

@@ -1,3 +1,4 @@
+import type { Boat } from '@/calculations/boat';
 import findMissingInputs from '@/calculations/findMissingInputs';
 import { isLocalChannel } from '@/channels/catalogue';
 import * as id from '@/channels/ids';
@@ -12,6 +13,8 @@ const REQUIREMENTS = [
     { name: 'heading', channelIds: [id.HDG] },
     { name: 'fix', channelIds: [id.LAT, id.LON, id.COG, id.SOG] },
     { name: 'mark', channelIds: [id.MARK_BRG, id.MARK_RANGE] },
+    { name: 'polar', channelIds: [id.POLAR_BSP] },
+    { name: 'targets', channelIds: [id.TARG_BSP, id.TARG_TWA] },
 ] as const;
 
 export type Requirement = typeof REQUIREMENTS[number]['name'];
@@ -23,7 +26,7 @@ export type EmptyReason =
 /** Why a channel has no value, or null if it has one. */
 export default function explainEmptyChannel(
     channelId: number,
-    sourceType: SourceType,
+    { sourceType, boat }: { sourceType: SourceType; boat: Boat },
     readings: Readings,
     now: number,
 ): EmptyReason | null {
@@ -31,14 +34,13 @@ export default function explainEmptyChannel(
     if (readings.get(channelId)) return null;
     if (!readings.getChannelIds().some(hasValue)) return { kind: 'noData' };
 
-    const missingIds = findMissingInputs(channelId, hasValue);
+    const missingIds = findMissingInputs(channelId, { boat, hasValue });
     if (missingIds.length === 0) return { kind: 'noResult' };
     if (sourceType === 'navigation' && !isLocalChannel(channelId)) return { kind: 'txFilter' };
-    if (missingIds.includes(channelId)) {
-        return { kind: NMEA_CHANNEL_IDS.includes(channelId) ? 'notSent' : 'expeditionOnly' };
-    }
+    if (missingIds.includes(channelId) && NMEA_CHANNEL_IDS.includes(channelId)) return { kind: 'notSent' };
+
     const requirements = REQUIREMENTS
         .filter(({ channelIds }) => channelIds.some((inputId) => missingIds.includes(inputId)))
         .map(({ name }) => name);
-    return { kind: 'needs', requirements };
+    return requirements.length > 0 ? { kind: 'needs', requirements } : { kind: 'expeditionOnly' };
 }

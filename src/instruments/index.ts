@@ -1,3 +1,4 @@
+import { type Boat, DEFAULT_BOAT } from '@/calculations/boat';
 import { TIME_TO_GUN } from '@/channels/ids';
 import History from '@/history';
 import type ChannelSource from '@/live/ChannelSource';
@@ -11,6 +12,7 @@ import Emitter, { combine, type Unsubscribe } from '@/utility/Emitter';
 import { containErrors } from '@/utility/errors';
 import { every } from '@/utility/timers';
 import createBackfill from './createBackfill';
+import createDemoBoat from './createDemoBoat';
 import Link, { type Receivers } from './Link';
 import Pipeline from './Pipeline';
 import Receiver from './Receiver';
@@ -64,10 +66,17 @@ export default class Instruments {
             this.connectionKey = connectionKey;
         }
 
-        const { boatSelector, sourceSelector } = this.receivers.network.pipeline.processor;
+        const { pipeline } = this.receivers.network;
+        const { boatSelector, sourceSelector } = pipeline.processor;
+        pipeline.setBoat(settings.boat);
         boatSelector.preferredAddress = settings.preferredAddress;
         sourceSelector.preferredIds = settings.preferredSensors;
         this.updateLink();
+    }
+
+    /** The boat that the displayed figures are calculated for. */
+    getBoat(): Boat {
+        return this.receivers?.displayed.pipeline.getBoat() ?? DEFAULT_BOAT;
     }
 
     /** Every sensor and calculation that has provided the channel. */
@@ -91,7 +100,7 @@ export default class Instruments {
         const { pipeline, subscription } = receivers.displayed;
         const resetDerivedState = (): void => {
             this.race.setPhase(null);
-            this.history.reset(createBackfill(subscription.source, pipeline.decoder.format));
+            this.history.reset(createBackfill(subscription.source, pipeline));
         };
         this.readings.clear();
         resetDerivedState();
@@ -114,6 +123,7 @@ export default class Instruments {
         if (!settings.demo) return { network, displayed: network };
 
         const demoPipeline = new Pipeline({ sourceType: 'navigation' }, this.readings);
+        demoPipeline.setBoat(createDemoBoat());
         return { network, displayed: new Receiver(host, { kind: 'demo' }, demoPipeline) };
     }
 

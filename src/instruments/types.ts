@@ -1,3 +1,4 @@
+import type { Boat } from '@/calculations/boat';
 import type { North } from '@/channels/types';
 import type History from '@/history';
 import type Readings from '@/live/Readings';
@@ -11,6 +12,7 @@ export interface InstrumentSettings {
     format: WireFormat;
     demo: boolean;
     north: North;
+    boat: Boat;
     /** The Expedition sender to show if there are several. Empty for the first one received. */
     preferredAddress: string;
     /** The origin id of the preferred sensor, by channel id. */

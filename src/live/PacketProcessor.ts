@@ -22,6 +22,8 @@ export default class PacketProcessor {
     readonly bearingPairs = new Emitter<Reading>();
     /** The next values are from another boat. */
     readonly boatChanged = new Emitter();
+    /** Excludes received values by channel. */
+    isIgnored: ((channelId: number) => boolean) | null = null;
 
     private readonly decoder: PacketDecoder;
     private readonly readings: Readings;
@@ -54,6 +56,7 @@ export default class PacketProcessor {
         const context = { origin, at, arrivedAt: at };
         let isOverLimit = false;
         for (const value of line.values) {
+            if (this.isIgnored?.(value.channelId)) continue;
             const reading = createReading(value, context);
             if (reading.variation !== null) this.bearingPairs.emit(reading);
             if (!readings.hasCapacityFor(value.channelId)) isOverLimit = true;

@@ -58,8 +58,9 @@ export default class SourceSelector {
         return source === channel?.selected;
     }
 
-    clear(): void {
-        this.channels.clear();
+    /** Discards the sources of `channelIds`. */
+    clear(channelIds: readonly number[] = [...this.channels.keys()]): void {
+        channelIds.forEach((channelId) => this.channels.delete(channelId));
     }
 
     private addChannel(reading: Reading): ChannelSources {

@@ -17,6 +17,10 @@ import Upgrade from './modals/Upgrade';
 import ScreenError from './ScreenError';
 import Settings from './Settings';
 import About from './Settings/stacks/About';
+import Boat from './Settings/stacks/Boat';
+import ImportPolar from './Settings/stacks/Boat/ImportPolar';
+import Polar from './Settings/stacks/Boat/Polar';
+import Targets from './Settings/stacks/Boat/Targets';
 import Connection from './Settings/stacks/Connection';
 import FindBoat from './Settings/stacks/FindBoat';
 import Palette from './Settings/stacks/Palette';
@@ -73,6 +77,10 @@ export default function Screens(): ReactElement {
                     <Stack.Screen name="FindBoat" component={FindBoat} />
                     <Stack.Screen name="Sources" component={Sources} />
                     <Stack.Screen name="SetupGuide" component={SetupGuide} />
+                    <Stack.Screen name="Boat" component={Boat} />
+                    <Stack.Screen name="Polar" component={Polar} />
+                    <Stack.Screen name="ImportPolar" component={ImportPolar} />
+                    <Stack.Screen name="Targets" component={Targets} />
                     <Stack.Screen name="Palette" component={Palette} />
                     <Stack.Screen name="Units" component={Units} />
                     <Stack.Screen name="Pinning" component={Pinning} />

@@ -10,6 +10,10 @@ export type Routes = {
     FindBoat: undefined;
     Sources: undefined;
     SetupGuide: undefined;
+    Boat: undefined;
+    Polar: undefined;
+    ImportPolar: undefined;
+    Targets: undefined;
     Palette: undefined;
     Units: undefined;
     Pinning: undefined;

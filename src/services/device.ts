@@ -12,6 +12,19 @@ export interface StorageService {
     removeItem(key: string): Promise<void>;
 }
 
+export interface PickedFile {
+    name: string;
+    /** In bytes. Zero if the provider does not report it. */
+    size: number;
+    /** Decodes the content as UTF-8. */
+    readText(): Promise<string>;
+}
+
+export interface FileService {
+    /** Opens the system's file picker. Null if the user cancels. */
+    pickFile(): Promise<PickedFile | null>;
+}
+
 export interface ClockService {
     /** Milliseconds from an arbitrary start. Counts through sleep, and ignores changes to the phone's clock. */
     now(): number;

@@ -1,4 +1,6 @@
-import type { ClockService, HapticsService, ScreenService, StorageService, SystemService, WifiService } from './device';
+import type {
+    ClockService, FileService, HapticsService, ScreenService, StorageService, SystemService, WifiService,
+} from './device';
 import type { EntitlementService } from './entitlement';
 import type { SocketService } from './socket';
 import type { TcpService } from './tcp';
@@ -15,6 +17,7 @@ export interface Services {
     wifi: WifiService;
     entitlement: EntitlementService;
     storage: StorageService;
+    files: FileService;
     clock: ClockService;
     screen: ScreenService;
     haptics: HapticsService;

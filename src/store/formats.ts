@@ -1,3 +1,4 @@
+import { BOAT_FORMAT } from './boat/types';
 import { CHANNELS_FORMAT } from './channels';
 import { ENTITLEMENT_FORMAT } from './entitlement';
 import { HISTORY_FORMAT } from './history/types';
@@ -12,6 +13,7 @@ import type { AppState } from './types';
 const SLICE_FORMATS: { [Name in SavedPart]: SliceFormat<AppState[Name]> } = {
     settings: SETTINGS_FORMAT,
     pages: PAGES_FORMAT,
+    boat: BOAT_FORMAT,
     channels: CHANNELS_FORMAT,
     history: HISTORY_FORMAT,
     mob: MOB_FORMAT,

@@ -1,6 +1,7 @@
 import { combineReducers, configureStore, type Reducer, type Slice, type Store } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { persistReducer } from 'redux-persist';
+import boat from './boat';
 import channels from './channels';
 import dimmer from './dimmer';
 import entitlement from './entitlement';
@@ -45,6 +46,7 @@ export function createAppStore(context: ThunkContext): AppStore {
         reducer: combineReducers({
             settings: persistSlice(settings),
             pages: persistSlice(pages),
+            boat: persistSlice(boat),
             channels: persistSlice(channels),
             history: persistSlice(history),
             mob: persistSlice(mob),

@@ -5,8 +5,12 @@ export interface Limits {
     max: number;
 }
 
-export function wholeNumber({ min, max }: Limits): v.GenericSchema<number> {
-    return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+export function boundedNumber({ min, max }: Limits): v.GenericSchema<number> {
+    return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+}
+
+export function wholeNumber(limits: Limits): v.GenericSchema<number> {
+    return v.pipe(boundedNumber(limits), v.integer());
 }
 
 export const ChannelIdSchema = wholeNumber({ min: 0, max: Number.MAX_SAFE_INTEGER });

@@ -3,6 +3,7 @@ import type * as v from 'valibot';
 import type Commander from '@/commands';
 import type Instruments from '@/instruments';
 import type { Services } from '@/services';
+import type { BoatState } from './boat/types';
 import type { ChannelsSchema } from './channels';
 import type { DimmerState } from './dimmer';
 import type { EntitlementState } from './entitlement';
@@ -22,6 +23,7 @@ export interface ThunkContext {
 export interface AppState {
     settings: Settings;
     pages: Layout;
+    boat: BoatState;
     channels: v.InferOutput<typeof ChannelsSchema>;
     history: CommandHistory;
     mob: MobState;

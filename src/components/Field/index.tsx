@@ -2,10 +2,9 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { t } from '@/localisation';
 import { after } from '@/utility/timers';
-import Input, { type InputProps } from '../Input';
-import { Stack } from '../Layout';
+import type { InputProps } from '../Input';
 import { showToast } from '../Toasts';
-import { Caption } from '../Typography';
+import LabelledInput from './LabelledInput';
 import type { Rule } from './rules';
 
 interface Props<Value> extends Omit<InputProps, 'value'> {
@@ -26,7 +25,7 @@ interface Draft {
 const VALIDATION_DELAY_MS = 700;
 
 /** A labelled input that calls `onCommit` with valid values only: on submit, blur, keyboard dismissal and unmount. */
-export default function Field<Value>({ label, value, rule, hint, onCommit, onBlur, ...props }: Props<Value>): ReactElement {
+export default function Field<Value>({ label, value, rule, onCommit, onBlur, ...props }: Props<Value>): ReactElement {
     const [draft, setDraft] = useState<Draft | null>(null);
     const [validatedDraft, setValidatedDraft] = useState<Draft | null>(null);
     const result = draft && rule.parse(draft.text);
@@ -72,23 +71,18 @@ export default function Field<Value>({ label, value, rule, hint, onCommit, onBlu
     }, []);
 
     return (
-        <Stack $gap={6}>
-            <Caption>{label}</Caption>
-            <Input
-                {...props}
-                aria-label={label}
-                inputMode={rule.inputMode}
-                value={draft?.text ?? String(value)}
-                isInvalid={visibleError !== null}
-                onChangeText={handleChange}
-                onSubmitEditing={commitDraft}
-                onBlur={(event) => {
-                    commitDraft();
-                    onBlur?.(event);
-                }}
-            />
-            {visibleError !== null && <Caption $tone="red" role="alert">{visibleError}</Caption>}
-            {visibleError === null && hint !== undefined && <Caption>{hint}</Caption>}
-        </Stack>
+        <LabelledInput
+            {...props}
+            label={label}
+            inputMode={rule.inputMode}
+            value={draft?.text ?? String(value)}
+            error={visibleError}
+            onChangeText={handleChange}
+            onSubmitEditing={commitDraft}
+            onBlur={(event) => {
+                commitDraft();
+                onBlur?.(event);
+            }}
+        />
     );
 }

@@ -2,7 +2,7 @@ import type { InputModeOptions } from 'react-native';
 import * as v from 'valibot';
 import { t } from '@/localisation';
 import { MAX_NAME_LENGTH } from '@/protocols/expedition/messages';
-import { type Limits, wholeNumber } from '@/store/schema';
+import { boundedNumber, type Limits, wholeNumber } from '@/store/schema';
 import { PORT_LIMITS, TargetIpSchema } from '@/store/settings/types';
 
 export interface Rule<Value> {
@@ -19,6 +19,20 @@ export function numberRule(limits: Limits): Rule<number> {
         parse(text) {
             const value = /^\d*$/.test(text.trim()) ? Number(text) : NaN;
             return v.is(wholeNumber(limits), value) ? { value } : { error: t('field-range', { ...limits }) };
+        },
+    };
+}
+
+/** Accepts a decimal comma, and the field's own `unit` after the number. */
+export function createDecimalRule(limits: Limits, unit: string = ''): Rule<number> {
+    return {
+        inputMode: 'decimal',
+        parse(text) {
+            const [, digits, suffix] = /^([+-]?(?:\d+[.,]?\d*|[.,]\d+))\s*(.*)$/.exec(text.trim()) ?? [];
+            const typedUnit = suffix?.toLowerCase().replace(/^(kts?|knots)$/, 'kn');
+            const hasValidUnit = typedUnit === '' || typedUnit === unit.toLowerCase();
+            const value = hasValidUnit ? Number(digits.replace(',', '.')) : NaN;
+            return v.is(boundedNumber(limits), value) ? { value } : { error: t('field-decimal', { ...limits }) };
         },
     };
 }

@@ -7,6 +7,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pin from 'lucide-react-native/icons/pin';
 import Route from 'lucide-react-native/icons/route';
 import Ruler from 'lucide-react-native/icons/ruler';
+import Sailboat from 'lucide-react-native/icons/sailboat';
 import Share2 from 'lucide-react-native/icons/share-2';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Waypoints from 'lucide-react-native/icons/waypoints';
@@ -45,6 +46,12 @@ export default function Settings(): ReactElement {
             <Section title={t('section-boat')}>
                 <LinkRow icon={Wifi} title={t('connection')} detail={settings.demo ? t('demo') : source} onPress={() => navigate('Connection')} />
                 <LinkRow icon={Waypoints} title={t('sources')} onPress={() => navigate('Sources')} />
+                <LinkRow
+                    icon={Sailboat}
+                    title={t('boat')}
+                    detail={t('boat-detail')}
+                    onPress={() => requireFeature('boat', () => navigate('Boat'))}
+                />
                 <LinkRow icon={Ruler} title={t('units')} detail={units} onPress={() => navigate('Units')} />
             </Section>
             <Section title={t('section-layout')}>

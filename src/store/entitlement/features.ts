@@ -11,6 +11,7 @@ export const FEATURE_TIERS = {
     followRace: 'subscription',
     layoutImport: 'subscription',
     commands: 'subscription',
+    boat: 'subscription',
 } as const;
 
 export type Feature = keyof typeof FEATURE_TIERS;

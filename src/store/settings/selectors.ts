@@ -3,6 +3,7 @@ import type { UnitChoices } from '@/channels/types';
 import type { CommandSettings } from '@/commands/types';
 import type { InstrumentSettings } from '@/instruments/types';
 import type { NetworkConfig } from '@/sources/types';
+import { selectBoat } from '../boat/selectors';
 import { selectHasFeature } from '../entitlement/selectors';
 import type { AppState } from '../types';
 import type { Settings } from './types';
@@ -25,12 +26,13 @@ function getNetworkConfig(settings: Settings): NetworkConfig {
 }
 
 export const selectInstrumentSettings = createSelector(
-    [selectSettings],
-    (settings): InstrumentSettings => ({
+    [selectSettings, selectBoat],
+    (settings, boat): InstrumentSettings => ({
         network: getNetworkConfig(settings),
         format: { sourceType: settings.sourceType, boatNumber: settings.boatNumber },
         demo: settings.demo,
         north: settings.north,
+        boat,
         preferredAddress: settings.boatAddress || settings.targetIp,
         preferredSensors: settings.preferredSensors,
     }),

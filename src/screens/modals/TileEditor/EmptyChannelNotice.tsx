@@ -6,6 +6,7 @@ import explainEmptyChannel, { type EmptyReason } from '@/instruments/explainEmpt
 import type { LiveQuery } from '@/instruments/types';
 import { joinWords, t } from '@/localisation';
 import { useAppSelector } from '@/store';
+import { selectBoat } from '@/store/boat/selectors';
 
 function describeReason(reason: EmptyReason): string {
     if (reason.kind !== 'needs') return t(`empty-${reason.kind}`);
@@ -16,13 +17,14 @@ function describeReason(reason: EmptyReason): string {
 /** Says why a channel has no value. Renders nothing while it has one. */
 export default function EmptyChannelNotice({ channelId }: { channelId: number }): ReactElement | null {
     const sourceType = useAppSelector((state) => state.settings.sourceType);
+    const boat = useAppSelector(selectBoat);
     const notice = useLive(useMemo((): LiveQuery<{ message: string } | null> => ({
         channelIds: [],
         read({ readings }, now) {
-            const reason = explainEmptyChannel(channelId, sourceType, readings, now);
+            const reason = explainEmptyChannel(channelId, { sourceType, boat }, readings, now);
             return reason && { message: describeReason(reason) };
         },
-    }), [channelId, sourceType]));
+    }), [channelId, sourceType, boat]));
 
     return notice && <Notice icon={Info} message={notice.message} />;
 }

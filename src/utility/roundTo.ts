@@ -1,0 +1,3 @@
+export default function roundTo(value: number, decimals: number): number {
+    return Number(value.toFixed(decimals));
+}
