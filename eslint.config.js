@@ -2,17 +2,18 @@ const reactNative = require('@react-native/eslint-config/flat');
 const stylistic = require('@stylistic/eslint-plugin');
 const { createTypeScriptImportResolver } = require('eslint-import-resolver-typescript');
 const { importX } = require('eslint-plugin-import-x');
+const hermesRules = require('./dev/hermesRules');
 
 /** The layers that use neither React nor localised strings. */
 const coreLayers = [
-    'commands', 'instruments', 'history', 'race', 'calculations', 'live', 'sources', 'protocols',
-    'channels',
+    'alarms', 'commands', 'instruments', 'history', 'race', 'calculations', 'live', 'sources',
+    'protocols', 'channels',
 ];
 
 /** Imports in src/ run down this list, never up. */
 const layers = [
-    'App.tsx', 'screens', 'components', 'hooks', 'runtime', 'store', ...coreLayers, 'services',
-    'localisation', 'assets', 'utility',
+    'App.tsx', 'background', 'screens', 'components', 'hooks', 'runtime', 'store', ...coreLayers,
+    'services', 'localisation', 'assets', 'utility',
 ].map((name) => `./src/${name}`);
 
 const tests = ['**/*.test.{ts,tsx}', 'test/**'];
@@ -54,6 +55,7 @@ module.exports = [
             }],
         },
     },
+    { files: ['{src,native}/**/*.{ts,tsx}', 'index.js'], ignores: tests, rules: hermesRules },
     {
         files: coreLayers.map((name) => `src/${name}/**`),
         rules: {

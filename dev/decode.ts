@@ -9,11 +9,13 @@ import Pipeline from '@/instruments/Pipeline';
 import { isFresh } from '@/live/freshness';
 import { SOURCE_TYPES, type SourceType } from '@/protocols/types';
 import type { Datagram } from '@/services';
+import { BOW_OFFSET_LIMITS } from '@/store/boat/types';
+import { boundedNumber } from '@/store/schema';
 import readLog from './boat/readLog';
 import parseDatagrams, { DEFAULT_SENDER } from './parseDatagrams';
 import readPolar from './readPolar';
 
-const USAGE = 'Usage: npm run -s decode -- --source nmea|navigation [--north true|magnetic] [--polar FILE] FILE...';
+const USAGE = 'Usage: npm run -s decode -- --source nmea|navigation [--north true|magnetic] [--polar FILE] [--bow-offset METRES] FILE...';
 
 function readDatagrams(file: string): Datagram[] {
     if (file.toLowerCase().endsWith('.json')) {
@@ -31,6 +33,7 @@ function decodeFile(file: string, sourceType: SourceType, north: North, boat: Bo
     datagrams.forEach((datagram) => pipeline.processPacket(datagram));
 
     const endAt = datagrams.at(-1)?.at ?? 0;
+    pipeline.flush(endAt);
     const values: Record<string, number> = {};
     const stale: string[] = [];
     for (const channelId of readings.getChannelIds().sort((a, b) => a - b)) {
@@ -42,6 +45,12 @@ function decodeFile(file: string, sourceType: SourceType, north: North, boat: Bo
         if (!isFresh(reading, endAt)) stale.push(label);
     }
     return { file, lines: statistics.lineCount, dropped: statistics.droppedCount, values, stale };
+}
+
+function parseBowOffset(text: string): number {
+    const metres = text.trim() === '' ? NaN : Number(text.replace(',', '.'));
+    if (v.is(boundedNumber(BOW_OFFSET_LIMITS), metres)) return metres;
+    throw new Error(`--bow-offset must be from ${BOW_OFFSET_LIMITS.min} to ${BOW_OFFSET_LIMITS.max} metres, not "${text}"`);
 }
 
 /** Returns null, and sets the exit code, if `read` throws. */
@@ -58,21 +67,24 @@ function tryReading<Result>(file: string, read: (file: string) => Result): Resul
 function main(): void {
     const { values, positionals: files } = parseArgs({
         options: {
-            source: { type: 'string', default: '' },
-            north: { type: 'string', default: 'magnetic' },
-            polar: { type: 'string' },
+            'source': { type: 'string', default: '' },
+            'north': { type: 'string', default: 'magnetic' },
+            'polar': { type: 'string' },
+            'bow-offset': { type: 'string', default: '0' },
         },
         allowPositionals: true,
     });
     const source = v.parse(v.picklist(SOURCE_TYPES, '--source must be nmea or navigation'), values.source.trim().toLowerCase());
     const north = v.parse(v.picklist(NORTHS, '--north must be true or magnetic'), values.north.trim().toLowerCase());
+    const bowOffsetMetres = parseBowOffset(values['bow-offset']);
     if (files.length === 0) throw new Error('Name at least one file');
 
     const polar = values.polar === undefined ? DEFAULT_BOAT.polar : tryReading(values.polar, readPolar);
     if (!polar) return;
 
+    const boat = { ...DEFAULT_BOAT, polar, bowOffsetMetres };
     for (const file of files) {
-        const result = tryReading(file, () => decodeFile(file, source, north, { ...DEFAULT_BOAT, polar }));
+        const result = tryReading(file, () => decodeFile(file, source, north, boat));
         if (result) console.log(JSON.stringify(result));
     }
 }

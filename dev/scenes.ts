@@ -1,30 +1,31 @@
 // Ready-made set-ups, opened with ?scene=. Each is subscribed, and keeps its own storage.
 import * as v from 'valibot';
+import { READY_MADE_RULES } from '@/alarms/rules';
 import parsePolar from '@/calculations/polar/parser';
-import { getChannel } from '@/channels/catalogue';
-import situationAt from '@/sources/demo/situation';
-import { MAX_WINDOW_SEC } from '@/history/RetentionPolicy';
-import { BUCKET_MS } from '@/history/Series';
-import { type Datagram, PRODUCT_ID, type SocketService } from '@/services';
+import en from '@/localisation/lang/en/locale.json';
+import { DEFAULT_PORTS } from '@/protocols/types';
+import { PRODUCT_ID } from '@/services';
 import { createModelPolarText } from '@/sources/demo/polar';
+import alarms, { saveAlarmRule } from '@/store/alarms';
 import boat from '@/store/boat';
 import type { BoatState } from '@/store/boat/types';
 import SLICE_FORMATS from '@/store/formats';
 import pages, { addPages, deletePage } from '@/store/pages';
-import { draftFromTemplate } from '@/store/pages/templates';
+import { draftFromTemplate, RACING_SET, type TemplateName } from '@/store/pages/templates';
 import { newTile } from '@/store/pages/tiles';
-import { type Layout, PageDraftSchema } from '@/store/pages/types';
+import { type Layout, type PageDraft, PageDraftSchema } from '@/store/pages/types';
 import type { SavedPart } from '@/store/persistence/faults';
 import { serializeState } from '@/store/persistence/format';
 import { KEY_PREFIX } from '@/store/persistence/SliceStorage';
-import { expeditionLine } from './boat/wire';
-import clock from './services/clock';
 
 export const NUMBER_CHANNELS = [5, 6, 1, 13, 51, 50, 3, 2, 4, 31, 238, 57, 10, 20, 17];
 export const GRAPH_CHANNELS = NUMBER_CHANNELS.slice(0, 4);
 
-export const SCENE_NAMES = ['numbers', 'graphs', 'commands', 'tactician'] as const;
+export const SCENE_NAMES = ['race', 'start', 'alarms', 'tactician', 'numbers', 'graphs', 'commands'] as const;
 export type SceneName = typeof SCENE_NAMES[number];
+
+/** The scenes that start with a past, and the time between its packets. */
+export const HISTORY_INTERVALS_MS: Partial<Record<SceneName, number>> = { graphs: 100, tactician: 100, race: 1000 };
 
 type Saved = Partial<Record<SavedPart, object>>;
 
@@ -49,7 +50,24 @@ export function createSimulatedBoat(): BoatState {
     return { ...boat.getInitialState(), importedPolar };
 }
 
+function createTemplatePage(template: TemplateName): PageDraft {
+    return draftFromTemplate(template, en[`template-${template}`]);
+}
+
 export const SCENES: Record<SceneName, () => Saved> = {
+    race: () => ({
+        settings: { targetIp: '127.0.0.1', targetPort: 5000 },
+        pages: layoutOf(...[...RACING_SET, 'offshore' as const].map(createTemplatePage)),
+    }),
+    start: () => ({
+        settings: { sourceType: 'nmea', listenPort: DEFAULT_PORTS.nmea },
+        pages: layoutOf(createTemplatePage('start')),
+    }),
+    alarms: () => ({
+        settings: { isTargetOfferDeclined: true },
+        pages: layoutOf(createTemplatePage('offshore')),
+        alarms: alarms.reducer(undefined, saveAlarmRule({ ...READY_MADE_RULES[0], isArmed: true })),
+    }),
     numbers: () => ({
         settings: { isTargetOfferDeclined: true },
         pages: layoutOf({ name: 'Numbers', cols: 3, rows: 5, tiles: NUMBER_CHANNELS.map((id, slot) => newTile(slot, id)) }),
@@ -60,32 +78,7 @@ export const SCENES: Record<SceneName, () => Saved> = {
     }),
     tactician: () => ({
         settings: { isTargetOfferDeclined: true },
-        pages: layoutOf(draftFromTemplate('tactician', 'Tactician')),
+        pages: layoutOf(createTemplatePage('tactician')),
     }),
     commands: () => ({ settings: { targetIp: '127.0.0.1', targetPort: 5000 } }),
 };
-
-function deliverPast(onDatagram: (datagram: Datagram) => void): void {
-    const channels = GRAPH_CHANNELS.map(getChannel);
-    const [now, wallNow] = [clock.now(), clock.wall()];
-    for (let step = MAX_WINDOW_SEC * 1000 / BUCKET_MS; step > 0; step--) {
-        const wall = wallNow - step * BUCKET_MS;
-        const text = expeditionLine(situationAt(wall / 1000, wall), channels);
-        onDatagram({ address: '127.0.0.1', port: 1, text, at: now - step * BUCKET_MS });
-    }
-}
-
-/** The same socket, whose first listener gets the simulated boat's last 30 minutes at 10 Hz. */
-export function withFullHistory(socket: SocketService): SocketService {
-    let isDelivered = false;
-    return {
-        send: (text, to) => socket.send(text, to),
-        onReply: (listener) => socket.onReply(listener),
-        async listen(port, onDatagram) {
-            const stop = await socket.listen(port, onDatagram);
-            if (!isDelivered) deliverPast(onDatagram);
-            isDelivered = true;
-            return stop;
-        },
-    };
-}

@@ -3,6 +3,6 @@ import haptics from './haptics';
 
 it('buzzes once at full strength, in silent mode too', () => {
     vibrator.silentMode = true;
-    haptics.confirm();
+    haptics.vibrate(400);
     expect(vibrator.buzzes).toMatchObject([{ intensity: 1, duration: 400 }]);
 });

@@ -75,11 +75,16 @@ test.each([
     [['Settings', /^Connection/, 'Test'], 'Channels found'],
     [['Settings', /^Connection/, 'Find my boat'], 'Listening…'],
     [['Settings', /^Connection/, 'Setup guide'], 'If it does not work'],
+    [[/TWD/, 'Add page', /^Start/, 'Timer'], 'Kill Timer'],
+    [['Settings', /^Boat/, /^Polar/], 'Type targets'],
+    [['Settings', /^Boat/, /^Polar/, 'Type targets'], 'Save this wind'],
+    [['Settings', /^Alarms/, 'Edit Shallow'], 'Save and turn on'],
+    [['Settings', 'Start options'], 'Countdown signals'],
     [['Settings', /^Units/], 'Bearings'],
     [['Settings', 'Share or import'], 'Share my pages'],
     [['Settings', /^Subscription/], 'Manage'],
     [['Settings', 'About', 'Privacy policy'], 'What we collect'],
-])('%s leads to "%s", where no text can outgrow its place', async (path, words) => {
+])('%s leads to "%s", where every text caps the system font scale', async (path, words) => {
     await launch({ ...SUBSCRIBED, settings: { demo: true }, pages: layoutOf({ name: 'Wind', type: 'graph', trend: 'ma', series: [6] }) });
     await press(...path);
     expect(screen.getByText(words)).toBeOnTheScreen();

@@ -7,16 +7,16 @@ import RuntimeProvider from '@/components/RuntimeProvider';
 import ScreenKeeper from '@/components/ScreenKeeper';
 import Toasts from '@/components/Toasts';
 import type { Runtime } from '@/runtime';
-import Screens from '@/screens';
+import Screens, { type ScreensProps } from '@/screens';
 
-export default function App({ runtime }: { runtime: Runtime }): ReactElement {
+export default function App({ runtime, ...screensProps }: { runtime: Runtime } & ScreensProps): ReactElement {
     return (
         <GestureHandlerRootView>
             <SafeAreaProvider>
                 <RuntimeProvider runtime={runtime}>
                     <PaletteProvider>
                         <PromptProvider>
-                            <Screens />
+                            <Screens {...screensProps} />
                         </PromptProvider>
                         <Toasts />
                         <ScreenKeeper />

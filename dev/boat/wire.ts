@@ -1,6 +1,7 @@
 // The model boat in both wire formats.
 import { wrap360 } from '@/channels/angles';
 import { CATALOGUE } from '@/channels/catalogue';
+import type { Position } from '@/channels/geo';
 import * as id from '@/channels/ids';
 import type { Channel } from '@/channels/types';
 import { METRES_PER_MILE } from '@/channels/units';
@@ -24,17 +25,21 @@ export function nmeaLine(body: string): string {
     return `$${body}*${checksum(body)}\r\n`;
 }
 
-function coordinate(degrees: number, width: number, hemispheres: string): string {
+function formatCoordinate(degrees: number, width: number, hemispheres: string): string {
     const size = Math.abs(degrees);
     const packed = Math.floor(size) * 100 + (size % 1) * 60;
-    return `${packed.toFixed(4).padStart(width + 7, '0')},${hemispheres[degrees < 0 ? 1 : 0]}`;
+    return `${packed.toFixed(5).padStart(width + 8, '0')},${hemispheres[degrees < 0 ? 1 : 0]}`;
+}
+
+export function formatPosition({ lat, lon }: Position): string {
+    return `${formatCoordinate(lat, 2, 'NS')},${formatCoordinate(lon, 3, 'EW')}`;
 }
 
 /** Like most boats it sends no true wind, which the app works out. */
 export function nmeaLines(now: Situation): string {
     const value = (channelId: number, decimals = 1): string => valueOf(CATALOGUE[channelId], now).toFixed(decimals);
     const time = new Date(now.timeOfDay * 1000).toISOString().slice(11, 22).replaceAll(':', '');
-    const fix = `${coordinate(now.position.lat, 2, 'NS')},${coordinate(now.position.lon, 3, 'EW')}`;
+    const fix = formatPosition(now.position);
     const toMark = `${(now.toMark.metres / METRES_PER_MILE).toFixed(3)},${now.toMark.bearing.toFixed(1)}`;
     return [
         `GPRMC,${time},A,${fix},${value(id.SOG, 2)},${now.cog.toFixed(1)},,${VARIATION},E,A`,

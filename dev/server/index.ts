@@ -4,6 +4,7 @@ import { build, createServer, preview } from 'vite';
 import startBoat from '../boat';
 import replayLog from '../boat/replay';
 import attachBridge from './bridge';
+import { LOOPBACK } from './udp';
 import viteConfig from './viteConfig';
 
 async function main(): Promise<void> {
@@ -25,6 +26,8 @@ async function main(): Promise<void> {
     if (replay) await replay();
     else if (hasSimulatedBoat) await startBoat();
     server.printUrls();
+    console.log(`\n  Start, Helm, Tactician and the other subscriber pages: http://${LOOPBACK}:${port}/?scene=race`);
+    console.log('  Drag sideways, or click the title, to turn the page.');
 }
 
 main().catch((error: Error) => {

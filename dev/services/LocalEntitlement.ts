@@ -1,10 +1,11 @@
 import {
     type Entitlement, type EntitlementService, PRODUCT_ID, type PurchaseOutcome, type RestoreOutcome, StoreError,
+    type SubscriptionTerms,
 } from '@/services';
 import Emitter from '@/utility/Emitter';
 import { pause } from '@/utility/timers';
 
-export const BILLING_MODES = ['normal', 'slow', 'offline', 'refusing', 'pending', 'subscribed', 'lapsed'] as const;
+export const BILLING_MODES = ['normal', 'trial', 'slow', 'offline', 'refusing', 'pending', 'subscribed', 'lapsed'] as const;
 export type BillingMode = typeof BILLING_MODES[number];
 
 /** The store's own record, which outlives the app's storage. */
@@ -34,9 +35,9 @@ export default class LocalEntitlement implements EntitlementService {
         return this.record();
     }
 
-    async getPrice(): Promise<string> {
+    async getTerms(): Promise<SubscriptionTerms> {
         if (this.mode !== 'refusing') await this.reach(100);
-        return '€29.99';
+        return { price: '€29.99', freeTrial: this.mode === 'trial' ? { unit: 'week', count: 2 } : null };
     }
 
     async purchase(): Promise<PurchaseOutcome> {

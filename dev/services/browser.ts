@@ -15,7 +15,7 @@ export const screen: ScreenService = {
 };
 
 export const haptics: HapticsService = {
-    confirm: () => Object.assign(dataset, { buzzes: Number(dataset.buzzes ?? 0) + 1 }),
+    vibrate: () => Object.assign(dataset, { buzzes: Number(dataset.buzzes ?? 0) + 1 }),
 };
 
 export const files: FileService = {

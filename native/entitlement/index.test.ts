@@ -1,7 +1,7 @@
 import { PRODUCT_ID, StoreError } from '@/services';
 import { disk } from '../../test/doubles/asyncStorage';
 import { phone, settle, wait } from '../../test/doubles/phone';
-import { play, purchase } from '../../test/doubles/play';
+import { createOffer, play, purchase, YEARLY_PHASE } from '../../test/doubles/play';
 import PlayEntitlement from '.';
 
 const ACKNOWLEDGED_ONCE = [{ purchaseToken: 'purchase-token', isConsumable: false }];
@@ -26,26 +26,44 @@ beforeEach(() => {
     service.onChange(({ active }) => changes.push(active));
 });
 
+describe('a free trial', () => {
+    const offerTrial = (billingPeriod) => play.offers.push(
+        createOffer('trial', { formattedPrice: 'Free', priceAmountMicros: '0', billingPeriod }, YEARLY_PHASE),
+    );
+
+    it.each([['P2W', 'week', 2], ['P1M', 'month', 1], ['P4W2D', 'day', 30]])('of %s is in the terms', async (period, unit, count) => {
+        offerTrial(period);
+        expect(await service.getTerms(PRODUCT_ID)).toEqual({ price: '€29.99', freeTrial: { unit, count } });
+    });
+
+    it('is the offer that is bought', async () => {
+        offerTrial('P2W');
+        service.purchase(PRODUCT_ID).catch(() => {});
+        await wait();
+        expect(play.sheets[0].subscriptionOffers[0].offerToken).toBe('trial-token');
+    });
+});
+
 describe('the price', () => {
-    it('is the base plan\'s, not a trial\'s', async () => {
-        expect(await service.getPrice(PRODUCT_ID)).toBe('€29.99');
+    it('is the base plan\'s, not a discount\'s', async () => {
+        expect(await service.getTerms(PRODUCT_ID)).toEqual({ price: '€29.99', freeTrial: null });
     });
 
     it('comes after Play has dropped the connection', async () => {
-        await service.getPrice(PRODUCT_ID);
+        await service.getTerms(PRODUCT_ID);
         play.connected = false;
-        expect(await service.getPrice(PRODUCT_ID)).toBe('€29.99');
+        expect(await service.getTerms(PRODUCT_ID)).toEqual({ price: '€29.99', freeTrial: null });
     });
 
     it.each([[true, 'refused'], [false, 'unreachable']])('with no offer and online %p is %s', async (online, fault) => {
         phone.online = online;
         play.offers = [];
-        await expect(service.getPrice(PRODUCT_ID)).rejects.toMatchObject({ fault });
+        await expect(service.getTerms(PRODUCT_ID)).rejects.toMatchObject({ fault });
     });
 
     it.each(['query-product', 'hang'])('is unreachable on %s', async (fault) => {
         play.faults.fetchProducts = fault;
-        await expect(settle(service.getPrice(PRODUCT_ID), 20000)).rejects.toMatchObject({ fault: 'unreachable' });
+        await expect(settle(service.getTerms(PRODUCT_ID), 20000)).rejects.toMatchObject({ fault: 'unreachable' });
     });
 });
 

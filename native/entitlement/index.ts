@@ -1,6 +1,7 @@
 import { type Purchase, purchaseUpdatedListener } from 'react-native-iap';
 import {
     type Entitlement, type EntitlementService, PRODUCT_ID, type PurchaseOutcome, type RestoreOutcome, StoreError,
+    type SubscriptionTerms,
 } from '@/services';
 import Emitter, { type Unsubscribe } from '@/utility/Emitter';
 import clock from '../clock';
@@ -51,8 +52,8 @@ export default class PlayEntitlement implements EntitlementService {
         return lapsed ? createEntitlement(false) : null;
     }
 
-    async getPrice(productId: string): Promise<string> {
-        return (await getOffer(productId)).price;
+    async getTerms(productId: string): Promise<SubscriptionTerms> {
+        return (await getOffer(productId)).terms;
     }
 
     async purchase(productId: string): Promise<PurchaseOutcome> {

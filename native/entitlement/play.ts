@@ -4,13 +4,9 @@ import {
 import { PRODUCT_ID, StoreError } from '@/services';
 import Device from '../specs/NativeLufflineDevice';
 import withTimeout from '../withTimeout';
+import selectOffer, { type Offer } from './selectOffer';
 
 const STORE_TIMEOUT_MS = 15000;
-
-export interface Offer {
-    price: string;
-    token: string;
-}
 
 function rethrowUnreachable(error: Error): never {
     throw new StoreError('unreachable', error.message);
@@ -34,14 +30,13 @@ export async function listPurchases(): Promise<Purchase[]> {
     return purchases.filter(({ productId }) => productId === PRODUCT_ID);
 }
 
-/** The base plan, which has a single pricing phase. Any other offer's price is that of its trial or discount. */
 export async function getOffer(productId: string): Promise<Offer> {
     const products = await ask(() => fetchProducts({ skus: [productId], type: 'subs' }));
-    const plan = products?.[0]?.subscriptionOffers?.find((offer) => offer.pricingPhasesAndroid?.pricingPhaseList.length === 1);
-    if (!plan?.offerTokenAndroid) {
+    const offer = selectOffer(products?.[0]?.subscriptionOffers ?? []);
+    if (!offer) {
         throw new StoreError(Device.isOnline() ? 'refused' : 'unreachable', `Google Play does not offer ${productId}`);
     }
-    return { price: plan.displayPrice, token: plan.offerTokenAndroid };
+    return offer;
 }
 
 /** Google refunds a purchase that is not acknowledged within three days. False if it has to be tried again. */

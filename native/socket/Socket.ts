@@ -7,6 +7,9 @@ import withTimeout from '../withTimeout';
 /** Android answers within milliseconds. This only keeps a lost callback from blocking the queue for good. */
 const CALLBACK_TIMEOUT_MS = 2000;
 
+/** Our patch adds `encoding`, because the library's Buffer costs as much as the whole pipeline. */
+const OPTIONS = { type: 'udp4', encoding: 'latin1' };
+
 /** The library's errors are plain objects, and their `key` is the same for every bind failure. */
 interface UdpError {
     message: string | null;
@@ -15,7 +18,7 @@ interface UdpError {
 /** The library takes these types from Node, which the app is not compiled against. */
 interface UdpEvents {
     on(event: 'error', listener: (error: UdpError) => void): void;
-    on(event: 'message', listener: (bytes: { toString(as: 'latin1'): string }, from: Endpoint & { ts: number }) => void): void;
+    on(event: 'message', listener: (text: string, from: Endpoint & { ts: number }) => void): void;
 }
 
 const noAnswer = (): SocketError => new SocketError('failed', 'The socket did not answer');
@@ -33,15 +36,15 @@ function arrivalTime(stamp: number): number {
 
 /** One react-native-udp socket behind promises. It is bound once, and must be closed even if that fails. */
 export default class Socket {
-    private readonly socket = udp.createSocket({ type: 'udp4' }) as ReturnType<typeof udp.createSocket> & UdpEvents;
+    private readonly socket = udp.createSocket(OPTIONS) as ReturnType<typeof udp.createSocket> & UdpEvents;
     private muted = false;
 
     constructor(onDatagram: (datagram: Datagram) => void) {
         // A failed bind reaches its callback and then this event, which throws if nobody listens.
         this.socket.on('error', () => {});
-        this.socket.on('message', (bytes, { address, port, ts }) => {
+        this.socket.on('message', (text, { address, port, ts }) => {
             if (!this.muted) {
-                onDatagram({ text: bytes.toString('latin1'), address, port, at: arrivalTime(ts) });
+                onDatagram({ text, address, port, at: arrivalTime(ts) });
             }
         });
     }

@@ -1,5 +1,6 @@
 import type { Datagram, Endpoint, SocketService } from '@/services';
 import type { Unsubscribe } from '@/utility/Emitter';
+import observeFreezable from '../observeFreezable';
 import Device from '../specs/NativeLufflineDevice';
 import system from '../system';
 import Listener from './Listener';
@@ -18,10 +19,13 @@ export default class UdpService implements SocketService {
     private readonly sender = new Sender(this.queue);
     /** Callers share a port's listener: a second socket would bind too, and take all of the unicast. */
     private readonly ports = new Map<number, OpenPort>();
-    private inForeground = true;
+    private readonly isFreezable = observeFreezable();
 
     constructor() {
-        system.onForegroundChange((inForeground) => this.handleForegroundChange(inForeground));
+        this.isFreezable.subscribe(() => this.handleFreezableChange());
+        system.onForegroundChange((inForeground) => {
+            if (!inForeground) this.sender.pause();
+        });
     }
 
     async listen(port: number, onDatagram: (datagram: Datagram) => void): Promise<Unsubscribe> {
@@ -62,17 +66,13 @@ export default class UdpService implements SocketService {
         return opened;
     }
 
-    private handleForegroundChange(inForeground: boolean): void {
-        this.inForeground = inForeground;
+    private handleFreezableChange(): void {
         this.updateLock();
-        this.ports.forEach(({ listener }) => (inForeground ? listener.resume() : listener.pause()));
-        if (!inForeground) {
-            this.sender.pause();
-        }
+        this.ports.forEach(({ listener }) => (this.isFreezable.get() ? listener.pause() : listener.resume()));
     }
 
-    /** In the background the lock would wake the phone for every broadcast. */
+    /** Without the service, a lock in the background would wake the phone for every broadcast. */
     private updateLock(): void {
-        Device.setMulticastLock(this.inForeground && this.ports.size > 0);
+        Device.setMulticastLock(!this.isFreezable.get() && this.ports.size > 0);
     }
 }

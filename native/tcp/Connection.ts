@@ -1,11 +1,11 @@
 import TcpSocket from 'react-native-tcp-socket';
 import { CONNECT_TIMEOUT_MS, type Endpoint, type TcpConnection } from '@/services';
 import { combine, type Unsubscribe } from '@/utility/Emitter';
+import type { Observable } from '@/utility/ObservableValue';
 import { every } from '@/utility/timers';
 import clock from '../clock';
 import FreezeDetector from '../FreezeDetector';
 import Device from '../specs/NativeLufflineDevice';
-import system from '../system';
 import toSocketError from '../toSocketError';
 
 const ROUTE_POLL_INTERVAL_MS = 500;
@@ -16,9 +16,11 @@ export default class Connection implements TcpConnection {
 
     private readonly socket = new TcpSocket.Socket();
     private readonly freezeDetector = new FreezeDetector();
+    private readonly isFreezable: Observable<boolean>;
     private stopMonitoring?: Unsubscribe;
 
-    constructor(onData: (text: string) => void) {
+    constructor(onData: (text: string) => void, isFreezable: Observable<boolean>) {
+        this.isFreezable = isFreezable;
         this.closed = new Promise((resolve) => {
             this.socket.on('close', () => {
                 this.close();
@@ -49,9 +51,9 @@ export default class Connection implements TcpConnection {
                 if (Device.getRouteId() !== routeId) this.close();
             }),
             // Whatever was buffered while the app was frozen has an unknown age.
-            system.onForegroundChange((inForeground) => {
-                if (inForeground) this.close();
-                else this.freezeDetector.start();
+            this.isFreezable.subscribe(() => {
+                if (this.isFreezable.get()) this.freezeDetector.start();
+                else this.close();
             }),
         ]);
     }

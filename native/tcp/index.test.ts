@@ -1,6 +1,6 @@
 import { phone, settle, wait } from '../../test/doubles/phone';
 import { tcpModule } from '../../test/doubles/tcp';
-import tcp from '.';
+import createTcpService from '.';
 
 const GATEWAY = { address: '127.0.0.1', port: 10_110 };
 
@@ -9,7 +9,7 @@ test.each([
     ['failed to connect to /127.0.0.1 (port 10110) after 2000ms', 'failed'],
 ])('%j rejects as %s, and leaves no socket', async (message, fault) => {
     tcpModule.connectError = message;
-    await expect(settle(tcp.connect(GATEWAY, () => {}))).rejects.toMatchObject({ fault });
+    await expect(settle(createTcpService().connect(GATEWAY, () => {}))).rejects.toMatchObject({ fault });
     expect(tcpModule.clients.size).toBe(0);
 });
 
@@ -19,7 +19,7 @@ describe('an open connection', () => {
 
     beforeEach(async () => {
         onData = jest.fn();
-        connection = await settle(tcp.connect(GATEWAY, onData));
+        connection = await settle(createTcpService().connect(GATEWAY, onData));
     });
 
     test('is tied to Wi-Fi', () => {

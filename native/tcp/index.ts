@@ -1,13 +1,15 @@
 import type { TcpService } from '@/services';
+import observeFreezable from '../observeFreezable';
 import Connection from './Connection';
 
 /** TCP through react-native-tcp-socket. */
-const tcp: TcpService = {
-    async connect(endpoint, onData) {
-        const connection = new Connection(onData);
-        await connection.open(endpoint);
-        return connection;
-    },
-};
-
-export default tcp;
+export default function createTcpService(): TcpService {
+    const isFreezable = observeFreezable();
+    return {
+        async connect(endpoint, onData) {
+            const connection = new Connection(onData, isFreezable);
+            await connection.open(endpoint);
+            return connection;
+        },
+    };
+}

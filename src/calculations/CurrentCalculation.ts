@@ -3,7 +3,7 @@ import { createVector, getDirection, getLength, subtractVectors } from '@/channe
 import { SILENT_AFTER_MS } from '@/live/freshness';
 import type { Boat } from './boat';
 import TurnDetector from './TurnDetector';
-import type { Calculation, CalculationContext, Results } from './types';
+import { type Calculation, type CalculationContext, type Results, SLOW_INTERVAL_MS } from './types';
 import VectorMean from './VectorMean';
 
 const MEAN_DURATION_MS = 15_000;
@@ -21,6 +21,7 @@ const MIN_DRIFT_FOR_SET = 0.2;
 export default class CurrentCalculation implements Calculation {
     readonly inputIds = [COG, SOG, COURSE, BSP];
     readonly outputIds = [SET, DRIFT];
+    readonly minIntervalMs = SLOW_INTERVAL_MS;
 
     private readonly turnDetector = new TurnDetector();
     private meanCurrent = new VectorMean(MEAN_DURATION_MS);

@@ -1,7 +1,7 @@
 import { wrap180 } from '@/channels/angles';
 import { SHIFT, TWA, TWD } from '@/channels/ids';
 import { createVector, getDirection } from '@/channels/vector';
-import type { Calculation, CalculationContext, Results } from './types';
+import { type Calculation, type CalculationContext, type Results, SLOW_INTERVAL_MS } from './types';
 import VectorMean from './VectorMean';
 
 const MEAN_DURATION_MS = 5 * 60_000;
@@ -10,6 +10,7 @@ const MEAN_DURATION_MS = 5 * 60_000;
 export default class ShiftCalculation implements Calculation {
     readonly inputIds = [TWD, TWA];
     readonly outputIds = [SHIFT];
+    readonly minIntervalMs = SLOW_INTERVAL_MS;
 
     private meanTwd = new VectorMean(MEAN_DURATION_MS);
 

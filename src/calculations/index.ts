@@ -5,8 +5,10 @@ import { COURSE_LAYLINES, createTargetLaylines } from './laylines';
 import { LEEWAY_FROM_HEEL, LEEWAY_FROM_WIND_ANGLE } from './leeway';
 import { createPolarSpeed, createTargets, PERCENTAGES, TARGET_VMG } from './performance';
 import ShiftCalculation from './ShiftCalculation';
+import createStartCalculations from './start';
 import { TRUE_WIND, TRUE_WIND_FROM_SOG, TWA_FROM_TWD, TWD_FROM_COG, TWD_FROM_HDG } from './trueWind';
 import type { Calculation } from './types';
+import { createBaroTendency, createTopGust } from './weather';
 
 /**
  * Every calculation, each after those that produce its inputs. Where two have the same output,
@@ -35,6 +37,9 @@ export default function createCalculations(): Calculation[] {
         ...PERCENTAGES,
         createTargetLaylines(),
         COURSE_LAYLINES,
+        ...createStartCalculations(),
+        createBaroTendency(),
+        createTopGust(),
     ];
 }
 

@@ -3,8 +3,8 @@ import * as id from '@/channels/ids';
 import { createVector, getLength, type Vector } from '@/channels/vector';
 import DampedValue from './DampedValue';
 import { getTargetKind, type PolarPoint } from './polar/types';
-import { createCurrent, getGroundTracks, splitAlongTracks, type Tacks } from './tracks';
-import type { Calculation, Results } from './types';
+import { areNearlyParallel, createCurrent, getGroundTracks, splitAlongTracks, type Tacks } from './tracks';
+import { type Calculation, type Results, SLOW_INTERVAL_MS } from './types';
 
 /** A mark between these angles from TWD is on a reach, and has no laylines. */
 const REACH_DEGREES = { min: 70, max: 110 };
@@ -26,8 +26,9 @@ interface LaylineInputs {
 
 /** Overstood, the tack that lays the mark takes the direct distance. */
 function getSecondsOnTacks(toMark: Vector, tracks: Tacks<Vector>): Tacks<number> | null {
+    if (areNearlyParallel(tracks)) return null;
     const seconds = splitAlongTracks(toMark, tracks);
-    if (!seconds || (seconds.starboard < 0 && seconds.port < 0)) return null;
+    if (seconds.starboard < 0 && seconds.port < 0) return null;
 
     const range = getLength(toMark);
     if (seconds.port < 0) return { starboard: range / getLength(tracks.starboard), port: 0 };
@@ -58,6 +59,7 @@ export function createTargetLaylines(): Calculation {
         inputIds: [id.MARK_RANGE, id.MARK_BRG, id.TWD, id.TWS, id.TWA, id.TARG_TWA, id.TARG_BSP],
         optionalInputIds: [id.SET, id.DRIFT],
         outputIds: OUTPUT_IDS,
+        minIntervalMs: SLOW_INTERVAL_MS,
         calculate(inputs, { now, boat, optionalInputs: [set, drift] }) {
             const [markRange, markBearing, rawTwd, rawTws, twa, targetTwa, targetBsp] = inputs;
             const twd = dampedTwd.update(rawTwd, now);
@@ -83,6 +85,7 @@ export const COURSE_LAYLINES: Calculation = {
     inputIds: [id.MARK_RANGE, id.MARK_BRG, id.TWD, id.TWA, id.COURSE, id.BSP],
     optionalInputIds: [id.SET, id.DRIFT],
     outputIds: OUTPUT_IDS,
+    minIntervalMs: SLOW_INTERVAL_MS,
     calculate([markRange, markBearing, twd, twa, course, bsp], { optionalInputs: [set, drift] }) {
         return calculateLaylines({
             markRange,

@@ -4,10 +4,6 @@ import type { CalculationOrigin } from '@/live/types';
 const FIRST_PRIORITY = 1000;
 
 /** The origin of the calculation at `index` in a list that is in priority order. */
-export default function createCalculationOrigin(
-    index: number,
-    inputIds: readonly number[],
-    kind: CalculationOrigin['kind'] = 'calculation',
-): CalculationOrigin {
-    return { kind, id: `calculation/${index}`, priority: FIRST_PRIORITY + index, inputIds };
+export default function createCalculationOrigin(index: number, inputIds: readonly number[]): CalculationOrigin {
+    return { kind: 'calculation', id: `calculation/${index}`, priority: FIRST_PRIORITY + index, inputIds };
 }

@@ -2,7 +2,7 @@ import * as id from '@/channels/ids';
 import DampedValue from './DampedValue';
 import getVmg from './polar/getVmg';
 import { getTargetKind } from './polar/types';
-import type { Calculation } from './types';
+import { type Calculation, SLOW_INTERVAL_MS } from './types';
 
 /** A percentage of less than this speed, in knots, is noise. */
 const MIN_REFERENCE_SPEED = 0.5;
@@ -13,6 +13,7 @@ export function createPolarSpeed(): Calculation {
     return {
         inputIds: [id.TWS, id.TWA],
         outputIds: [id.POLAR_BSP],
+        minIntervalMs: SLOW_INTERVAL_MS,
         isEnabled: ({ polar }) => polar.curves.length > 0,
         calculate: ([tws, twa], { boat, now }) => [
             boat.polar.getSpeed(dampedTws.update(tws, now), dampedTwa.update(Math.abs(twa), now)),
@@ -27,6 +28,7 @@ export function createTargets(): Calculation {
     return {
         inputIds: [id.TWS, id.TWA],
         outputIds: [id.TARG_BSP, id.TARG_TWA],
+        minIntervalMs: SLOW_INTERVAL_MS,
         isEnabled: ({ polar }) => polar.hasTargets(),
         calculate([tws, twa], { boat, now }) {
             const kind = getTargetKind(dampedTwa.update(Math.abs(twa), now));
@@ -47,6 +49,7 @@ function createPercentage(speedId: number, referenceId: number, outputId: number
     return {
         inputIds: [speedId, referenceId],
         outputIds: [outputId],
+        minIntervalMs: SLOW_INTERVAL_MS,
         calculate([speed, referenceSpeed]) {
             if (Math.abs(referenceSpeed) < MIN_REFERENCE_SPEED) return null;
             return [100 * Math.abs(speed / referenceSpeed)];

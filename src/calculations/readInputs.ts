@@ -14,6 +14,7 @@ export interface Inputs {
     oldestAt: number;
     longestIntervalMs: number;
     hasEstimate: boolean;
+    hasPresentSpeedTime: boolean;
 }
 
 /** `unusable`: an input is too old, circular, or from another north. */
@@ -21,7 +22,7 @@ export type InputFailure = 'empty' | 'invalidated' | 'unusable';
 
 /** TWA and TWD are each calculated from the other, so a result must not return as an input. */
 function isCalculatedFrom({ origin }: Reading, channelIds: readonly number[]): boolean {
-    return origin.kind !== 'sensor' && origin.inputIds.some((id) => channelIds.includes(id));
+    return 'inputIds' in origin && origin.inputIds.some((id) => channelIds.includes(id));
 }
 
 function isUsable(reading: Reading | undefined, now: number): reading is Reading {
@@ -48,7 +49,13 @@ export default function readInputs(
     now: number,
 ): Inputs | InputFailure {
     const inputs: Inputs = {
-        values: [], optionalValues: [], north: null, oldestAt: now, longestIntervalMs: 0, hasEstimate: false,
+        values: [],
+        optionalValues: [],
+        north: null,
+        oldestAt: now,
+        longestIntervalMs: 0,
+        hasEstimate: false,
+        hasPresentSpeedTime: false,
     };
     for (const channelId of inputIds) {
         const reading = readings.get(channelId);
@@ -63,6 +70,7 @@ export default function readInputs(
         inputs.oldestAt = Math.min(inputs.oldestAt, reading.at);
         inputs.longestIntervalMs = Math.max(inputs.longestIntervalMs, intervalMs);
         inputs.hasEstimate ||= reading.origin.kind === 'estimate';
+        inputs.hasPresentSpeedTime ||= reading.origin.isAtPresentSpeed ?? false;
     }
     for (const channelId of optionalInputIds) {
         const reading = readings.get(channelId);

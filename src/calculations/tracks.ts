@@ -29,14 +29,14 @@ export function getGroundTracks(twd: number, { twa, bsp }: PolarPoint, current: 
     };
 }
 
-/** The seconds on each track that add up to `displacement`. One is negative beyond a layline. */
-export function splitAlongTracks(
-    displacement: Vector,
-    { starboard, port }: Tacks<Vector>,
-): Tacks<number> | null {
-    const determinant = getCrossProduct(starboard, port);
+export function areNearlyParallel({ starboard, port }: Tacks<Vector>): boolean {
     const minSine = Math.sin(MIN_TRACK_SEPARATION_DEGREES * RADIANS_PER_DEGREE);
-    if (Math.abs(determinant) <= minSine * getLength(starboard) * getLength(port)) return null;
+    return Math.abs(getCrossProduct(starboard, port)) <= minSine * getLength(starboard) * getLength(port);
+}
+
+/** The seconds on each track that add up to `displacement`. One is negative beyond a layline. */
+export function splitAlongTracks(displacement: Vector, { starboard, port }: Tacks<Vector>): Tacks<number> {
+    const determinant = getCrossProduct(starboard, port);
     return {
         starboard: getCrossProduct(displacement, port) / determinant,
         port: getCrossProduct(starboard, displacement) / determinant,

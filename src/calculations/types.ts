@@ -3,6 +3,9 @@ import type { Boat } from './boat';
 /** One value for each output. Null empties that channel. */
 export type Results = readonly (number | null)[];
 
+/** The `minIntervalMs` of a result that is damped, or changes slowly. */
+export const SLOW_INTERVAL_MS = 500;
+
 export interface CalculationContext {
     now: number;
     boat: Boat;
@@ -15,8 +18,12 @@ export interface Calculation {
     /** Used when they are fresh. Their changes do not run the calculation. */
     readonly optionalInputIds?: readonly number[];
     readonly outputIds: readonly number[];
+    /** Limits how often it runs, however often its inputs change. */
+    readonly minIntervalMs?: number;
     /** Whether GPS replaces a missing log or compass. */
     readonly isEstimate?: boolean;
+    /** Whether a time assumes the present speed, for lack of a polar. */
+    readonly isAtPresentSpeed?: boolean;
     /** Whether it applies to `boat`. The default is true. */
     isEnabled?(boat: Boat): boolean;
     /**

@@ -5,7 +5,7 @@ import * as id from './ids';
 import type { ChannelKind } from './types';
 import { METRES_PER_MILE } from './units';
 
-type Bounds = readonly [min: number, max: number];
+export type Bounds = readonly [min: number, max: number];
 
 const BOAT_SPEED: Bounds = [-100, 100];
 const WIND_SPEED: Bounds = [0, 250];
@@ -59,6 +59,10 @@ const BOUNDS_BY_KIND: Partial<Record<ChannelKind, Bounds>> = {
 const CHANNEL_BOUNDS = CATALOGUE.map((channel) => (
     BOUNDS_BY_ID[channel.id] ?? BOUNDS_BY_KIND[channel.kind]
 ));
+
+export function getBounds(channelId: number): Bounds | undefined {
+    return CHANNEL_BOUNDS[channelId];
+}
 
 /** Whether `value`, in the channel's base unit and before wrapping, is physically possible. */
 export default function isPossibleValue(channelId: number, value: number): boolean {

@@ -1,4 +1,4 @@
-import { SHIFT } from './ids';
+import { BARO_TENDENCY, SHIFT, TOP_GUST } from './ids';
 import table from './table.json';
 import type { Channel, ChannelKind } from './types';
 
@@ -38,6 +38,12 @@ export const CATALOGUE: readonly Channel[] = (table as Row[]).map(createChannel)
 const LOCAL_CHANNELS: readonly Channel[] = [
     createChannel({
         id: SHIFT, label: 'Shift', name: 'Wind shift: lift or header', kind: 'angle', unit: '°', decimals: 0,
+    }),
+    createChannel({
+        id: BARO_TENDENCY, label: 'Baro 3 h', name: 'Pressure change in three hours', kind: 'plain', unit: 'hPa',
+    }),
+    createChannel({
+        id: TOP_GUST, label: 'Top Gust 3 h', name: 'Highest true wind speed in three hours', kind: 'speed', unit: 'kn',
     }),
 ];
 

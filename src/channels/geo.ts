@@ -1,5 +1,6 @@
-import { RADIANS_PER_DEGREE, wrap360 } from './angles';
+import { RADIANS_PER_DEGREE, wrap180, wrap360 } from './angles';
 import { METRES_PER_MILE } from './units';
+import type { Vector } from './vector';
 
 export interface Position {
     lat: number;
@@ -25,5 +26,13 @@ export function legBetween(from: Position, to: Position): Leg {
     return {
         metres: Math.atan2(Math.hypot(east, north), up) / RADIANS_PER_DEGREE * METRES_PER_DEGREE,
         bearing: wrap360(Math.atan2(east, north) / RADIANS_PER_DEGREE),
+    };
+}
+
+/** Moves `x` metres north and `y` metres east. It is accurate for the size of a start area. */
+export function movePosition({ lat, lon }: Position, { x, y }: Vector): Position {
+    return {
+        lat: lat + x / METRES_PER_DEGREE,
+        lon: wrap180(lon + y / METRES_PER_DEGREE / Math.cos(lat * RADIANS_PER_DEGREE)),
     };
 }

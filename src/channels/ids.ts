@@ -32,6 +32,7 @@ export const POLAR_BSP = 57;
 export const POLAR_PERCENT = 58;
 export const VMG_PERCENT = 66;
 export const OPP_TRACK = 79;
+export const LINE_SQUARE_WIND = 83;
 export const XTE = 91;
 export const VMC = 92;
 export const MAG_VAR = 93;
@@ -42,7 +43,12 @@ export const MARK_BRG = 106;
 export const LINE_BIAS = 128;
 export const LOG_BSP = 140;
 export const GPS_TIME = 146;
+export const PORT_END_LAT = 163;
+export const PORT_END_LON = 164;
+export const STBD_END_LAT = 165;
+export const STBD_END_LON = 166;
 export const TIME_TO_GUN = 204;
+export const TIME_TO_LINE = 205;
 export const TIME_TO_BURN = 206;
 export const BELOW_LINE = 207;
 export const TARG_TWA = 237;
@@ -52,6 +58,8 @@ export const TRIP_LOG = 275;
 
 // Channels that Expedition lacks. An id on the wire has at most nine digits.
 export const SHIFT = 1_000_000_000;
+export const BARO_TENDENCY = 1_000_000_001;
+export const TOP_GUST = 1_000_000_002;
 
 /** Open to everyone, in the order of the first page. */
 export const FREE_CHANNELS: readonly number[] = [TWS, TWD, HDG, BSP];

@@ -19,6 +19,16 @@ export function subtractVectors(first: Vector, second: Vector): Vector {
     return { x: first.x - second.x, y: first.y - second.y };
 }
 
+export function scaleVector({ x, y }: Vector, factor: number): Vector {
+    return { x: x * factor, y: y * factor };
+}
+
+/** Clockwise, as a bearing increases. */
+export function rotateVector({ x, y }: Vector, degrees: number): Vector {
+    const { x: cos, y: sin } = createVector(degrees);
+    return { x: x * cos - y * sin, y: x * sin + y * cos };
+}
+
 /** Positive if `second` is clockwise from `first`. */
 export function getCrossProduct(first: Vector, second: Vector): number {
     return first.x * second.y - first.y * second.x;

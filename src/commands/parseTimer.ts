@@ -1,3 +1,4 @@
+export const PRESET_MINUTES = [1, 4, 5, 10];
 export const MIN_TIMER_SEC = 10;
 export const MAX_TIMER_SEC = 3600;
 

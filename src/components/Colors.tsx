@@ -23,6 +23,8 @@ const dark = {
     alarm: '#a8110e',
     alarmHeld: '#e02b25',
     onAlarm: '#ffffff',
+    alert: '#b3120f',
+    onAlert: '#ffffff',
 };
 
 export type Palette = typeof dark;
@@ -49,6 +51,8 @@ export const palettes: Record<PaletteName, Palette> = {
         alarm: '#b3120f',
         alarmHeld: '#5c0605',
         onAlarm: '#ffffff',
+        alert: '#b3120f',
+        onAlert: '#ffffff',
     },
     // Red light alone spares night vision, so no colour here has any green or blue in it.
     night: {
@@ -70,6 +74,8 @@ export const palettes: Record<PaletteName, Palette> = {
         alarm: '#3d0000',
         alarmHeld: '#750000',
         onAlarm: '#ff0000',
+        alert: '#e60000',
+        onAlert: '#000000',
     },
 };
 

@@ -5,6 +5,7 @@ import { ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { t } from '@/localisation';
+import AlarmBanner from './AlarmBanner';
 import Button from './Button';
 import { color } from './Colors';
 import { Fill, Row, Stack } from './Layout';
@@ -16,7 +17,15 @@ interface HeaderProps {
     onBack?(): void;
 }
 
-type ScrollScreenProps = HeaderProps & Pick<ScrollViewProps, 'keyboardShouldPersistTaps' | 'children'>;
+interface ScreenProps extends HeaderProps {
+    /** For a screen on which MOB's banner must come first. */
+    hasOwnAlarmBanner?: boolean;
+}
+
+interface ScrollScreenProps extends HeaderProps, Pick<ScrollViewProps, 'keyboardShouldPersistTaps' | 'children'> {
+    /** Stays below the scrolling content. */
+    footer?: ReactNode;
+}
 
 const Ground = styled(Fill)`
     background-color: ${color('ground')};
@@ -59,22 +68,24 @@ export function Header({ title, action, onBack }: HeaderProps): ReactElement {
     );
 }
 
-export default function Screen({ children, ...header }: PropsWithChildren<HeaderProps>): ReactElement {
+export default function Screen({ children, hasOwnAlarmBanner, ...header }: PropsWithChildren<ScreenProps>): ReactElement {
     const navigation = useNavigation();
     return (
         <AboveKeyboard behavior="padding">
             <SafeGround>
                 <Header {...header} onBack={navigation.goBack} />
+                {!hasOwnAlarmBanner && <AlarmBanner />}
                 {children}
             </SafeGround>
         </AboveKeyboard>
     );
 }
 
-export function ScrollScreen({ keyboardShouldPersistTaps, children, ...header }: ScrollScreenProps): ReactElement {
+export function ScrollScreen({ keyboardShouldPersistTaps, children, footer, ...header }: ScrollScreenProps): ReactElement {
     return (
         <Screen {...header}>
             <ScrollView keyboardShouldPersistTaps={keyboardShouldPersistTaps}><Content>{children}</Content></ScrollView>
+            {footer}
         </Screen>
     );
 }

@@ -16,13 +16,16 @@ interface Props<Choice> {
     onChange(choice: Choice): void;
 }
 
+const MAX_ROW_LENGTH = 5;
+
 const Choices = styled(Row)`
     flex-wrap: wrap;
 `;
 
 /** As wide as its title needs, plus an equal share of the rest. */
-const ChoiceButton = styled(Button)`
+const ChoiceButton = styled(Button)<{ $isInTwoRows: boolean }>`
     flex-grow: 1;
+    flex-basis: ${({ $isInTwoRows }) => ($isInTwoRows ? '30%' : 'auto')};
     padding: 0 2px;
 `;
 
@@ -39,6 +42,7 @@ export default function Segmented<Choice>({ label, choices, value, describe = St
                     return (
                         <ChoiceButton
                             key={title}
+                            $isInTwoRows={choices.length > MAX_ROW_LENGTH}
                             role="radio"
                             aria-checked={isChosen}
                             aria-label={hasLock ? t('locked-name', { name: title }) : title}

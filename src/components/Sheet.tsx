@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { t } from '@/localisation';
+import AlarmBanner from './AlarmBanner';
 import Button from './Button';
 import { InSheetContext } from './Input';
 import { Fill } from './Layout';
@@ -78,6 +79,7 @@ export default function Sheet({ title, action, maxWidth = 640, onBack, children 
                     onBack={onBack}
                     action={<>{action}<Button variant="plain" title={t('done')} onPress={handleClose} /></>}
                 />
+                <AlarmBanner />
                 <InSheetContext value>{children}</InSheetContext>
             </Fill>
         </BottomSheet>

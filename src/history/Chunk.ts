@@ -1,4 +1,3 @@
-import { RADIANS_PER_DEGREE } from '@/channels/angles';
 import type { North } from '@/channels/types';
 import type { SampleSum } from '@/utility/SlidingWindow';
 
@@ -9,6 +8,15 @@ import type { SampleSum } from '@/utility/SlidingWindow';
 export interface Bucket extends SampleSum {
     readonly min: number;
     readonly max: number;
+}
+
+/** `value` is unwrapped, and `x` and `y` are its contribution to a bucket's sums. */
+export interface Sample {
+    at: number;
+    north: North | null;
+    value: number;
+    x: number;
+    y: number;
 }
 
 const CAPACITY = 256;
@@ -47,17 +55,13 @@ export default class Chunk {
         this.length++;
     }
 
-    addToLastBucket(value: number): void {
+    addToLastBucket({ value, x, y }: Sample): void {
         const index = this.length - 1;
         this.counts[index]++;
         if (value < this.minima[index]) this.minima[index] = value;
         if (value > this.maxima[index]) this.maxima[index] = value;
-        if (this.ySums) {
-            this.xSums[index] += Math.cos(value * RADIANS_PER_DEGREE);
-            this.ySums[index] += Math.sin(value * RADIANS_PER_DEGREE);
-        } else {
-            this.xSums[index] += value;
-        }
+        this.xSums[index] += x;
+        if (this.ySums) this.ySums[index] += y;
     }
 
     /** The buckets from time `from` to time `to`, inclusive. */

@@ -1,10 +1,7 @@
-import { wrap180 } from '@/channels/angles';
 import type { North } from '@/channels/types';
 import { createVector, getDirection, getLength } from '@/channels/vector';
-import Chunk, { type Bucket } from './Chunk';
-
-/** Samples in the same interval share a bucket, so a faster source takes no more memory. */
-export const BUCKET_MS = 100;
+import Chunk, { type Bucket, type Sample } from './Chunk';
+import type { Tier } from './tiers';
 
 function rotateBucket(bucket: Bucket, degrees: number): Bucket {
     const { at, count, min, max } = bucket;
@@ -12,31 +9,30 @@ function rotateBucket(bucket: Bucket, degrees: number): Bucket {
     return { at, count, min: min + degrees, max: max + degrees, x, y };
 }
 
-/** One channel's recent samples. Memory is allocated as samples arrive. */
+/** One channel's buckets in one tier. Memory is allocated as samples arrive. */
 export default class Series {
+    readonly tier: Tier;
     retentionMs = 0;
 
     private readonly isCircular: boolean;
     private chunks: Chunk[] = [];
-    private lastValue: number | null = null;
+    private bucketEndAt = -Infinity;
 
-    constructor(isCircular: boolean) {
+    constructor(tier: Tier, isCircular: boolean) {
+        this.tier = tier;
         this.isCircular = isCircular;
     }
 
-    addSample(at: number, sample: number, north: North | null): void {
-        const previous = this.lastValue ?? sample;
-        const value = this.isCircular ? previous + wrap180(sample - previous) : sample;
-        this.lastValue = value;
-
+    addSample(sample: Sample): void {
+        const { at, north } = sample;
         let chunk: Chunk | undefined = this.chunks[this.chunks.length - 1];
-        const lastTime = chunk?.getLastTime() ?? -Infinity;
-        const isNewInterval = Math.floor(at / BUCKET_MS) > Math.floor(lastTime / BUCKET_MS);
-        if (isNewInterval || chunk.north !== north) {
+        if (at >= this.bucketEndAt || chunk?.north !== north) {
+            const { bucketMs } = this.tier;
             if (chunk?.north !== north || chunk.isFull()) chunk = this.addChunk(at, north);
             chunk.startBucket(at);
+            this.bucketEndAt = (Math.floor(at / bucketMs) + 1) * bucketMs;
         }
-        chunk.addToLastBucket(value);
+        chunk.addToLastBucket(sample);
     }
 
     /** Bearings recorded in the other north are converted, or omitted if `variation` is null. */
@@ -53,7 +49,6 @@ export default class Series {
 
     clear(): void {
         this.chunks = [];
-        this.lastValue = null;
     }
 
     private addChunk(at: number, north: North | null): Chunk {

@@ -3,18 +3,20 @@ import { getChannel } from '@/channels/catalogue';
 import type { North } from '@/channels/types';
 import type Readings from '@/live/Readings';
 import type { Reading } from '@/live/types';
+import ChannelHistory from './ChannelHistory';
 import type { Bucket } from './Chunk';
 import RetentionPolicy, { type RecordedChannels } from './RetentionPolicy';
-import Series from './Series';
+import { COARSEST_TIER, FINEST_TIER, type Tier } from './tiers';
 
 /** Returns the readings of `channelIds` from the last `durationMs`, oldest first. */
-export type Backfill = (channelIds: number[], durationMs: number) => Reading[];
+export type Backfill = (channelIds: readonly number[], durationMs: number) => Reading[];
 
 /** Records the channels that graphs and damped tiles need, whether or not they are on screen. */
 export default class History {
     private readonly readings: Readings;
     private readonly retentionPolicy = new RetentionPolicy();
-    private series = new Map<number, Series>();
+    private channels = new Map<number, ChannelHistory>();
+    private graphedIds: readonly number[] = [];
     private backfill: Backfill | null = null;
     private refillCount = 0;
 
@@ -25,10 +27,10 @@ export default class History {
     }
 
     /** The buckets from time `from` to time `to`, in the same north as the channel's figure. */
-    getBuckets(channelId: number, from: number, to: number = Infinity): Bucket[] {
+    getBuckets(channelId: number, from: number, to: number = Infinity, tier: Tier = FINEST_TIER): Bucket[] {
         const north = this.getNorth(channelId);
         const variation = this.readings.getVariation();
-        return this.series.get(channelId)?.getBuckets(from, to, north, variation) ?? [];
+        return this.channels.get(channelId)?.getSeries(tier)?.getBuckets(from, to, north, variation) ?? [];
     }
 
     /** Changes whenever the buckets that `getBuckets` returned earlier are no longer valid. */
@@ -38,38 +40,39 @@ export default class History {
         return `${this.refillCount}/${north}/${isConvertible}`;
     }
 
-    setRecordedChannels(channels: RecordedChannels): void {
-        const previousSeries = this.series;
-        const extendedIds: number[] = [];
-        this.series = new Map();
-
-        this.retentionPolicy.updateRetentions(channels).forEach((retentionMs, channelId) => {
-            const series = previousSeries.get(channelId)
-                ?? new Series(isCircular(getChannel(channelId).kind));
-            if (retentionMs > series.retentionMs) extendedIds.push(channelId);
-            series.retentionMs = retentionMs;
-            this.series.set(channelId, series);
+    setRecordedChannels(recorded: RecordedChannels): void {
+        const previousChannels = this.channels;
+        this.channels = new Map();
+        this.retentionPolicy.updateRetentions(recorded).forEach((retention, channelId) => {
+            const channel = previousChannels.get(channelId)
+                ?? new ChannelHistory(isCircular(getChannel(channelId).kind));
+            channel.setRetention(retention);
+            this.channels.set(channelId, channel);
         });
-        if (this.backfill && extendedIds.length > 0) this.refill(extendedIds);
+
+        const addedIds = recorded.graphed.filter((channelId) => !this.graphedIds.includes(channelId));
+        this.graphedIds = recorded.graphed;
+        this.refill(addedIds);
     }
 
-    /** Discards every sample. `backfill` then provides the past of each recorded channel. */
+    /** Discards every sample. `backfill` then provides the past of each graphed channel. */
     reset(backfill: Backfill | null = null): void {
         this.backfill = backfill;
-        this.refill([...this.series.keys()]);
+        this.channels.forEach((channel) => channel.clear());
+        this.refillCount++;
+        this.refill(this.graphedIds);
     }
 
-    private refill(channelIds: number[]): void {
-        const seriesList = channelIds.flatMap((channelId) => this.series.get(channelId) ?? []);
-        const durationMs = Math.max(...seriesList.map(({ retentionMs }) => retentionMs));
-        seriesList.forEach((series) => series.clear());
-        this.addSamples(this.backfill?.(channelIds, durationMs) ?? []);
+    private refill(channelIds: readonly number[]): void {
+        if (!this.backfill || channelIds.length === 0) return;
+        channelIds.forEach((channelId) => this.channels.get(channelId)?.clear());
+        this.addSamples(this.backfill(channelIds, COARSEST_TIER.windowMs));
         this.refillCount++;
     }
 
     private addSamples(samples: readonly Reading[]): void {
         for (const { channelId, arrivedAt, value, north, text } of samples) {
-            if (text === null) this.series.get(channelId)?.addSample(arrivedAt, value, north);
+            if (text === null) this.channels.get(channelId)?.addSample(arrivedAt, value, north);
         }
     }
 

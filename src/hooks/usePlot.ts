@@ -1,22 +1,31 @@
-import { useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import Plot, { type Frame, type PlotOptions } from '@/history/plot';
 import useRuntime from './useRuntime';
 import useView, { type ViewSource } from './useView';
 
-/** A graph's frame, redrawn once a second, or twice in the 1-minute window. Memoize `options`. */
+/** react-native-svg paints in software on the UI thread, so a redraw would make a swipe stutter. */
+export const IsSwipingContext = createContext({ current: false });
+
+function getTicksPerFrame(windowMin: number): number {
+    if (windowMin > 30) return 10;
+    return windowMin > 1 ? 2 : 1;
+}
+
+/** A graph's frame, which is redrawn less often in a longer window. Memoize `options`. */
 export default function usePlot(options: PlotOptions): Frame {
     const { history, ticks, clock } = useRuntime().instruments;
+    const isSwiping = useContext(IsSwipingContext);
 
     return useView(useMemo((): ViewSource<Frame> => {
         const plot = new Plot(history, options);
-        const ticksPerFrame = options.windowMin === 1 ? 1 : 2;
+        const ticksPerFrame = getTicksPerFrame(options.windowMin);
         let tickCount = 0;
         return {
             read: () => plot.draw(clock.now()),
             subscribe: (refresh) => ticks.subscribe(() => {
                 tickCount++;
-                if (tickCount % ticksPerFrame === 0) refresh();
+                if (tickCount % ticksPerFrame === 0 && !isSwiping.current) refresh();
             }),
         };
-    }, [history, ticks, clock, options]));
+    }, [history, ticks, clock, options, isSwiping]));
 }

@@ -18,7 +18,9 @@ const CASES = [
 function runCase({ sourceType, datagrams, polar }) {
     const pipeline = createPipeline(sourceType);
     pipeline.setBoat(createBoat({ file: polar }));
-    parseDatagrams(datagrams).forEach((datagram) => pipeline.processPacket(datagram));
+    const packets = parseDatagrams(datagrams);
+    packets.forEach((packet) => pipeline.processPacket(packet));
+    pipeline.flush(packets.at(-1).at);
     return pipeline;
 }
 

@@ -7,6 +7,7 @@ import PacketProcessor from '@/live/PacketProcessor';
 import Readings from '@/live/Readings';
 import PacketDecoder from '@/protocols/PacketDecoder';
 import type { WireFormat } from '@/protocols/types';
+import PhoneStartFeed, { type PhoneStart } from '@/race/PhoneStartFeed';
 import type { Datagram } from '@/services';
 
 interface Calculators {
@@ -20,6 +21,7 @@ export default class Pipeline {
     readonly decoder: PacketDecoder;
     readonly processor: PacketProcessor;
 
+    private readonly phoneStartFeed: PhoneStartFeed;
     private boat = DEFAULT_BOAT;
     private calculators: Calculators;
 
@@ -27,6 +29,7 @@ export default class Pipeline {
         this.readings = readings;
         this.decoder = new PacketDecoder(format);
         this.processor = new PacketProcessor(this.decoder, readings);
+        this.phoneStartFeed = new PhoneStartFeed(readings);
         this.calculators = this.createCalculators();
 
         this.processor.bearingPairs.subscribe((reading) => {
@@ -61,12 +64,25 @@ export default class Pipeline {
         try {
             const isFromSelectedBoat = this.processor.processPacket(packet);
             this.calculators.variation.update(packet.at);
+            this.phoneStartFeed.update(packet.at);
             this.calculators.runner.run(packet.at);
             return isFromSelectedBoat;
         } finally {
             // The boat's own values are published even if a calculation throws.
             this.readings.commit();
         }
+    }
+
+    setPhoneStart(start: PhoneStart, now: number): void {
+        this.phoneStartFeed.setStart(start);
+        this.flush(now);
+    }
+
+    /** Updates what must not wait for the next packet: the phone's timer, and rate-limited calculations. */
+    flush(now: number): void {
+        this.phoneStartFeed.update(now);
+        this.calculators.runner.run(now, true);
+        this.readings.commit();
     }
 
     private createCalculators(): Calculators {

@@ -15,6 +15,8 @@ const REQUIREMENTS = [
     { name: 'mark', channelIds: [id.MARK_BRG, id.MARK_RANGE] },
     { name: 'polar', channelIds: [id.POLAR_BSP] },
     { name: 'targets', channelIds: [id.TARG_BSP, id.TARG_TWA] },
+    { name: 'line', channelIds: [id.PORT_END_LAT, id.PORT_END_LON, id.STBD_END_LAT, id.STBD_END_LON] },
+    { name: 'timer', channelIds: [id.TIME_TO_GUN] },
 ] as const;
 
 export type Requirement = typeof REQUIREMENTS[number]['name'];

@@ -1,5 +1,6 @@
 import { BUILT_IN_CHANNELS } from '@/channels/catalogue';
 import { BSP, TWD, VMG } from '@/channels/ids';
+import { COARSEST_TIER } from '@/history/tiers';
 import { changeSettings, chooseSource } from '@/store/settings';
 import allowErrors from '../../test/allowErrors';
 import { exp } from '../../test/lines';
@@ -94,10 +95,10 @@ describe('Demo', () => {
         expect(app.instruments.readings.get(VMG).origin.kind).toBe('calculation');
     });
 
-    test.each([TWD, VMG])('gives a new graph of channel %d a past of 30 minutes', (channelId) => {
+    test.each([TWD, VMG])('gives a new graph of channel %d a past of a day', (channelId) => {
         app.instruments.history.setRecordedChannels({ graphed: [channelId], damped: [] });
-        const [oldest] = app.instruments.history.getBuckets(channelId, -Infinity);
-        expect(app.clock.now() - oldest.at).toBeGreaterThan(30 * 60_000);
+        const [oldest] = app.instruments.history.getBuckets(channelId, -Infinity, Infinity, COARSEST_TIER);
+        expect(app.clock.now() - oldest.at).toBeGreaterThan(23.5 * 3_600_000);
     });
 
     test('reports real data without showing it', async () => {

@@ -1,11 +1,15 @@
 import { type Boat, DEFAULT_BOAT } from '@/calculations/boat';
-import { TIME_TO_GUN } from '@/channels/ids';
+import { TENDENCY_MS } from '@/calculations/PressureLog';
+import { BARO, TIME_TO_GUN, TWS } from '@/channels/ids';
 import History from '@/history';
 import type ChannelSource from '@/live/ChannelSource';
 import Readings from '@/live/Readings';
 import type { ReceivedMessage } from '@/live/types';
 import Countdown from '@/race/Countdown';
 import PhaseTracker from '@/race/PhaseTracker';
+import type { PhoneStart } from '@/race/PhoneStartFeed';
+import PingObserver from '@/race/PingObserver';
+import StartRecorder from '@/race/StartRecorder';
 import type { ClockService, Services, WifiService } from '@/services';
 import SourcePool, { getSourceKey } from '@/sources/SourcePool';
 import Emitter, { combine, type Unsubscribe } from '@/utility/Emitter';
@@ -34,9 +38,13 @@ export default class Instruments {
     readonly readings = new Readings();
     readonly history = new History(this.readings);
     readonly countdown = new Countdown(this.readings);
+    readonly startRecorder = new StartRecorder(this.readings, this.countdown);
+    readonly pingObserver = new PingObserver(this.readings);
     readonly race = new PhaseTracker();
     readonly link = new Link();
     readonly messages = new Emitter<ReceivedMessage>();
+    /** The readings that follow may be from another boat. */
+    readonly resets = new Emitter();
     /** Twice a second, for whatever changes with time alone. */
     readonly ticks = new Emitter();
 
@@ -48,8 +56,9 @@ export default class Instruments {
         this.clock = services.clock;
         this.wifi = services.wifi;
         this.sources = new SourcePool(services);
+        this.ticks.subscribe(() => this.receivers?.displayed.pipeline.flush(this.clock.now()));
         this.ticks.subscribe(this.updateLink);
-        this.ticks.subscribe(() => this.race.updatePhase(this.readings, this.clock.now()));
+        this.ticks.subscribe(this.updateRace);
     }
 
     start(): void {
@@ -79,6 +88,18 @@ export default class Instruments {
         return this.receivers?.displayed.pipeline.getBoat() ?? DEFAULT_BOAT;
     }
 
+    setPhoneStart(start: PhoneStart): void {
+        this.receivers?.displayed.pipeline.setPhoneStart(start, this.clock.now());
+    }
+
+    getLastPacketTime(): number {
+        return this.receivers?.displayed.monitor.lastReceivedAt ?? -Infinity;
+    }
+
+    getSelectedSource(channelId: number): ChannelSource | undefined {
+        return this.receivers?.displayed.pipeline.processor.sourceSelector.getSelected(channelId);
+    }
+
     /** Every sensor and calculation that has provided the channel. */
     getChannelSources(channelId: number): ChannelSource[] {
         return this.receivers?.displayed.pipeline.processor.sourceSelector.getSources(channelId) ?? [];
@@ -101,8 +122,11 @@ export default class Instruments {
         const resetDerivedState = (): void => {
             this.race.setPhase(null);
             this.history.reset(createBackfill(subscription.source, pipeline));
+            this.resets.emit();
         };
         this.readings.clear();
+        // The three-hour channels need Demo's past.
+        subscription.source.getPastPackets?.([BARO, TWS], TENDENCY_MS).forEach((packet) => pipeline.processPacket(packet));
         resetDerivedState();
         pipeline.processor.boatChanged.subscribe(resetDerivedState);
 
@@ -126,6 +150,12 @@ export default class Instruments {
         demoPipeline.setBoat(createDemoBoat());
         return { network, displayed: new Receiver(host, { kind: 'demo' }, demoPipeline) };
     }
+
+    private updateRace = (): void => {
+        const now = this.clock.now();
+        this.countdown.detectWithdrawal(this.getSelectedSource(TIME_TO_GUN)?.getAbsentMs() ?? 0);
+        this.race.updatePhase(this.readings, this.countdown.getSecondsLeft(now), now);
+    };
 
     private updateLink = (): void => {
         if (this.receivers) this.link.updateStatus(this.receivers, this.clock.now());

@@ -4,6 +4,8 @@ import type History from '@/history';
 import type Readings from '@/live/Readings';
 import type { SourceType, WireFormat } from '@/protocols/types';
 import type Countdown from '@/race/Countdown';
+import type PingObserver from '@/race/PingObserver';
+import type StartRecorder from '@/race/StartRecorder';
 import type { Diagnosis } from '@/sources/diagnosis';
 import type { NetworkConfig } from '@/sources/types';
 
@@ -23,6 +25,9 @@ export interface LiveData {
     readings: Readings;
     history: History;
     countdown: Countdown;
+    startRecorder: StartRecorder;
+    pingObserver: PingObserver;
+    getBoat(): Boat;
 }
 
 /** Derives a view from live data. It is read when one of `channelIds` changes, and on each tick. */

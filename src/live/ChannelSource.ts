@@ -61,7 +61,12 @@ export default class ChannelSource {
 
     isActive(): boolean {
         const timeoutMs = this.isSlow() ? this.intervalMs * TIMEOUT_INTERVAL_COUNT : SILENT_AFTER_MS;
-        return this.isAvailable && this.clock.activeMs - this.lastActiveMs <= timeoutMs;
+        return this.isAvailable && this.getAbsentMs() <= timeoutMs;
+    }
+
+    /** The time for which packets have arrived without a reading from this source. */
+    getAbsentMs(): number {
+        return this.clock.activeMs - this.lastActiveMs;
     }
 
     isSlow(): boolean {

@@ -7,8 +7,8 @@ const RATE_WINDOW_MS = 3000;
 export default class LinkMonitor {
     /** The arrival time of the first packet since the link was last lost. */
     receivingSince = -Infinity;
+    lastReceivedAt = -Infinity;
 
-    private lastReceivedAt = -Infinity;
     private wasReceivedOffWifi = false;
     private packetCount = 0;
     private rateSamples: { at: number; packetCount: number }[] = [];

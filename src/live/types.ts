@@ -7,6 +7,8 @@ interface OriginBase {
     readonly id: string;
     /** Lower is better. Every sensor is better than every calculation. */
     readonly priority: number;
+    /** Whether a calculated time assumes the present speed, for lack of a polar. */
+    readonly isAtPresentSpeed?: boolean;
 }
 
 export interface SensorOrigin extends OriginBase {
@@ -22,7 +24,12 @@ export interface CalculationOrigin extends OriginBase {
     readonly inputIds: readonly number[];
 }
 
-export type Origin = SensorOrigin | CalculationOrigin;
+/** The line and the timer that the phone keeps. */
+export interface PhoneOrigin extends OriginBase {
+    readonly kind: 'phone';
+}
+
+export type Origin = SensorOrigin | CalculationOrigin | PhoneOrigin;
 
 /** One value of one channel. Times are on the timeline of `ClockService.now`. */
 export interface Reading extends ChannelValue {

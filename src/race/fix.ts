@@ -4,10 +4,13 @@ import { LAT, LON } from '@/channels/ids';
 import type { North } from '@/channels/types';
 import type Readings from '@/live/Readings';
 
+/** The oldest fix that a ping or a start figure may be taken from. */
+export const MAX_FIX_AGE_MS = 3000;
+
 /** The boat's position, or null without a fresh fix. */
-export function getPosition(readings: Readings, now: number): Position | null {
-    const lat = readings.getFresh(LAT, now);
-    const lon = readings.getFresh(LON, now);
+export function getPosition(readings: Readings, now: number, maxAgeMs?: number): Position | null {
+    const lat = readings.getFresh(LAT, now, maxAgeMs);
+    const lon = readings.getFresh(LON, now, maxAgeMs);
     return lat && lon ? { lat: lat.value, lon: lon.value } : null;
 }
 

@@ -1,12 +1,14 @@
 import { persistStore } from 'redux-persist';
+import Alarms from '@/alarms';
 import Commander from '@/commands';
 import Instruments from '@/instruments';
 import type { Services } from '@/services';
 import { createAppStore } from '@/store';
 import FrameScheduler from '@/utility/FrameScheduler';
 import ObservableValue from '@/utility/ObservableValue';
+import RaceFollower from './RaceFollower';
 import startRuntime from './startRuntime';
-import type { Runtime } from './types';
+import type { Runtime, WatchState } from './types';
 
 export type { Runtime };
 
@@ -21,8 +23,11 @@ export default function createRuntime(services: Services): Runtime {
         commander,
         store,
         persistor: persistStore(store, null, () => startRuntime(runtime)),
+        alarms: new Alarms(instruments),
+        raceFollower: new RaceFollower(store, instruments.race.phase),
         frameScheduler: new FrameScheduler(),
         isVisible: new ObservableValue(true),
+        watchState: new ObservableValue<WatchState>('normal'),
     };
     services.system.onForegroundChange((inForeground) => runtime.isVisible.set(inForeground));
     return runtime;

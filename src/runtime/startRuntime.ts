@@ -3,11 +3,14 @@ import { setEntitlement } from '@/store/entitlement';
 import { selectHasFeature, selectRecordedChannels } from '@/store/entitlement/selectors';
 import { setFreeMode } from '@/store/pages';
 import { selectCommandSettings, selectInstrumentSettings } from '@/store/settings/selectors';
-import followRace from './followRace';
+import keepPhoneStart from './keepPhoneStart';
 import observeStore from './observeStore';
+import playStartSignals from './playStartSignals';
 import saveChannels from './saveChannels';
+import seedDemoStart from './seedDemoStart';
 import trackMobFixes from './trackMobFixes';
 import type { Runtime } from './types';
+import watchAlarms from './watchAlarms';
 
 function syncEntitlement({ store, services }: Runtime): void {
     const saveEntitlement = (entitlement: Entitlement | null): void => {
@@ -38,7 +41,6 @@ export default function startRuntime(runtime: Runtime): void {
 
     syncEntitlement(runtime);
     saveChannels(runtime);
-    followRace(runtime);
     trackMobFixes(runtime);
     observeLifecycle(runtime);
 
@@ -48,7 +50,13 @@ export default function startRuntime(runtime: Runtime): void {
     // The commander must see Demo first, or it would query the real boat for Demo's channels.
     observeStore(store, selectCommandSettings, (settings) => commander.configure(settings));
     observeStore(store, selectInstrumentSettings, (settings) => instruments.configure(settings));
+    // These feed the pipeline that `configure` has just created, so they must observe after it.
+    seedDemoStart(runtime);
+    keepPhoneStart(runtime);
+    playStartSignals(runtime);
+    watchAlarms(runtime);
 
+    runtime.raceFollower.start();
     instruments.start();
     commander.start();
 }

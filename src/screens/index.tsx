@@ -1,8 +1,8 @@
 import {
-    DarkTheme, NavigationContainer, type NavigationState, useNavigationContainerRef,
+    DarkTheme, NavigationContainer, type NavigationContainerRef, type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useLayoutEffect, useMemo } from 'react';
+import { type ReactElement, type Ref, useMemo } from 'react';
 import { useTheme } from 'styled-components/native';
 import ErrorBoundary from '@/components/ErrorBoundary';
 import useRuntime from '@/hooks/useRuntime';
@@ -17,6 +17,9 @@ import Upgrade from './modals/Upgrade';
 import ScreenError from './ScreenError';
 import Settings from './Settings';
 import About from './Settings/stacks/About';
+import Alarms from './Settings/stacks/Alarms';
+import AlarmChannel from './Settings/stacks/Alarms/AlarmChannel';
+import AlarmEditor from './Settings/stacks/Alarms/AlarmEditor';
 import Boat from './Settings/stacks/Boat';
 import ImportPolar from './Settings/stacks/Boat/ImportPolar';
 import Polar from './Settings/stacks/Boat/Polar';
@@ -29,9 +32,15 @@ import Privacy from './Settings/stacks/Privacy';
 import SetupGuide from './Settings/stacks/SetupGuide';
 import ShareLayout from './Settings/stacks/ShareLayout';
 import Sources from './Settings/stacks/Sources';
+import StartSettings from './Settings/stacks/StartSettings';
 import Subscription from './Settings/stacks/Subscription';
 import Units from './Settings/stacks/Units';
+import TimerDialog from './Start/TimerDialog';
 import type { Routes } from './types';
+
+export interface ScreensProps {
+    navigationRef?: Ref<NavigationContainerRef<Routes>>;
+}
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -45,25 +54,15 @@ function renderScreenBoundary({ children }: { children: ReactElement }): ReactEl
     return <ErrorBoundary fallback={<ScreenError />}>{children}</ErrorBoundary>;
 }
 
-export default function Screens(): ReactElement {
+export default function Screens({ navigationRef }: ScreensProps): ReactElement {
     const runtime = useRuntime();
-    const { system } = runtime.services;
-    const navigation = useNavigationContainerRef();
     const { ground } = useTheme();
     const theme = useMemo(() => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background: ground } }), [ground]);
 
-    // A layout effect runs before the screens' own handlers are added, so theirs go first.
-    useLayoutEffect(() => system.onBack(() => {
-        const canGoBack = navigation.canGoBack();
-        if (canGoBack) navigation.goBack();
-        return canGoBack;
-    }), [system, navigation]);
-
     return (
         <NavigationContainer
-            ref={navigation}
+            ref={navigationRef}
             theme={theme}
-            documentTitle={{ enabled: false }}
             initialState={navigationStates.get(runtime)}
             onStateChange={(state) => navigationStates.set(runtime, state)}
         >
@@ -81,6 +80,10 @@ export default function Screens(): ReactElement {
                     <Stack.Screen name="Polar" component={Polar} />
                     <Stack.Screen name="ImportPolar" component={ImportPolar} />
                     <Stack.Screen name="Targets" component={Targets} />
+                    <Stack.Screen name="StartSettings" component={StartSettings} />
+                    <Stack.Screen name="Alarms" component={Alarms} />
+                    <Stack.Screen name="AlarmChannel" component={AlarmChannel} />
+                    <Stack.Screen name="AlarmEditor" component={AlarmEditor} />
                     <Stack.Screen name="Palette" component={Palette} />
                     <Stack.Screen name="Units" component={Units} />
                     <Stack.Screen name="Pinning" component={Pinning} />
@@ -93,6 +96,7 @@ export default function Screens(): ReactElement {
                     <Stack.Screen name="TileEditor" component={TileEditor} />
                     <Stack.Screen name="PageEditor" component={PageEditor} />
                     <Stack.Screen name="PagePicker" component={PagePicker} />
+                    <Stack.Screen name="StartTimer" component={TimerDialog} />
                     <Stack.Screen name="Upgrade" component={Upgrade} />
                 </Stack.Group>
             </Stack.Navigator>

@@ -7,7 +7,7 @@ export function getPageName({ name }: PageOptions): string {
 }
 
 export function describeShape({ type, cols, rows }: PageOptions): string {
-    return type === 'grid' ? `${cols}×${rows}` : t('type-graph');
+    return type === 'grid' ? `${cols}×${rows}` : t(`type-${type}`);
 }
 
 export function describePage(page: PageOptions): string {

@@ -1,3 +1,4 @@
+import type { AlarmRule } from '@/alarms/types';
 import type { Feature } from '@/store/entitlement/features';
 
 export type Routes = {
@@ -14,6 +15,10 @@ export type Routes = {
     Polar: undefined;
     ImportPolar: undefined;
     Targets: undefined;
+    StartSettings: undefined;
+    Alarms: undefined;
+    AlarmChannel: undefined;
+    AlarmEditor: { rule: AlarmRule };
     Palette: undefined;
     Units: undefined;
     Pinning: undefined;
@@ -22,6 +27,7 @@ export type Routes = {
     About: undefined;
     Privacy: undefined;
     TileEditor: { pageId: string; slot: number };
+    StartTimer: undefined;
     PageEditor: undefined;
     PagePicker: undefined;
     Upgrade: { feature: Feature };
@@ -29,7 +35,7 @@ export type Routes = {
 
 /** The routes that leave the screen under them in sight. */
 export const MODAL_ROUTES: readonly string[] = [
-    'TileEditor', 'PageEditor', 'PagePicker', 'Upgrade',
+    'TileEditor', 'PageEditor', 'PagePicker', 'StartTimer', 'Upgrade',
 ] satisfies (keyof Routes)[];
 
 declare global {

@@ -46,8 +46,8 @@ export interface ScreenService {
 }
 
 export interface HapticsService {
-    /** One strong buzz, in silent mode too. */
-    confirm(): void;
+    /** Vibrates at full strength as an alarm does, and so in silent mode too. */
+    vibrate(durationMs: number): void;
 }
 
 export type VolumeKey = 'up' | 'down';

@@ -16,6 +16,18 @@ export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
 export type RestoreOutcome = 'restored' | 'pending' | 'none';
 export type StoreFault = 'unreachable' | 'refused';
 
+export interface Period {
+    unit: 'day' | 'week' | 'month' | 'year';
+    count: number;
+}
+
+export interface SubscriptionTerms {
+    /** The yearly price, as the store words it. */
+    price: string;
+    /** Null unless the store offers this account a free trial. */
+    freeTrial: Period | null;
+}
+
 export class StoreError extends Error {
     readonly fault: StoreFault;
 
@@ -29,8 +41,7 @@ export class StoreError extends Error {
 export interface EntitlementService {
     /** Asked once at launch. Null means no definite answer: what is stored still holds. */
     getEntitlement(): Promise<Entitlement | null>;
-    /** The yearly price, as the store words it. */
-    getPrice(productId: string): Promise<string>;
+    getTerms(productId: string): Promise<SubscriptionTerms>;
     /** What this or `restore` grants comes through `onChange`, before the promise resolves. */
     purchase(productId: string): Promise<PurchaseOutcome>;
     restore(): Promise<RestoreOutcome>;

@@ -4,11 +4,13 @@ import type {
 import type { EntitlementService } from './entitlement';
 import type { SocketService } from './socket';
 import type { TcpService } from './tcp';
+import type { BackgroundService, SoundService } from './watch';
 
 export * from './device';
 export * from './entitlement';
 export * from './socket';
 export * from './tcp';
+export * from './watch';
 
 /** Everything the app needs from the device. The entry point hands it in. */
 export interface Services {
@@ -21,5 +23,7 @@ export interface Services {
     clock: ClockService;
     screen: ScreenService;
     haptics: HapticsService;
+    sound: SoundService;
+    background: BackgroundService;
     system: SystemService;
 }

@@ -1,6 +1,7 @@
 import { combineReducers, configureStore, type Reducer, type Slice, type Store } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { persistReducer } from 'redux-persist';
+import alarms from './alarms';
 import boat from './boat';
 import channels from './channels';
 import dimmer from './dimmer';
@@ -13,6 +14,7 @@ import pages from './pages';
 import storageProblems, { reportStorage, type SavedPart } from './persistence/faults';
 import SliceStorage, { KEY_PREFIX } from './persistence/SliceStorage';
 import settings from './settings';
+import start from './start';
 import type { AppDispatch, AppState, ThunkContext } from './types';
 
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
@@ -47,6 +49,8 @@ export function createAppStore(context: ThunkContext): AppStore {
             settings: persistSlice(settings),
             pages: persistSlice(pages),
             boat: persistSlice(boat),
+            start: persistSlice(start),
+            alarms: persistSlice(alarms),
             channels: persistSlice(channels),
             history: persistSlice(history),
             mob: persistSlice(mob),

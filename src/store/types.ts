@@ -3,6 +3,7 @@ import type * as v from 'valibot';
 import type Commander from '@/commands';
 import type Instruments from '@/instruments';
 import type { Services } from '@/services';
+import type { AlarmsState } from './alarms/types';
 import type { BoatState } from './boat/types';
 import type { ChannelsSchema } from './channels';
 import type { DimmerState } from './dimmer';
@@ -12,6 +13,7 @@ import type { MobState } from './mob/types';
 import type { Layout } from './pages/types';
 import type { StorageProblem } from './persistence/faults';
 import type { Settings } from './settings/types';
+import type { StartState } from './start/types';
 
 /** The parts of the runtime that thunks can use. */
 export interface ThunkContext {
@@ -24,6 +26,8 @@ export interface AppState {
     settings: Settings;
     pages: Layout;
     boat: BoatState;
+    start: StartState;
+    alarms: AlarmsState;
     channels: v.InferOutput<typeof ChannelsSchema>;
     history: CommandHistory;
     mob: MobState;

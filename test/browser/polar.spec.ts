@@ -1,4 +1,5 @@
 import boatSlice from '@/store/boat';
+import { decodeLayout, encodeLayout } from '@/store/sharing/codec';
 import { nmea } from '../lines';
 import { getPolarPath, readCurves } from '../polars';
 import { expect, test } from './fixtures';
@@ -66,4 +67,24 @@ test('a length typed in feet is kept through a restart', async ({ app }) => {
     await app.restart('billing=subscribed');
     await app.tap('Settings', /^Boat/);
     await expect(app.control('textbox', 'Length (ft)')).toHaveValue('40.5');
+});
+
+for (const [choice, button, expectedName] of [['Keep mine', 'Add to my layout', 'old.txt'], ['Use theirs', 'Import and replace', 'new.txt']]) {
+    test(`"${choice}" in a shared layout's preview leaves ${expectedName}`, async ({ app }) => {
+        const boat = { ...STORED_BOAT, importedPolar: { name: 'new.txt', curves: readCurves('orc-diagonal.csv') } };
+        await app.launch({ subscribed: true, boat: STORED_BOAT });
+        await app.tap('Settings', 'Share or import');
+        await app.control('textbox', 'Paste a shared layout here').fill(encodeLayout({ pages: [{ name: 'Bow' }], channels: [], boat }));
+        await app.choose(choice);
+        await app.tap(button, 'Settings', /^Boat/);
+        await expect(app.text(expectedName)).toBeVisible();
+    });
+}
+
+test('the polar is shared when the sender includes it', async ({ app }) => {
+    await app.launch({ subscribed: true, boat: STORED_BOAT });
+    await app.tap('Settings', 'Share or import');
+    await app.flip('Include the polar and boat settings');
+    await app.tap('Share my pages');
+    expect(decodeLayout(await app.control('textbox', 'What Android was given').inputValue()).boat).toEqual(STORED_BOAT);
 });

@@ -18,7 +18,8 @@ test('a tile is damped, shows its side and compares with its target', async ({ a
     await expect(app.tile(0)).toHaveText('TWA°P45Targ 42+3HIGHLOW');
 });
 
-test('a locked display follows the race from the Start template to Helm', async ({ app, boat }) => {
+test('a locked display follows the race from the Start template to Helm', async ({ app, boat, page }) => {
+    const timer = page.getByTestId('start-timer');
     await app.launch({ subscribed: true });
     await app.tap('Settings', 'Pages', 'Add page', /^Start/, 'Settings', 'Pages', 'Add page', /^Helm/, 'Settings');
     await app.flip('Follow the race');
@@ -28,10 +29,10 @@ test('a locked display follows the race from the Start template to Helm', async 
     const gun = Date.now() + 100_000;
     boat.broadcast(() => exp(`0,4,40,204,${(gun - Date.now()) * 1e4}`));
     await expect(app.title()).toHaveText('Start');
-    await expect(app.figure(0)).toHaveText(/^1:3/);
+    await expect(timer).toHaveText(/^1:3/);
     boat.fallSilent();
-    await expect(app.tile(0)).toContainText(/\d s old/);
-    await expect(app.figure(0)).not.toHaveText(await app.figure(0).textContent());
+    await expect(timer).toContainText(/\d s old/);
+    await expect(timer.getByTestId('figure')).not.toHaveText(await timer.getByTestId('figure').textContent());
 
     boat.broadcast(exp('0,4,40,1,7,204,-0.0001'));
     await expect(app.title()).toHaveText('Helm');

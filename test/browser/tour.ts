@@ -13,6 +13,10 @@ export const TOUR_PAGES = layoutOf(
     { name: 'Strips', ...GRAPH, orientation: 'horizontal', windowMin: 10, series: [6, 5, 1] },
 );
 
+const SETTINGS_STACKS = [
+    ['About', 'Privacy policy'], ['Connection', 'Find my boat', 'Setup guide'], ['Boat', 'Polar'], ['Alarms', 'Edit Shallow'],
+];
+
 /** Visits every screen of a subscriber who has TOUR_PAGES and Demo on, and calls `look` at each. */
 export async function tourSubscribed(app, look) {
     await look('helm');
@@ -49,16 +53,16 @@ export async function tourSubscribed(app, look) {
     await look('display-mob');
     await app.tap('Settings');
     await look('settings');
-    for (const name of ['Units', 'Share or import', 'Palette', 'App pinning', 'Subscription']) {
+    for (const name of ['Sources', 'Start options', 'Units', 'Share or import', 'Palette', 'App pinning', 'Subscription']) {
         await app.tap(new RegExp(`^${name}`));
         await look(name);
         await app.back();
     }
-    for (const [parent, ...children] of [['About', 'Privacy policy'], ['Connection', 'Find my boat', 'Setup guide']]) {
+    for (const [parent, ...children] of SETTINGS_STACKS) {
         await app.tap(new RegExp(`^${parent}`));
         await look(parent);
         for (const name of children) {
-            await app.tap(name);
+            await app.tap(new RegExp(`^${name}`));
             await look(name);
             await app.back();
         }

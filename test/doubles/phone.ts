@@ -1,6 +1,7 @@
 import { AppState, type AppStateStatus, NativeModules } from 'react-native';
 import Emitter from '@/utility/Emitter';
 import type { Spec } from '../../native/specs/NativeLufflineDevice';
+import './watch';
 
 const initial = () => ({
     /** The Wi-Fi network's handle. Android gives a new one each time a network is joined. */

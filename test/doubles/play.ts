@@ -19,17 +19,20 @@ export const purchase = (changes: object = {}) => ({
 });
 
 /** An offer shows the price of its first phase. */
-const offer = (id: string, ...prices: string[]) => ({
+export const createOffer = (id: string, ...phases: { formattedPrice: string }[]) => ({
     id,
-    displayPrice: prices[0],
+    displayPrice: phases[0].formattedPrice,
     offerTokenAndroid: `${id}-token`,
-    pricingPhasesAndroid: { pricingPhaseList: prices.map((formattedPrice) => ({ formattedPrice })) },
+    pricingPhasesAndroid: { pricingPhaseList: phases },
 });
+
+export const YEARLY_PHASE = { formattedPrice: '€29.99', priceAmountMicros: '29990000', billingPeriod: 'P1Y' };
+const DISCOUNTED_PHASE = { formattedPrice: '€9.99', priceAmountMicros: '9990000', billingPeriod: 'P1Y' };
 
 const initial = () => ({
     connects: true,
     connected: false,
-    offers: [offer('trial', 'Free', '€29.99'), offer('annual', '€29.99')],
+    offers: [createOffer('discount', DISCOUNTED_PHASE, YEARLY_PHASE), createOffer('annual', YEARLY_PHASE)],
     purchases: [] as NativePurchase[],
     /** The error code that a request fails with, or `hang` for no answer. */
     faults: {} as Partial<Record<Request, string>>,

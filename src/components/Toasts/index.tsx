@@ -22,11 +22,11 @@ export function showToast(kind: ToastKind, text: string, position: ToastPosition
     Toast.show({ type: kind, text1: text, position, visibilityTime });
 }
 
-export function showUndoToast(text: string, onUndo: () => void): void {
+export function showUndoToast(text: string, onUndo: () => void, position: ToastPosition = 'bottom'): void {
     Toast.show({
         type: 'info',
         text1: text,
-        position: 'bottom',
+        position,
         visibilityTime: UNDO_DURATION_MS,
         props: { onUndo },
     });

@@ -1,5 +1,4 @@
 import { wrap180 } from '@/channels/angles';
-import { SILENT_AFTER_MS } from '@/live/freshness';
 import type { Bucket } from '../Chunk';
 import Trend, { type TrendOptions } from '../Trend';
 
@@ -21,6 +20,7 @@ export interface Column {
 export default class Columns {
     private readonly getBuckets: (from: number) => Bucket[];
     private readonly columnMs: number;
+    private readonly gapMs: number;
     private readonly trend: Trend | null;
     private readonly isCircular: boolean;
     private readonly columns: Column[] = [];
@@ -28,11 +28,12 @@ export default class Columns {
 
     constructor(
         getBuckets: (from: number) => Bucket[],
-        columnMs: number,
+        { columnMs, gapMs }: { columnMs: number; gapMs: number },
         trendOptions: TrendOptions | null,
     ) {
         this.getBuckets = getBuckets;
         this.columnMs = columnMs;
+        this.gapMs = gapMs;
         this.trend = trendOptions && new Trend(trendOptions);
         this.isCircular = trendOptions?.isCircular ?? false;
     }
@@ -54,12 +55,13 @@ export default class Columns {
     private addBucket(bucket: Bucket): void {
         const { at, min, max } = bucket;
         const index = Math.floor(at / this.columnMs);
-        const followsGap = !this.lastBucket || at - this.lastBucket.at > SILENT_AFTER_MS;
+        const followsGap = !this.lastBucket || at - this.lastBucket.at > this.gapMs;
 
         let column: Column | undefined = this.columns[this.columns.length - 1];
         if (column?.index !== index || followsGap) {
             this.updateLastTrend();
-            column = { index, low: min, high: max, isRising: true, trend: NaN, followsGap };
+            const isRising = max >= (this.lastBucket?.max ?? max);
+            column = { index, low: min, high: max, isRising, trend: NaN, followsGap };
             this.columns.push(column);
         }
         if (min < column.low) {

@@ -41,7 +41,7 @@ describe('columns', () => {
     const columnDurations = fc.constantFrom(200, 1000, 4800);
     const createColumns = (history, columnMs) => new Columns(
         (from) => history.getBuckets(TWS, from),
-        columnMs,
+        { columnMs, gapMs: 5000 },
         { kind: 'ema', periodSec: 20, isCircular: false },
     );
 

@@ -2,6 +2,7 @@ import { isCircular } from '@/channels/angles';
 import { STALE_AFTER_MS } from '@/live/freshness';
 import type History from '..';
 import type { Bucket } from '../Chunk';
+import { selectTier, type Tier } from '../tiers';
 import type { TrendKind } from '../Trend';
 import fitRange, { type Range } from './axis';
 import Columns, { type Column } from './Columns';
@@ -24,6 +25,9 @@ export interface Frame extends Paths {
 
 const EMPTY_FRAME: Frame = { ...NO_PATHS, ticks: [], trendValue: null };
 
+/** A longer plot has wider columns, so that its cost does not grow with the screen. */
+const MAX_COLUMN_COUNT = 420;
+
 function extent(columns: readonly Column[]): Range {
     let least = Infinity;
     let most = -Infinity;
@@ -42,6 +46,8 @@ export default class Plot {
     private readonly history: History;
     private readonly options: PlotOptions;
     private readonly isCircular: boolean;
+    private readonly tier: Tier;
+    private readonly columnCount: number;
     private readonly columnMs: number;
     private cache: { revision: string; columns: Columns } | null = null;
     private range: Range | null = null;
@@ -51,14 +57,17 @@ export default class Plot {
         this.history = history;
         this.options = { ...options, length: Math.floor(options.length) };
         this.isCircular = isCircular(options.channel.kind);
-        this.columnMs = options.windowMin * 60_000 / this.options.length;
+        const windowMs = options.windowMin * 60_000;
+        this.tier = selectTier(windowMs);
+        this.columnCount = Math.min(this.options.length, MAX_COLUMN_COUNT);
+        this.columnMs = windowMs / this.columnCount;
     }
 
     draw(now: number): Frame {
         const { history, options } = this;
         if (!(options.length >= 1 && options.breadth >= 1)) return EMPTY_FRAME;
         const newestIndex = Math.floor(now / this.columnMs);
-        const columns = this.limitToOneRotation(this.getColumns(newestIndex - options.length));
+        const columns = this.limitToOneRotation(this.getColumns(newestIndex - this.columnCount));
         if (columns.length === 0) return EMPTY_FRAME;
 
         const range = fitRange(options.channel, extent(columns), this.range);
@@ -68,7 +77,8 @@ export default class Plot {
         const { trend } = columns[columns.length - 1];
         const isFresh = history.getBuckets(options.channel.id, now - STALE_AFTER_MS).length > 0;
         const trendValue = isFresh && !Number.isNaN(trend) ? options.formatLabel(trend) : null;
-        return { ...drawPaths(columns, newestIndex, range, options), ticks: this.ticks, trendValue };
+        const paths = drawPaths(columns, { newestIndex, columnCount: this.columnCount }, range, options);
+        return { ...paths, ticks: this.ticks, trendValue };
     }
 
     private getColumns(firstIndex: number): readonly Column[] {
@@ -78,8 +88,9 @@ export default class Plot {
             const trendOptions = trend === 'none'
                 ? null
                 : { kind: trend, periodSec: trendPeriodSec, isCircular: this.isCircular };
-            const getBuckets = (from: number): Bucket[] => this.history.getBuckets(channel.id, from);
-            this.cache = { revision, columns: new Columns(getBuckets, this.columnMs, trendOptions) };
+            const getBuckets = (from: number): Bucket[] => this.history.getBuckets(channel.id, from, Infinity, this.tier);
+            const timing = { columnMs: this.columnMs, gapMs: this.tier.gapMs };
+            this.cache = { revision, columns: new Columns(getBuckets, timing, trendOptions) };
         }
         return this.cache.columns.getColumns(firstIndex);
     }

@@ -24,14 +24,22 @@ export const PATH_SCALE = 4;
 
 export const NO_PATHS: Paths = { line: '', dots: '', trend: '', above: '', below: '' };
 
-/** SVG paths for the columns up to `newestIndex`. Every coordinate is a whole number, since NaN crashes Android. */
-export function drawPaths(columns: readonly Column[], newestIndex: number, [least, most]: Range, canvas: Canvas): Paths {
+export interface TimeScale {
+    newestIndex: number;
+    /** The number of columns along the canvas. */
+    columnCount: number;
+}
+
+/** SVG paths for the columns. Every coordinate is a whole number, since NaN crashes Android. */
+export function drawPaths(columns: readonly Column[], timeScale: TimeScale, [least, most]: Range, canvas: Canvas): Paths {
     const { length, breadth, isStrip } = canvas;
+    const { newestIndex, columnCount } = timeScale;
+    const columnWidth = length * PATH_SCALE / columnCount;
     const slope = (isStrip ? breadth : -breadth) * PATH_SCALE / (most - least);
     const edge = isStrip ? least : most;
-    const point = isStrip
-        ? (age: number, value: number): string => `${((value - edge) * slope + 0.5) | 0},${age * PATH_SCALE} `
-        : (age: number, value: number): string => `${(length - age) * PATH_SCALE},${((value - edge) * slope + 0.5) | 0} `;
+    const formatPoint = isStrip
+        ? (offset: number, value: number): string => `${((value - edge) * slope + 0.5) | 0},${offset} `
+        : (offset: number, value: number): string => `${length * PATH_SCALE - offset},${((value - edge) * slope + 0.5) | 0} `;
 
     const paths = { ...NO_PATHS };
     let trendRun = '';
@@ -40,9 +48,9 @@ export function drawPaths(columns: readonly Column[], newestIndex: number, [leas
 
     for (let position = 0; position < columns.length; position++) {
         const column = columns[position];
-        const age = newestIndex - column.index;
-        const low = point(age, column.low);
-        const high = column.high === column.low ? low : point(age, column.high);
+        const offset = Math.round((newestIndex - column.index) * columnWidth);
+        const low = formatPoint(offset, column.low);
+        const high = column.high === column.low ? low : formatPoint(offset, column.high);
         const startsRun = position === 0 || column.followsGap;
         const endsRun = position + 1 === columns.length || columns[position + 1].followsGap;
 
@@ -52,7 +60,7 @@ export function drawPaths(columns: readonly Column[], newestIndex: number, [leas
         else paths.line += column.isRising ? low + high : high + low;
         if (Number.isNaN(column.trend)) continue;
 
-        const trend = point(age, column.trend);
+        const trend = formatPoint(offset, column.trend);
         trendRun += trend;
         aboveBack = (column.high > column.trend ? high : trend) + aboveBack;
         belowBack = (column.low < column.trend ? low : trend) + belowBack;

@@ -84,8 +84,8 @@ describe('the countdown', () => {
 
     test('never steps back for a late packet, but follows a reset', async () => {
         await sail(ticks(61), ticks(60));
-        await wait(600);
-        app.receivePacket(exp(`0,${ticks(59.75)}`));
+        await wait(1100);
+        app.receivePacket(exp(`0,${ticks(59.25)}`));
         expect(show(TIME_TO_GUN).text).toBe('0:59');
         await sail(ticks(300));
         expect(show(TIME_TO_GUN).text).toBe('5:00');

@@ -25,6 +25,7 @@ export interface FigureView extends Comparison {
     isStale: boolean;
     /** Whether GPS replaces a missing log or compass in this value. */
     isEstimate: boolean;
+    isAtPresentSpeed: boolean;
     /** Whole seconds, once the value is old enough for its age to be shown. */
     age: number | null;
 }
@@ -33,7 +34,7 @@ export interface FigureView extends Comparison {
 export const SLOW_INTERVAL_MS = 200;
 
 const EMPTY_VIEW = {
-    text: NO_VALUE, side: null, isStale: false, isEstimate: false, age: null, ...NO_COMPARISON,
+    text: NO_VALUE, side: null, isStale: false, isEstimate: false, isAtPresentSpeed: false, age: null, ...NO_COMPARISON,
 };
 
 /** The mean of a timer or a position is a wrong value. */
@@ -69,7 +70,7 @@ export default function createFigureQuery(
 
             const isStale = !isFresh(reading, now);
             const showsAge = isCountdown ? !isFresh(reading, now, LATE_AFTER_MS) : isStale;
-            const secondsLeft = isCountdown ? live.countdown.getSecondsLeft(now) : null;
+            const secondsLeft = isCountdown ? live.countdown.getWholeSecondsLeft(now) : null;
             const value = secondsLeft ?? mean.getValue(live.history, reading);
             const sidedValue = isSided ? formatSided(value) : null;
             const comparison = isStale ? null : compare?.(value, live, now);
@@ -79,6 +80,7 @@ export default function createFigureQuery(
                 unit,
                 isStale,
                 isEstimate: reading.origin.kind === 'estimate',
+                isAtPresentSpeed: reading.origin.isAtPresentSpeed ?? false,
                 age: showsAge ? Math.floor((now - reading.at) / 1000) : null,
                 ...comparison ?? NO_COMPARISON,
             };

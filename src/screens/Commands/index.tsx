@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import AlarmBanner from '@/components/AlarmBanner';
 import Button from '@/components/Button';
 import DemoBadge from '@/components/DemoBadge';
 import ErrorBoundary from '@/components/ErrorBoundary';
@@ -77,12 +78,13 @@ export default function Commands(): ReactElement {
     // MOB is outside the scroll views, so that it is always in reach and no scroll cancels its hold.
     return (
         <>
-            <Screen title={t('commands')} action={<><DemoBadge />{historyButton}</>}>
+            <Screen hasOwnAlarmBanner title={t('commands')} action={<><DemoBadge />{historyButton}</>}>
                 <Body $isWide={isWide} aria-hidden={isCustomOpen}>
                     <Fill>
                         <ScrollView style={statusStyle} contentContainerStyle={styles.content}>
                             <MobBanner />
                             <ErrorBoundary fallback={null}>
+                                <AlarmBanner />
                                 {hasStartPanel && <StartPanel isSmall={isCompact} />}
                                 {block && <BlockNotice block={block} />}
                             </ErrorBoundary>

@@ -19,6 +19,9 @@ interface Commands {
     sendMob(): void;
 }
 
+/** Long enough to feel through a glove and a waterproof case. */
+const MOB_VIBRATION_MS = 400;
+
 function toastKind(record: CommandRecord): ToastKind {
     if (record.state === 'acked') return record.note ? 'info' : 'success';
     return record.state === 'sent' || isWaiting(record) ? 'info' : 'error';
@@ -57,7 +60,7 @@ export default function useCommands(): Commands {
         // A new alarm is always saved, and its banner reports what was not sent.
         if (block && previousRecord) return explain(block);
         store.dispatch(raiseMob(announce, previousRecord));
-        haptics.confirm();
+        haptics.vibrate(MOB_VIBRATION_MS);
     }, [store, haptics, explain]);
 
     const resend = useCallback((record: CommandRecord): void => {

@@ -1,6 +1,7 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
+import AlarmBanner from '@/components/AlarmBanner';
 import ErrorBoundary from '@/components/ErrorBoundary';
 import { useIfUnlocked } from '@/components/guards';
 import { Fill } from '@/components/Layout';
@@ -9,6 +10,7 @@ import useIsLandscape from '@/hooks/useIsLandscape';
 import { IsCoveredContext } from '@/hooks/useIsRendering';
 import MobBanner from '../Mob/MobBanner';
 import RacingSetOffer from '../RacingSetOffer';
+import ResultBanner from '../Start/ResultBanner';
 import { MODAL_ROUTES } from '../types';
 import Banner from './components/Banner';
 import BoatChoiceBanner from './components/BoatChoiceBanner';
@@ -19,6 +21,7 @@ import StorageBanner from './components/StorageBanner';
 import TargetBanner from './components/TargetBanner';
 import Toolbar from './components/Toolbar';
 import TopBar from './components/TopBar';
+import WatchBanner from './components/WatchBanner';
 import type { PageProps } from './types';
 import useToolbarRequest from './useToolbarRequest';
 import useVolumeKeys from './useVolumeKeys';
@@ -45,9 +48,12 @@ export default function Display(): ReactElement {
                     <Fill collapsable={false}>
                         <TopBar onEditPage={handleEdit} />
                         <MobBanner />
+                        <ErrorBoundary fallback={null}><AlarmBanner /></ErrorBoundary>
                         <ErrorBoundary fallback={null}>
                             <StorageBanner />
+                            <WatchBanner />
                             <LinkBanner />
+                            <ResultBanner />
                             <BoatChoiceBanner />
                             <TargetBanner />
                             <LapseBanner />

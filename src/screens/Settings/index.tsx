@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Bell from 'lucide-react-native/icons/bell';
 import Info from 'lucide-react-native/icons/info';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -10,6 +11,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import Share2 from 'lucide-react-native/icons/share-2';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Timer from 'lucide-react-native/icons/timer';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import Wifi from 'lucide-react-native/icons/wifi';
@@ -19,6 +21,7 @@ import { ScrollScreen } from '@/components/Screen';
 import SwitchRow from '@/components/SwitchRow';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
+import { selectArmedRules } from '@/store/alarms/selectors';
 import { changeSettings } from '@/store/settings';
 import { selectInstrumentSettings, selectSettings } from '@/store/settings/selectors';
 import LinkRow from './components/LinkRow';
@@ -32,6 +35,7 @@ export default function Settings(): ReactElement {
     const requireFeature = useFeatureGuard();
     const settings = useAppSelector(selectSettings);
     const hasPages = useHasFeature('pages');
+    const armedCount = useAppSelector(selectArmedRules).length;
     const canFollowRace = useHasFeature('followRace');
     const { network, format } = useAppSelector(selectInstrumentSettings);
     const source = describeConnection(network, format);
@@ -67,6 +71,13 @@ export default function Settings(): ReactElement {
                 />
             </Section>
             <Section title={t('section-deck')}>
+                <LinkRow
+                    icon={Bell}
+                    title={t('alarms')}
+                    detail={t('alarms-armed', { count: armedCount })}
+                    onPress={() => requireFeature('alarms', () => navigate('Alarms'))}
+                />
+                <LinkRow icon={Timer} title={t('start-settings')} onPress={() => requireFeature('start', () => navigate('StartSettings'))} />
                 <LinkRow icon={SunMoon} title={t('palette')} detail={t(`palette-${settings.palette}`)} onPress={() => navigate('Palette')} />
                 <SwitchRow
                     icon={Lightbulb}

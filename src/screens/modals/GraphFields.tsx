@@ -13,6 +13,10 @@ interface Props {
     onFocus?(): void;
 }
 
+function describeWindow(minutes: GraphOptions['windowMin']): string {
+    return minutes < 60 ? t('minutes', { count: minutes }) : t('hours', { count: minutes / 60 });
+}
+
 /** The window and trend of a graph page or tile. */
 export default function GraphFields({ options, onChange, onFocus }: Props): ReactElement {
     return (
@@ -21,7 +25,7 @@ export default function GraphFields({ options, onChange, onFocus }: Props): Reac
                 label={t('page-windowMin')}
                 choices={WINDOW_CHOICES}
                 value={options.windowMin}
-                describe={(count) => t('minutes', { count })}
+                describe={describeWindow}
                 onChange={(windowMin) => onChange({ windowMin })}
             />
             <Segmented

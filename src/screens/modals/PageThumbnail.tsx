@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
+import { TIME_TO_GUN } from '@/channels/ids';
 import type { Tone } from '@/components/Colors';
 import { getGridCells, type GridCell } from '@/store/pages/grid';
 import { newTile, type TileKind } from '@/store/pages/tiles';
@@ -17,7 +18,17 @@ interface Sketch {
 
 const AREA = { left: 0.5, top: 0.5, width: 40, height: 60 };
 
-const SKETCHES: Record<TileKind, Sketch> = {
+const SKETCHES: Record<TileKind | 'start', Sketch> = {
+    start: {
+        width: 40,
+        height: 60,
+        strokes: [
+            { d: 'M-11 -20 H11', tone: 'text', strokeWidth: 9 },
+            { d: 'M-15 -7 H-5 M5 -7 H15', tone: 'text', strokeWidth: 5 },
+            { d: 'M-14 6 H14', tone: 'secondary', strokeWidth: 1.5 },
+            { d: 'M8 24 L-5 10', tone: 'amber', strokeWidth: 2 },
+        ],
+    },
     number: { width: 20, height: 12, strokes: [{ d: 'M-5 0 H5', tone: 'text', strokeWidth: 4 }] },
     target: {
         width: 40,
@@ -49,7 +60,8 @@ const SKETCHES: Record<TileKind, Sketch> = {
 };
 
 function getCells(page: PageDraft): GridCell[] {
-    if (page.type !== 'graph') return getGridCells(page, page.tiles);
+    if (page.type === 'start') return getGridCells({ cols: 1, rows: 1 }, [newTile(0, TIME_TO_GUN)]);
+    if (page.type === 'grid') return getGridCells(page, page.tiles);
     const plots = page.series.map((channelId, slot) => newTile(slot, channelId, { kind: 'graph' }));
     return getGridCells({ cols: 1, rows: Math.max(1, plots.length) }, plots);
 }
@@ -59,7 +71,7 @@ export default function PageThumbnail({ page }: { page: PageDraft }): ReactEleme
     const theme = useTheme();
     const cells = placeAsGrid(getCells(page), AREA).map(({ cell: { slot, tile }, box }) => {
         const { left, top, width, height } = box;
-        const sketch = SKETCHES[tile?.kind ?? 'number'];
+        const sketch = SKETCHES[page.type === 'start' ? 'start' : tile?.kind ?? 'number'];
         const scale = Math.min(width / sketch.width, height / sketch.height);
         return (
             <G key={slot}>

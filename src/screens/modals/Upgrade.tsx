@@ -1,5 +1,6 @@
 import { type RouteProp, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
+import AlarmBanner from '@/components/AlarmBanner';
 import Button from '@/components/Button';
 import Dialog from '@/components/Dialog';
 import { Prose } from '@/components/Typography';
@@ -23,6 +24,7 @@ export default function Upgrade({ route }: { route: RouteProp<Routes, 'Upgrade'>
 
     return (
         <Dialog title={t('upgrade-title', { feature: t(`feature-${feature}`) })} onClose={goBack}>
+            <AlarmBanner />
             {feature === 'comparisons' && isNmea && <Prose>{t('upgrade-nmea-targets')}</Prose>}
             <Benefits />
             <Purchase />

@@ -12,6 +12,8 @@ export const FEATURE_TIERS = {
     layoutImport: 'subscription',
     commands: 'subscription',
     boat: 'subscription',
+    start: 'subscription',
+    alarms: 'subscription',
 } as const;
 
 export type Feature = keyof typeof FEATURE_TIERS;

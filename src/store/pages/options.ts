@@ -10,7 +10,7 @@ export const MAX_SLOTS = MAX_COLUMNS * MAX_ROWS;
 export const COLUMN_CHOICES = [1, 2, 3] as const;
 export const ROW_CHOICES = [1, 2, 3, 4, 5] as const;
 export const DECIMAL_CHOICES = [0, 1, 2, 3] as const;
-export const WINDOW_CHOICES = [1, 5, 10, 30] as const;
+export const WINDOW_CHOICES = [1, 5, 10, 30, 180, 1440] as const;
 export const TRENDS = ['none', 'ma', 'ema'] as const;
 
 export const TREND_PERIOD_LIMITS: Limits = { min: 2, max: MAX_TREND_SEC };

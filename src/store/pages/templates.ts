@@ -7,12 +7,13 @@ import { type PageDraft, PageDraftSchema } from './types';
 export const RACING_SET = [
     'start', 'helm', 'downwind', 'trimmer', 'tactician', 'navigator', 'wind',
 ] as const;
-export const TEMPLATE_NAMES = ['blank', ...RACING_SET] as const;
+export const TEMPLATE_NAMES = ['blank', ...RACING_SET, 'offshore'] as const;
 export type TemplateName = typeof TEMPLATE_NAMES[number];
 
 type Template = Omit<v.InferInput<typeof PageDraftSchema>, 'name'>;
 
 const WIND_TREND = { windowMin: 10, trend: 'ma', trendPeriodSec: 180 } as const;
+const WATCH_TREND = { windowMin: 180, trend: 'ma', trendPeriodSec: 300 } as const;
 
 function createSpeedBar(slot: number, colSpan: number): TileOptions {
     return newTile(slot, id.BSP, { kind: 'target', colSpan, rowSpan: 2, dampingSec: 2, decimals: 2 });
@@ -28,13 +29,7 @@ const TEMPLATES: Record<TemplateName | 'first', Template> = {
         tiles: id.FREE_CHANNELS.map((channelId, slot) => newTile(slot, channelId)),
     },
     blank: { rearranges: false },
-    start: {
-        cols: 1,
-        rows: 4,
-        phase: 'prestart',
-        tiles: [id.TIME_TO_GUN, id.TIME_TO_BURN, id.BELOW_LINE, id.BSP]
-            .map((channelId, slot) => newTile(slot, channelId)),
-    },
+    start: { type: 'start', phase: 'prestart' },
     helm: {
         cols: 1,
         rows: 5,
@@ -85,6 +80,18 @@ const TEMPLATES: Record<TemplateName | 'first', Template> = {
         ],
     },
     wind: { type: 'graph', ...WIND_TREND, sided: true, series: [id.TWD, id.TWS] },
+    offshore: {
+        rows: 5,
+        tiles: [
+            newTile(0, id.BARO_TENDENCY),
+            newTile(1, id.TOP_GUST),
+            newTile(2, id.BARO, { kind: 'graph', colSpan: 2, windowMin: 1440 }),
+            newTile(4, id.TWS, { kind: 'graph', colSpan: 2, ...WATCH_TREND }),
+            newTile(6, id.TWD, { kind: 'graph', colSpan: 2, ...WATCH_TREND }),
+            newTile(8, id.COG, { dampingSec: 5 }),
+            newTile(9, id.DEPTH),
+        ],
+    },
 };
 
 export function draftFromTemplate(template: TemplateName | 'first', name: string): PageDraft {

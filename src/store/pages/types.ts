@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { PHASES } from '@/race/PhaseTracker';
-import type { SliceFormat } from '../persistence/format';
+import { keepState, type SliceFormat } from '../persistence/format';
 import { ChannelIdSchema, entities } from '../schema';
 import { migrateToVersion2 } from './migrations';
 import { COLUMN_CHOICES, GraphOptionsSchema, MAX_SLOTS, NameSchema, ROW_CHOICES } from './options';
@@ -9,7 +9,7 @@ import { TileOptionsSchema } from './tiles';
 export const MAX_PAGES = 100;
 export const MAX_SERIES = 4;
 
-export const PAGE_TYPES = ['grid', 'graph'] as const;
+export const PAGE_TYPES = ['grid', 'graph', 'start'] as const;
 export const ORIENTATIONS = ['vertical', 'horizontal'] as const;
 
 /** What the sailor sets on a page, with the defaults of a new one. */
@@ -62,5 +62,6 @@ export interface PageSnapshot {
 export const PAGES_FORMAT: SliceFormat<Layout> = {
     schema: LayoutSchema,
     // Version 2 adds tile kinds, spans and the phone's own channels.
-    migrations: [migrateToVersion2],
+    // Version 3 adds the Start page and the windows of 3 and 24 hours.
+    migrations: [migrateToVersion2, keepState],
 };

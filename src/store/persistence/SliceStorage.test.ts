@@ -2,6 +2,8 @@ import { asStored, layoutOf } from '../../../dev/scenes';
 import { exp } from '../../../test/lines';
 import runApp, { wait } from '../../../test/runApp';
 import formatOne from '../../../test/stored/format-1.json';
+import formatTwo from '../../../test/stored/format-2.json';
+import formatThree from '../../../test/stored/format-3.json';
 import { changePage } from '../pages';
 import { changeSettings } from '../settings';
 
@@ -15,14 +17,23 @@ async function rename(app, name) {
     await wait(100);
 }
 
+function openSample(sample) {
+    return runApp({ stored: Object.fromEntries(Object.entries(sample).map(([key, value]) => [key, JSON.stringify(value)])) });
+}
+
 test('everything saved in format 1 opens whole', async () => {
-    const app = await runApp({ stored: Object.fromEntries(Object.entries(formatOne).map(([key, value]) => [key, JSON.stringify(value)])) });
+    const app = await openSample(formatOne);
     const { 'luffline.mob': mob, ...unchanged } = JSON.parse(JSON.stringify(formatOne).replace('"compared":true', '"kind":"target"'));
     const [{ position, ...alarm }] = mob.state.alarms;
     Object.entries(unchanged).forEach(([key, { state }]) => expect(app.state()[key.split('.')[1]]).toMatchObject(state));
     expect(app.state().mob.alarms).toMatchObject([{ ...alarm, fixBefore: position }]);
     expect(app.state().pages.tiles.entities['plain/0']).toMatchObject({ dampingSec: 0, sided: false, compared: false });
     expect(app.state().storageProblems).toEqual([]);
+});
+
+test.each([[2, formatTwo], [3, formatThree]])('everything saved in format %d opens whole', async (_, sample) => {
+    const expected = Object.entries(sample).map(([key, { state }]) => [key.split('.')[1], state]);
+    expect((await openSample(sample)).state()).toMatchObject(Object.fromEntries(expected));
 });
 
 test('a slow read is waited for', async () => {

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type SavedPart = 'settings' | 'pages' | 'boat' | 'channels' | 'history' | 'mob' | 'entitlement';
+export type SavedPart =
+    | 'settings' | 'pages' | 'boat' | 'start' | 'alarms' | 'channels' | 'history' | 'mob' | 'entitlement';
 
 /**
  * `unreadable` and `newer`: what is stored is left alone, and changes are not saved. `damaged`: it was set aside, and

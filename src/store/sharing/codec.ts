@@ -2,13 +2,17 @@ import { Buffer } from 'buffer';
 import { deflate, Inflate } from 'pako';
 import * as v from 'valibot';
 import { MAX_CHANNELS } from '@/channels/catalogue';
+import { BoatSchema } from '../boat/types';
 import { KnownChannelSchema } from '../channels';
 import { Version1TilesSchema } from '../pages/migrations';
 import { PageDraftSchema } from '../pages/types';
 
 export const MAX_SHARED_LENGTH = 256 * 1024;
 
-const VERSION = 2;
+/** Allows the largest polar that can be imported, and the most pages. */
+const MAX_JSON_LENGTH = 1024 * 1024;
+
+const VERSION = 3;
 
 // Hex has no letter case, and none of the marks that chat apps read as bold or italic. Zlib's checksum finds damage.
 const WHOLE_FRAME = /LUFFLINE\.(\d{1,4})\.([0-9A-F]+)\.END/g;
@@ -25,6 +29,7 @@ const PADDING = /[\s>\u00ad\u200b-\u200f\u2060-]/g;
 const SharedLayoutSchema = v.object({
     pages: v.pipe(v.array(PageDraftSchema), v.nonEmpty()),
     channels: v.pipe(v.array(v.pick(KnownChannelSchema, ['id', 'name', 'sentName', 'unit'])), v.maxLength(MAX_CHANNELS)),
+    boat: v.optional(BoatSchema),
 });
 
 const Version1LayoutSchema = v.pipe(
@@ -49,7 +54,7 @@ function unpack(hex: string): string | null {
     let length = 0;
     inflater.onData = (chunk) => {
         length += chunk.length;
-        if (length > MAX_SHARED_LENGTH) throw new RangeError('Too long');
+        if (length > MAX_JSON_LENGTH) throw new RangeError('Too long');
         chunks.push(Buffer.from(chunk));
     };
     try {

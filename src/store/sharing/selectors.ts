@@ -4,11 +4,13 @@ import { selectKnownChannels } from '../channels/selectors';
 import { selectVisibleSnapshots } from '../entitlement/selectors';
 import { selectPageSnapshots } from '../pages/selectors';
 import type { AppState } from '../types';
+import { type BoatPlan, planBoat } from './boat';
 import type { SharedLayout } from './codec';
 import { type PagePlan, planChannel, planPages } from './importPlan';
 
 export interface ImportPlan extends PagePlan {
     channels: ChannelNote[];
+    boat: BoatPlan;
 }
 
 /** The pages and channel names, without ids, settings or the entitlement. */
@@ -26,10 +28,12 @@ export const selectImportPlan = createSelector(
     [
         selectPageSnapshots,
         (state: AppState) => state.channels.entities,
+        (state: AppState) => state.boat,
         (_: AppState, layout: SharedLayout) => layout,
     ],
-    (ownPages, ownChannels, { pages, channels }): ImportPlan => ({
+    (ownPages, ownChannels, ownBoat, { pages, channels, boat }): ImportPlan => ({
         ...planPages(pages, ownPages),
         channels: channels.flatMap((shared) => planChannel(shared, ownChannels[shared.id]) ?? []),
+        boat: planBoat(ownBoat, boat),
     }),
 );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import styled from 'styled-components/native';
+import { PRESET_MINUTES } from '@/commands/parseTimer';
 import { type Command, COMMAND_TYPES, type CommandType } from '@/commands/types';
 import type { ButtonProps } from '@/components/Button';
 import { Caption, TIGHT_FONT_SCALE } from '@/components/Typography';
@@ -20,8 +21,6 @@ interface Props {
     onSend(command: Command): void;
     onCustom(): void;
 }
-
-const PRESET_MINUTES = [1, 4, 5, 10];
 
 const Pad = styled.View<{ $isDimmed: boolean }>`
     flex-grow: 3;

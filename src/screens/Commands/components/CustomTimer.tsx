@@ -1,15 +1,8 @@
-import Delete from 'lucide-react-native/icons/delete';
-import { type ReactElement, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import styled from 'styled-components/native';
+import type { ReactElement } from 'react';
 import parseTimer, { MAX_TIMER_SEC, MIN_TIMER_SEC } from '@/commands/parseTimer';
-import Button, { RowButton } from '@/components/Button';
-import Dialog from '@/components/Dialog';
-import Input from '@/components/Input';
-import { Row } from '@/components/Layout';
-import { Caption } from '@/components/Typography';
 import { t } from '@/localisation';
 import { formatTimer } from '../words';
+import TimeEntryDialog, { type TimeEntry } from './TimeEntryDialog';
 
 interface Props {
     onSet(seconds: number): void;
@@ -18,52 +11,20 @@ interface Props {
 
 const LIMITS = { min: formatTimer(MIN_TIMER_SEC), max: formatTimer(MAX_TIMER_SEC) };
 
-const Keypad = styled(Row)`
-    flex-wrap: wrap;
-`;
+function parseEntry(text: string): TimeEntry {
+    const entry = parseTimer(text);
+    return 'fault' in entry ? { error: t(`timer-fault-${entry.fault}`, LIMITS) } : entry;
+}
 
-const Key = styled(Button).attrs({ variant: 'command', tone: 'text', isRepeatable: true })<{ $perRow: number }>`
-    flex: 1 1 ${({ $perRow }) => 88 / $perRow}%;
-`;
-
-/** Takes a time as mm:ss. It has its own keys, since Android's number pad has no colon. */
-export default function CustomTimer({ onSet, onClose }: Props): ReactElement {
-    const [text, setText] = useState('');
-    const [error, setError] = useState<string | null>(null);
-    const perRow = useWindowDimensions().height < 560 ? 6 : 3;
-
-    const handleChange = (changed: string): void => {
-        setText(changed);
-        setError(null);
-    };
-
-    const handleSet = (): void => {
-        const entry = parseTimer(text);
-        if ('seconds' in entry) onSet(entry.seconds);
-        else setError(t(`timer-fault-${entry.fault}`, LIMITS));
-    };
-
+/** Takes the time to the gun as mm:ss. */
+export default function CustomTimer(props: Props): ReactElement {
     return (
-        <Dialog title={t('custom-timer')} onClose={onClose}>
-            <Input
-                autoFocus
-                aria-label={t('timer-entry')}
-                placeholder={t('timer-placeholder', LIMITS)}
-                showSoftInputOnFocus={false}
-                value={text}
-                isInvalid={error !== null}
-                onChangeText={handleChange}
-                onSubmitEditing={handleSet}
-            />
-            {error !== null && <Caption $tone="red" role="alert">{error}</Caption>}
-            <Keypad $gap={6}>
-                {[...'123456789:0'].map((key) => <Key key={key} $perRow={perRow} title={key} onPress={() => handleChange(text + key)} />)}
-                <Key $perRow={perRow} icon={Delete} aria-label={t('backspace')} onPress={() => handleChange(text.slice(0, -1))} />
-            </Keypad>
-            <Row>
-                <RowButton isMultiTouch title={t('cancel')} onPress={onClose} />
-                <RowButton isMultiTouch variant="filled" title={t('set-timer')} onPress={handleSet} />
-            </Row>
-        </Dialog>
+        <TimeEntryDialog
+            {...props}
+            title={t('custom-timer')}
+            label={t('timer-entry')}
+            placeholder={t('timer-placeholder', LIMITS)}
+            parse={parseEntry}
+        />
     );
 }

@@ -30,7 +30,13 @@ export default memo(function GraphPage({ page, width, height, onEdit }: PageProp
     }
 
     return cells.map(({ box, layout }, index) => (
-        <PageCell key={channelIds[index]} box={box} testID={`graph-${index}`} onPress={() => onEdit()}>
+        <PageCell
+            key={channelIds[index]}
+            box={box}
+            testID={`graph-${index}`}
+            channelId={channelIds[index]}
+            onPress={() => onEdit()}
+        >
             <Graph
                 channelId={channelIds[index]}
                 options={page}

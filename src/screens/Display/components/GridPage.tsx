@@ -4,6 +4,7 @@ import { useAppSelector } from '@/store';
 import { selectTileOwnerId } from '@/store/entitlement/selectors';
 import { getGridCells } from '@/store/pages/grid';
 import { selectPageTiles } from '@/store/pages/selectors';
+import { getChannelId } from '@/store/pages/tiles';
 import { isLandscapeShape, placeAsGrid, rearrangeCells } from '../arrangeCells';
 import Tile from '../tiles';
 import type { PageProps } from '../types';
@@ -21,7 +22,13 @@ export default memo(function GridPage({ page, width, height, onEdit }: PageProps
     }, [page, tiles, isRotated, width, height]);
 
     return placedCells.map(({ cell: { slot, tile }, box }) => (
-        <PageCell key={slot} box={box} testID={`tile-${slot}`} onPress={() => onEdit({ pageId, slot })}>
+        <PageCell
+            key={slot}
+            box={box}
+            testID={`tile-${slot}`}
+            channelId={tile ? getChannelId(tile) : null}
+            onPress={() => onEdit({ pageId, slot })}
+        >
             <Tile tile={tile} size={box} />
         </PageCell>
     ));

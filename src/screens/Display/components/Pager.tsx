@@ -1,12 +1,15 @@
-import { type ReactElement, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useHoldPageTurns from '@/hooks/useHoldPageTurns';
+import { IsSwipingContext } from '@/hooks/usePlot';
 import useSize from '@/hooks/useSize';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { selectCurrentPage, selectVisiblePages } from '@/store/entitlement/selectors';
 import { showPage } from '@/store/pages';
+import StartPage from '../../Start';
 import type { PageProps } from '../types';
 import GraphPage from './GraphPage';
 import GridPage from './GridPage';
@@ -16,6 +19,8 @@ const SETTLING = { duration: 160 };
 /** A swipe turns the page once it would carry this far, counting a moment's coasting. */
 const TURN_DISTANCE = 80;
 const COAST_SEC = 0.12;
+
+const PAGE_COMPONENTS = { grid: GridPage, graph: GraphPage, start: StartPage };
 
 const styles = StyleSheet.create({
     window: { flex: 1, overflow: 'hidden' },
@@ -30,10 +35,11 @@ export default function Pager({ onEdit }: Pick<PageProps, 'onEdit'>): ReactEleme
     const pageLock = useAppSelector((state) => state.settings.pageLock);
     const [size, handleLayout] = useSize();
     const [isMoving, setMoving] = useState(false);
-    const isSwipe = useRef(false);
+    const isSwiping = useRef(false);
     const position = useSharedValue(index);
     const width = size?.width ?? 1;
     const lastIndex = pages.length - 1;
+    useHoldPageTurns(isMoving);
 
     const handleTurn = (to: number): void => {
         if (to !== index) dispatch(showPage(pages[to].id));
@@ -63,11 +69,8 @@ export default function Pager({ onEdit }: Pick<PageProps, 'onEdit'>): ReactEleme
 
     useLayoutEffect(() => {
         if (!isMoving) position.set(index);
-        isSwipe.current = isMoving;
+        isSwiping.current = isMoving;
     }, [index, isMoving, position]);
-
-    // A mouse that ends a swipe also presses what is under it.
-    const handleEdit = useCallback<PageProps['onEdit']>((tile) => isSwipe.current || onEdit(tile), [onEdit]);
 
     const slide = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * width }] }));
 
@@ -75,11 +78,13 @@ export default function Pager({ onEdit }: Pick<PageProps, 'onEdit'>): ReactEleme
         <GestureDetector gesture={pan}>
             <View style={styles.window} collapsable={false} onLayout={handleLayout}>
                 <Animated.View style={[styles.placed, { width: width * pages.length }, slide]}>
-                    {size && pages.map((page, place) => {
-                        const Page = page.type === 'graph' ? GraphPage : GridPage;
-                        return Math.abs(place - index) <= Number(isMoving) && (
-                            <View key={page.id} style={[styles.placed, { left: place * width, width }]}>
-                                <Page page={page} {...size} onEdit={handleEdit} />
+                    {size && pages.map((page, pageIndex) => {
+                        const Page = PAGE_COMPONENTS[page.type];
+                        return Math.abs(pageIndex - index) <= Number(isMoving) && (
+                            <View key={page.id} style={[styles.placed, { left: pageIndex * width, width }]}>
+                                <IsSwipingContext value={isSwiping}>
+                                    <Page page={page} {...size} onEdit={onEdit} />
+                                </IsSwipingContext>
                             </View>
                         );
                     })}

@@ -11,6 +11,7 @@ import { Caption, Label } from '@/components/Typography';
 import useUndo from '@/components/useUndo';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
+import { replaceBoat } from '@/store/boat';
 import { noteChannels } from '@/store/channels';
 import { setPages } from '@/store/pages';
 import { selectPageSnapshots } from '@/store/pages/selectors';
@@ -19,6 +20,7 @@ import type { SharedLayout } from '@/store/sharing/codec';
 import { selectImportPlan } from '@/store/sharing/selectors';
 import { describeShape, getPageName } from '../../pageWords';
 import useAddPages from '../../useAddPages';
+import BoatImport from './BoatImport';
 import Fact from './Fact';
 
 function renderPage(page: PageDraft, index: number): ReactElement {
@@ -37,15 +39,18 @@ export default function ImportPreview({ layout }: { layout: SharedLayout }): Rea
     const ownPages = useAppSelector(selectPageSnapshots);
     const plan = useAppSelector((state) => selectImportPlan(state, layout));
     const [keepsBoth, setKeepsBoth] = useState(false);
+    const [replacesBoat, setReplacesBoat] = useState(false);
 
     const namesakes = plan.replacements.map(({ draft }) => draft);
     const addedPages = keepsBoth ? [...namesakes, ...plan.additions] : plan.additions;
     const isReplacing = namesakes.length > 0 && !keepsBoth;
     const hasAdditions = plan.additions.length + plan.channels.length > 0;
+    const hasBoatChanges = Object.keys(plan.boat.changes).length > 0;
     const isOverLimit = ownPages.length + addedPages.length > MAX_PAGES;
 
     const handleImport = (): void => ifUnlocked(() => requireFeature('layoutImport', () => {
         dispatch(noteChannels(plan.channels));
+        dispatch(replaceBoat(replacesBoat ? plan.boat.changes : plan.boat.additions));
         addPages(addedPages);
         if (isReplacing) {
             dispatch(setPages(plan.replacements));
@@ -61,13 +66,13 @@ export default function ImportPreview({ layout }: { layout: SharedLayout }): Rea
         <Caption $tone="red" role="alert">{t('pages-full', { max: MAX_PAGES })}</Caption>
     );
     if (plan.additions.length > MAX_PAGES) return limitMessage;
-    if (!hasAdditions && namesakes.length === 0) {
+    if (!hasAdditions && !hasBoatChanges && namesakes.length === 0) {
         return <Caption role="alert">{t('import-nothing-new')}</Caption>;
     }
 
     return (
         <Stack testID="import-preview">
-            {hasAdditions && <Label>{t(isReplacing ? 'import-new' : 'import-adds')}</Label>}
+            {hasAdditions && <Label>{t(isReplacing || hasBoatChanges ? 'import-new' : 'import-adds')}</Label>}
             {plan.additions.map(renderPage)}
             {plan.channels.map(({ id, name, sentName, unit }, index) => (
                 <Fact
@@ -89,11 +94,12 @@ export default function ImportPreview({ layout }: { layout: SharedLayout }): Rea
                     />
                 </>
             )}
+            {hasBoatChanges && <BoatImport plan={plan.boat} replacesOwn={replacesBoat} onChange={setReplacesBoat} />}
             {isOverLimit && limitMessage}
             <Button
                 variant="filled"
                 icon={canImport ? undefined : Lock}
-                title={t(isReplacing ? 'import-replace' : 'import-add')}
+                title={t(isReplacing || replacesBoat ? 'import-replace' : 'import-add')}
                 disabled={isOverLimit}
                 onPress={handleImport}
             />

@@ -5,27 +5,38 @@ import { showToast } from '@/components/Toasts';
 import { Caption } from '@/components/Typography';
 import useRuntime from '@/hooks/useRuntime';
 import { t } from '@/localisation';
-import { PRODUCT_ID, StoreError } from '@/services';
+import { PRODUCT_ID, StoreError, type SubscriptionTerms } from '@/services';
 import { useAppSelector } from '@/store';
 import { selectIsSubscribed } from '@/store/entitlement/selectors';
 
-type Errand = 'purchase' | 'restore' | 'manage';
+type StoreRequest = 'purchase' | 'restore' | 'manage';
+type TermsState = SubscriptionTerms | 'waiting' | 'unknown';
+
+function describeTerms(terms: TermsState, hasTrial: boolean): string {
+    if (typeof terms === 'string') return t(`price-${terms}`);
+
+    const { price, freeTrial } = terms;
+    if (!hasTrial || !freeTrial) return t('price', { price });
+    return t('price-trial', { price, period: t(`period-${freeTrial.unit}`, { count: freeTrial.count }) });
+}
 
 /** The price, Buy and Restore. What they grant reaches the store through the service's `onChange`. */
 export default function Purchase(): ReactElement {
     const { entitlement } = useRuntime().services;
     const isSubscribed = useAppSelector(selectIsSubscribed);
-    const [terms, setTerms] = useState(t('price-waiting'));
-    const [busyWith, setBusyWith] = useState<Errand | null>(null);
+    const [terms, setTerms] = useState<TermsState>('waiting');
+    const [busyWith, setBusyWith] = useState<StoreRequest | null>(null);
+
+    const hasTrial = typeof terms === 'object' && terms.freeTrial !== null && !isSubscribed;
 
     useEffect(() => {
-        entitlement.getPrice(PRODUCT_ID).then((price) => t('price', { price }), () => t('price-unknown')).then(setTerms);
+        entitlement.getTerms(PRODUCT_ID).then(setTerms, () => setTerms('unknown'));
     }, [entitlement]);
 
-    const run = async (errand: Errand): Promise<void> => {
-        setBusyWith(errand);
+    const sendRequest = async (request: StoreRequest): Promise<void> => {
+        setBusyWith(request);
         try {
-            const outcome = await entitlement[errand](PRODUCT_ID);
+            const outcome = await entitlement[request](PRODUCT_ID);
             const isGranted = outcome === 'purchased' || outcome === 'restored';
             if (outcome && outcome !== 'cancelled') showToast(isGranted ? 'success' : 'info', t(`store-${outcome}`), 'top');
         } catch (error) {
@@ -34,19 +45,22 @@ export default function Purchase(): ReactElement {
         setBusyWith(null);
     };
 
-    const button = (errand: Errand): ReactElement => (
+    const renderButton = (request: StoreRequest, title: string = t(request)): ReactElement => (
         <RowButton
-            variant={errand === 'purchase' ? 'filled' : 'normal'}
-            title={t(busyWith === errand ? 'store-waiting' : errand)}
+            variant={request === 'purchase' ? 'filled' : 'normal'}
+            title={busyWith === request ? t('store-waiting') : title}
             disabled={busyWith !== null}
-            onPress={() => run(errand)}
+            onPress={() => sendRequest(request)}
         />
     );
 
     return (
         <Stack $gap={12}>
-            <Caption>{terms}</Caption>
-            <Row>{button('restore')}{button(isSubscribed ? 'manage' : 'purchase')}</Row>
+            <Caption>{describeTerms(terms, hasTrial)}</Caption>
+            <Row>
+                {renderButton('restore')}
+                {isSubscribed ? renderButton('manage') : renderButton('purchase', t(hasTrial ? 'start-trial' : 'purchase'))}
+            </Row>
         </Stack>
     );
 }

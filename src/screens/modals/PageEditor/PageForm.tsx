@@ -57,7 +57,10 @@ export default function PageForm({ page, onAddChannel }: Props): ReactElement {
             value={page[key]}
             describe={describe}
             isLocked={!hasPages}
-            onChange={(value) => requireFeature(OPTION_FEATURES[key], () => handleChange({ [key]: value }))}
+            onChange={(value) => {
+                const feature = value === 'start' ? 'start' : OPTION_FEATURES[key];
+                requireFeature(feature, () => handleChange({ [key]: value }));
+            }}
         />
     );
 

@@ -9,6 +9,7 @@ import { Content } from '@/components/Screen';
 import Sheet from '@/components/Sheet';
 import DragScrollView from '@/components/SortableList/DragScrollView';
 import useBack from '@/hooks/useBack';
+import useHoldPageTurns from '@/hooks/useHoldPageTurns';
 import useRuntime from '@/hooks/useRuntime';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
@@ -26,7 +27,7 @@ import Templates from './Templates';
 export default function PageEditor(): ReactElement {
     const navigation = useNavigation();
     const dispatch = useAppDispatch();
-    const { race } = useRuntime().instruments;
+    const { raceFollower, instruments } = useRuntime();
     const requireFeature = useFeatureGuard();
     const hasPages = useHasFeature('pages');
     const page = useAppSelector(selectCurrentPage);
@@ -34,8 +35,11 @@ export default function PageEditor(): ReactElement {
     const channelIds = useAppSelector((state) => selectGraphedChannels(state, page.id));
     const [step, setStep] = useState<'page' | 'add-page' | 'add-channel'>('page');
 
-    // A change of race phase would switch the current page, which is the one being edited.
-    useEffect(() => race.suspendUpdates(), [race]);
+    useHoldPageTurns();
+    // Editing another page makes it the current one, so the pre-start page is restored on closing.
+    useEffect(() => () => {
+        if (instruments.race.phase.get() === 'prestart') raceFollower.requestTurn();
+    }, [raceFollower, instruments]);
 
     const handleBack = (): void => setStep('page');
     useBack(step !== 'page', handleBack);

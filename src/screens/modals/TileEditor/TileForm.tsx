@@ -13,6 +13,7 @@ import { assignChannel, changeTile, setTile } from '@/store/pages';
 import { changeKind, getChannelId, newTile, type TileKind } from '@/store/pages/tiles';
 import type { Tile } from '@/store/pages/types';
 import ChannelPicker from '../ChannelPicker';
+import AlarmRows from './AlarmRows';
 import KindPicker from './KindPicker';
 import KindSection from './KindSection';
 
@@ -80,6 +81,7 @@ export default function TileForm({ pageId, slot, tile }: Props): ReactElement {
                     onChannel={handleChannel}
                     onFocus={() => setFocusedPane('options')}
                 />
+                {channelId !== null && <AlarmRows channelId={channelId} />}
             </Content>
         </ScrollView>
     );

@@ -7,6 +7,7 @@ import Sheet from '@/components/Sheet';
 import { hideToast } from '@/components/Toasts';
 import useUndo from '@/components/useUndo';
 import useBack from '@/hooks/useBack';
+import useHoldPageTurns from '@/hooks/useHoldPageTurns';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { selectTileOwnerId } from '@/store/entitlement/selectors';
@@ -28,6 +29,7 @@ export default function TileEditor({ route, navigation }: Props): ReactElement {
     const canArrange = useHasFeature('tileLayout');
     const tile = useAppSelector((state) => selectTile(state, pageId, slot));
     const [isArranging, setArranging] = useState(false);
+    useHoldPageTurns();
 
     const handleBack = (): void => setArranging(false);
     useBack(isArranging, handleBack);

@@ -15,7 +15,7 @@ interface Props extends Pick<GraphOptions, 'windowMin'> {
 interface TimeSteps {
     stepCount: number;
     stepSize: number;
-    unit: 'seconds' | 'minutes';
+    unit: 'seconds' | 'minutes' | 'hours';
 }
 
 const TIME_STEPS: Record<GraphOptions['windowMin'], TimeSteps> = {
@@ -23,6 +23,8 @@ const TIME_STEPS: Record<GraphOptions['windowMin'], TimeSteps> = {
     5: { stepCount: 5, stepSize: 1, unit: 'minutes' },
     10: { stepCount: 5, stepSize: 2, unit: 'minutes' },
     30: { stepCount: 6, stepSize: 5, unit: 'minutes' },
+    180: { stepCount: 3, stepSize: 1, unit: 'hours' },
+    1440: { stepCount: 4, stepSize: 6, unit: 'hours' },
 };
 
 const LABEL_WIDTH = 44;

@@ -13,7 +13,7 @@ import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { setImportedPolar } from '@/store/boat';
 import { selectImportedPolar, selectPolar } from '@/store/boat/selectors';
-import Footer from './components/Footer';
+import Footer from '../../components/Footer';
 import LivePolarChart from './components/LivePolarChart';
 import PolarChart from './components/PolarChart';
 import PolarSummary from './components/PolarSummary';

@@ -16,6 +16,7 @@ export function describeOrigin(origin: Origin): string {
         const { sentence, address } = origin;
         return t(sentence ? 'origin-sentence' : 'origin-sender', { sentence, address });
     }
+    if (origin.kind === 'phone') return t('origin-phone');
     const inputs = origin.inputIds.map((channelId) => getChannel(channelId).label).join(', ');
     return t(`origin-${origin.kind}`, { inputs });
 }

@@ -32,11 +32,24 @@ test('a duck, a beam reach or a broach turns no page', async () => {
     expect([await sail(12, 150), await sail(8, 60), await sail(5, -150), await sail(60, 83)]).toEqual(Array(4).fill('downwind'));
 });
 
-test('losing the link turns no page, but a timer that is no longer sent ends the pre-start', async () => {
+test('a dropout in the pre-start turns no page, even if TWA returns before the timer', async () => {
+    await sail(3, 140, 240);
+    await wait(11_000);
+    expect(await sail(2, 140)).toBe('prestart');
+});
+
+test('a timer that is no longer sent ends the pre-start', async () => {
     await sail(3, 40, 200);
-    await wait(30_000);
-    expect(showing()).toBe('prestart');
-    expect(await sail(1, 40)).toBe('upwind');
+    expect(await sail(5, 40)).toBe('upwind');
+});
+
+test('reaching down the line at the gun keeps the pre-start page until the boat hardens up', async () => {
+    expect(await sail(8, 92, 3)).toBe('prestart');
+    expect(await sail(1, 45, -5)).toBe('upwind');
+});
+
+test('a downwind start turns to the downwind page', async () => {
+    expect(await sail(15, 150, 3)).toBe('downwind');
 });
 
 test('a swipe holds until the next change', async () => {
@@ -52,10 +65,12 @@ test('nothing turns while it is off, and the page catches up when it is turned o
     expect(showing()).toBe('upwind');
 });
 
-test('a phase change while updates are suspended switches the page only after they resume', async () => {
+test('a turn waits until the last hold is released', async () => {
     await sail(2, 40);
-    const resumeUpdates = app.instruments.race.suspendUpdates();
-    expect(await sail(3, 40, 200)).toBe('upwind');
-    resumeUpdates();
-    expect(await sail(1, 40, 197)).toBe('prestart');
+    const [releaseFirst, releaseSecond] = [app.raceFollower.holdTurns(), app.raceFollower.holdTurns()];
+    await sail(3, 40, 200);
+    releaseFirst();
+    expect(showing()).toBe('upwind');
+    releaseSecond();
+    expect(showing()).toBe('prestart');
 });

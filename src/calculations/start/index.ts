@@ -1,0 +1,110 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import * as id from '@/channels/ids';
+import { rotateVector, type Vector } from '@/channels/vector';
+import DampedValue from '../DampedValue';
+import { createCurrent, createVelocity } from '../tracks';
+import { type Calculation, type CalculationContext, SLOW_INTERVAL_MS } from '../types';
+import {
+    createStartLine, END_CHANNEL_IDS, getBowDirection, getBowPosition, getLineBias, type StartLine,
+    toLineCoordinates,
+} from './line';
+import { getTimeToLine, listVelocities } from './timeToLine';
+
+const LINE_IDS = [...END_CHANNEL_IDS.port, ...END_CHANNEL_IDS.starboard];
+const BOW_DIRECTION_IDS = [id.HDG, id.COG, id.SOG];
+
+/** Times are shown in whole seconds. */
+const TIME_INTERVAL_MS = 200;
+
+/** In metres a second. A slower approach is GPS noise. */
+const MIN_CLOSING_SPEED = 0.05;
+
+interface LineCalculation extends Omit<Calculation, 'calculate'> {
+    calculate(line: StartLine, ...args: Parameters<Calculation['calculate']>): ReturnType<Calculation['calculate']>;
+}
+
+const getLine = lruMemoize((portLat: number, portLon: number, starboardLat: number, starboardLon: number) => (
+    createStartLine({ lat: portLat, lon: portLon }, { lat: starboardLat, lon: starboardLon })
+));
+
+/** Adds the line's ends to the inputs of `calculation`, and passes them to it as a `StartLine`. */
+function requireLine(calculation: LineCalculation): Calculation {
+    return {
+        ...calculation,
+        inputIds: [...LINE_IDS, ...calculation.inputIds],
+        calculate(inputs, context) {
+            const [portLat, portLon, starboardLat, starboardLon] = inputs;
+            const line = getLine(portLat, portLon, starboardLat, starboardLon);
+            return line && calculation.calculate(line, inputs.slice(LINE_IDS.length), context);
+        },
+    };
+}
+
+/** `context.optionalInputs` must start with `BOW_DIRECTION_IDS`. */
+function locateBow(line: StartLine, lat: number, lon: number, context: CalculationContext): Vector {
+    const [heading, cog, sog] = context.optionalInputs;
+    const direction = getBowDirection(heading, cog, sog);
+    return toLineCoordinates(line, getBowPosition({ lat, lon }, direction, context.boat.bowOffsetMetres));
+}
+
+const BELOW_LINE = requireLine({
+    inputIds: [id.LAT, id.LON],
+    optionalInputIds: BOW_DIRECTION_IDS,
+    outputIds: [id.BELOW_LINE],
+    calculate: (line, [lat, lon], context) => [-locateBow(line, lat, lon, context).x],
+});
+
+// The line's normal is true. With a position the variation is known, so that TWD is true too.
+const LINE_BIAS = requireLine({
+    inputIds: [id.TWD, id.LAT],
+    outputIds: [id.LINE_BIAS, id.LINE_SQUARE_WIND],
+    minIntervalMs: SLOW_INTERVAL_MS,
+    calculate: (line, [twd]) => [getLineBias(line, twd).degrees, line.normal],
+});
+
+function createTimeAtFullSpeed(): Calculation {
+    const dampedTwd = new DampedValue({ isBearing: true });
+    const dampedTws = new DampedValue();
+    const getVelocities = lruMemoize(listVelocities);
+    return requireLine({
+        inputIds: [id.LAT, id.LON, id.TWD, id.TWS],
+        optionalInputIds: [...BOW_DIRECTION_IDS, id.SET, id.DRIFT],
+        outputIds: [id.TIME_TO_LINE],
+        minIntervalMs: TIME_INTERVAL_MS,
+        isEnabled: ({ polar }) => polar.hasTargets(),
+        calculate(line, [lat, lon, twd, tws], context) {
+            const { now, boat, optionalInputs } = context;
+            const [set, drift] = optionalInputs.slice(BOW_DIRECTION_IDS.length);
+            const approach = {
+                bow: locateBow(line, lat, lon, context),
+                lineLengthMetres: line.lengthMetres,
+                windDirection: dampedTwd.update(twd, now) - line.normal,
+                current: rotateVector(createCurrent(set, drift), -line.normal),
+            };
+            const roundedTws = Math.round(dampedTws.update(tws, now) * 10) / 10;
+            return [getTimeToLine(approach, getVelocities(boat.polar, roundedTws))];
+        },
+    });
+}
+
+const TIME_AT_PRESENT_SPEED = requireLine({
+    inputIds: [id.BELOW_LINE, id.COG, id.SOG],
+    outputIds: [id.TIME_TO_LINE],
+    isAtPresentSpeed: true,
+    calculate(line, [belowMetres, cog, sog]) {
+        if (belowMetres <= 0) return [0];
+        const closingSpeed = createVelocity(cog - line.normal, sog).x;
+        return closingSpeed < MIN_CLOSING_SPEED ? null : [belowMetres / closingSpeed];
+    },
+});
+
+const TIME_TO_BURN: Calculation = {
+    inputIds: [id.TIME_TO_GUN, id.TIME_TO_LINE],
+    outputIds: [id.TIME_TO_BURN],
+    minIntervalMs: TIME_INTERVAL_MS,
+    calculate: ([timeToGun, timeToLine]) => (timeToGun > 0 ? [timeToGun - timeToLine] : null),
+};
+
+export default function createStartCalculations(): Calculation[] {
+    return [BELOW_LINE, LINE_BIAS, createTimeAtFullSpeed(), TIME_AT_PRESENT_SPEED, TIME_TO_BURN];
+}

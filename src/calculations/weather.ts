@@ -1,0 +1,32 @@
+import { BARO, BARO_TENDENCY, TOP_GUST, TWS } from '@/channels/ids';
+import PressureLog, { TENDENCY_MS } from './PressureLog';
+import type { Calculation } from './types';
+
+export function createBaroTendency(): Calculation {
+    const log = new PressureLog();
+    return {
+        inputIds: [BARO],
+        outputIds: [BARO_TENDENCY],
+        calculate([pressure], { now }) {
+            log.addSample(pressure, now);
+            const pastPressure = log.getPastPressure(now);
+            return pastPressure === null ? null : [pressure - pastPressure];
+        },
+    };
+}
+
+/** The highest TWS of the last three hours. */
+export function createTopGust(): Calculation {
+    /** The samples that no later one has reached, and so in descending order of speed. */
+    const peaks: { at: number; tws: number }[] = [];
+    return {
+        inputIds: [TWS],
+        outputIds: [TOP_GUST],
+        calculate([tws], { now }) {
+            while (peaks.length > 0 && peaks[peaks.length - 1].tws <= tws) peaks.pop();
+            peaks.push({ at: now, tws });
+            while (now - peaks[0].at > TENDENCY_MS) peaks.shift();
+            return [peaks[0].tws];
+        },
+    };
+}
