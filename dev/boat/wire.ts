@@ -49,6 +49,7 @@ export function nmeaLines(now: Situation): string {
         `SDDPT,${value(id.DEPTH)},0.0`,
         `IIMTW,${value(id.SEA_TEMP)},C`,
         `IIXDR,A,${value(id.HEEL)},D,HEEL,A,${value(id.TRIM)},D,TRIM`,
+        `WIXDR,P,${(Number(value(id.BARO)) / 1000).toFixed(4)},B,BARO`,
         `IIRSA,${value(id.RUDDER)},A,,V`,
         `GPRMB,A,,,,${now.mark.name},,,,,${toMark},${value(id.VMC)},V,A`,
     ].map(nmeaLine).join('');
