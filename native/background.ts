@@ -1,12 +1,14 @@
 import { DeviceEventEmitter, Linking, PermissionsAndroid } from 'react-native';
 import type { BackgroundService } from '@/services';
 import ObservableValue from '@/utility/ObservableValue';
+import { runOverdueTimers } from '@/utility/timers';
 import Watch from './specs/NativeLufflineWatch';
 import withTimeout from './withTimeout';
 
 // These names are repeated in WatchService.kt, WatchNotification.kt and LufflineWatchModule.kt.
 export const WATCH_TASK_NAME = 'LufflineWatch';
 const DESTROYED_EVENT = 'lufflineWatchDestroyed';
+const HEARTBEAT_EVENT = 'lufflineWatchHeartbeat';
 const ACTION_EVENT = 'lufflineWatchAction';
 const STOP_ACTION = 'com.luffline.STOP';
 
@@ -55,5 +57,6 @@ const background: BackgroundService = {
 };
 
 DeviceEventEmitter.addListener(DESTROYED_EVENT, background.stop);
+DeviceEventEmitter.addListener(HEARTBEAT_EVENT, runOverdueTimers);
 
 export default background;

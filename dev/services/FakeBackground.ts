@@ -16,12 +16,12 @@ export default class FakeBackground implements BackgroundService {
     async start(notification: WatchNotification): Promise<void> {
         await Promise.resolve();
         if (this.mode === 'failing') throw new Error('ForegroundServiceStartNotAllowedException');
-        this.notification.set(notification);
+        this.updateNotification(notification);
         this.isRunning.set(true);
     }
 
     updateNotification(notification: WatchNotification): void {
-        this.notification.set(notification);
+        if (this.areNotificationsAllowed()) this.notification.set(notification);
     }
 
     stop(): void {

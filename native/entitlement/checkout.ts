@@ -1,10 +1,9 @@
+import { AppState } from 'react-native';
 import { ErrorCode, type Purchase, purchaseErrorListener, purchaseUpdatedListener, requestPurchase } from 'react-native-iap';
 import { StoreError } from '@/services';
-import type { Unsubscribe } from '@/utility/Emitter';
-import system from '../system';
 import { getOffer } from './play';
 
-/** Runs only while the app is in front: the sailor may take any time on Play's sheet. */
+/** Runs only while the app has the focus. Play's translucent sheet takes that without pausing React Native. */
 const OUTCOME_TIMEOUT_MS = 30000;
 
 const UNREACHABLE: readonly (ErrorCode | undefined)[] = [
@@ -25,7 +24,7 @@ const RESULTS = new Map<ErrorCode | undefined, CheckoutResult>([
 /** Shows Play's payment sheet and waits for its outcome, which the library gives to listeners. */
 export default async function checkout(sku: string): Promise<CheckoutResult> {
     const { token } = await getOffer(sku);
-    const subscriptions: Unsubscribe[] = [];
+    const subscriptions: { remove(): void }[] = [];
     let timer: ReturnType<typeof setTimeout>;
 
     return new Promise<CheckoutResult>((resolve, reject) => {
@@ -37,25 +36,24 @@ export default async function checkout(sku: string): Promise<CheckoutResult> {
                 reject(new StoreError(UNREACHABLE.includes(code) ? 'unreachable' : 'refused', message));
             }
         };
-        const handleForegroundChange = (inForeground: boolean): void => {
+        const restartTimeout = (): void => {
             clearTimeout(timer);
-            if (inForeground) {
-                timer = setTimeout(() => resolve('unknown'), OUTCOME_TIMEOUT_MS);
-            }
+            timer = setTimeout(() => resolve('unknown'), OUTCOME_TIMEOUT_MS);
         };
 
         subscriptions.push(
-            purchaseUpdatedListener(resolve).remove,
-            purchaseErrorListener(handleError).remove,
-            system.onForegroundChange(handleForegroundChange),
+            purchaseUpdatedListener(resolve),
+            purchaseErrorListener(handleError),
+            AppState.addEventListener('focus', restartTimeout),
+            AppState.addEventListener('blur', () => clearTimeout(timer)),
         );
-        handleForegroundChange(true);
+        restartTimeout();
         requestPurchase({
             type: 'subs',
             request: { google: { skus: [sku], subscriptionOffers: [{ sku, offerToken: token }] } },
         }).catch(handleError);
     }).finally(() => {
         clearTimeout(timer);
-        subscriptions.forEach((unsubscribe) => unsubscribe());
+        subscriptions.forEach((subscription) => subscription.remove());
     });
 }

@@ -9,14 +9,14 @@ const ACKNOWLEDGED_ONCE = [{ purchaseToken: 'purchase-token', isConsumable: fals
 let service: PlayEntitlement;
 let changes: boolean[];
 
-/** Opens Play's sheet, which pauses the app, and closes it five minutes later with `outcome`. */
+/** Opens Play's sheet, which takes the focus, and closes it five minutes later with `outcome`. */
 async function buy(outcome: () => unknown) {
     const buying = service.purchase(PRODUCT_ID);
     await wait();
-    phone.pause();
+    phone.blur();
     await wait(300000);
     outcome();
-    phone.resume();
+    phone.focus();
     return settle(buying, 60000);
 }
 

@@ -1,5 +1,6 @@
 import type { Datagram } from '@/services';
 import Emitter from '@/utility/Emitter';
+import { every } from '@/utility/timers';
 import clock from '../clock';
 import FreezeDetector from '../FreezeDetector';
 import type Queue from './Queue';
@@ -17,7 +18,7 @@ export default class Listener {
 
     private readonly port: number;
     private readonly queue: Queue;
-    private readonly watchdog = setInterval(() => this.checkSilence(), SILENCE_CHECK_MS);
+    private readonly stopWatchdog = every(SILENCE_CHECK_MS, () => this.checkSilence());
     private readonly freezeDetector = new FreezeDetector();
     private socket: Socket | null = null;
     private silentSince = 0;
@@ -41,7 +42,7 @@ export default class Listener {
 
     stop(): void {
         this.stopped = true;
-        clearInterval(this.watchdog);
+        this.stopWatchdog();
         this.replaceSocket();
     }
 

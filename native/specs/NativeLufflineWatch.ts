@@ -2,8 +2,8 @@ import { type TurboModule, TurboModuleRegistry } from 'react-native';
 
 /** LufflineWatchModule.kt. A method that returns a value is synchronous, and throws what Android throws. */
 export interface Spec extends TurboModule {
-    /** Plays on the alarm stream, replacing any tone that is playing. False if it did not start. */
-    playTone(isHigh: boolean, durationMs: number): boolean;
+    /** Plays on the alarm stream, replacing any tone that is playing. */
+    playTone(isHigh: boolean, durationMs: number): void;
     /** From 0 to 1. */
     getAlarmVolume(): number;
     /** Whether Do Not Disturb is in the mode that blocks everything, alarms included. */

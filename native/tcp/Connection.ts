@@ -44,6 +44,7 @@ export default class Connection implements TcpConnection {
             );
         });
         if (this.socket.destroyed) return;
+        if (this.isFreezable.get()) this.freezeDetector.start();
 
         this.stopMonitoring = combine([
             // A socket that is tied to a lost network may get no error.

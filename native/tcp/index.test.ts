@@ -13,6 +13,16 @@ test.each([
     expect(tcpModule.clients.size).toBe(0);
 });
 
+test('a connection that opens after the app is paused delivers nothing that waited through a freeze', async () => {
+    const onData = jest.fn();
+    const connecting = createTcpService().connect(GATEWAY, onData);
+    phone.pause();
+    await settle(connecting);
+    phone.sleep(60_000);
+    tcpModule.receive('old');
+    expect(onData).not.toHaveBeenCalled();
+});
+
 describe('an open connection', () => {
     let connection;
     let onData;

@@ -38,6 +38,14 @@ test('an armed alarm starts it, and the notification names the alarm', async () 
     expect(getNotificationText()).toBe('Shallow');
 });
 
+test('the notification appears once its permission is granted', async () => {
+    app.background.mode = 'refused';
+    await setShallowAlarm(true);
+    app.background.mode = 'allowed';
+    await wait(500);
+    expect(getNotificationText()).toBe('Shallow');
+});
+
 test('disarming the last alarm stops it', async () => {
     await setShallowAlarm(true);
     await setShallowAlarm(false);

@@ -70,6 +70,11 @@ export default class BackgroundWatch {
     };
 
     private updateNotification(): void {
+        // Android drops a notification that is posted without the permission, so it is posted again once granted.
+        if (!this.runtime.services.background.areNotificationsAllowed()) {
+            this.shownNotification = null;
+            return;
+        }
         const notification = createNotification(this.runtime, this.hasCountdown());
         if (sameFields(notification, this.shownNotification)) return;
         this.shownNotification = notification;

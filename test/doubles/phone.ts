@@ -14,14 +14,17 @@ const initial = () => ({
     brightness: -1,
     areVolumeKeysCaptured: false,
     volumeKeys: new Emitter<string>(),
-    appState: new Emitter<AppStateStatus>(),
+    events: { change: new Emitter<AppStateStatus>(), focus: new Emitter(), blur: new Emitter() },
 });
 
 /** The phone under the adapters, on fake timers. Import a double before the adapter that uses it. */
 export const phone = {
     ...initial(),
-    pause: () => phone.appState.emit('background'),
-    resume: () => phone.appState.emit('active'),
+    pause: () => phone.events.change.emit('background'),
+    resume: () => phone.events.change.emit('active'),
+    /** A translucent Activity takes only the focus, because MainActivity pauses React Native in onStop. */
+    blur: () => phone.events.blur.emit(),
+    focus: () => phone.events.focus.emit(),
     /** Time passes, but no timer runs and `performance.now` stands still. */
     sleep(ms: number) {
         phone.sleptMs += ms;
@@ -70,5 +73,5 @@ let day = 0;
 beforeEach(() => {
     jest.useFakeTimers({ now: Date.UTC(2027, 0, ++day) });
     Object.assign(phone, initial());
-    jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => ({ remove: phone.appState.subscribe(listener) }));
+    jest.mocked(AppState.addEventListener).mockImplementation((type, listener) => ({ remove: phone.events[type].subscribe(listener) }));
 });

@@ -30,7 +30,7 @@ async function runService(texts) {
 }
 
 NativeModules.LufflineWatch = {
-    playTone: (isHigh, durationMs) => watch.tones.push({ isHigh, durationMs }) > 0,
+    playTone: (isHigh, durationMs) => watch.tones.push({ isHigh, durationMs }),
     getAlarmVolume: () => watch.alarmVolume,
     isTotalSilenceOn: () => watch.isTotalSilenceOn,
     areNotificationsEnabled: () => true,
