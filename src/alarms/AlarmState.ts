@@ -2,7 +2,13 @@ import { wrap180 } from '@/channels/angles';
 import { getChannel } from '@/channels/catalogue';
 import type { AlarmCause, AlarmRule, RaisedAlarm } from './types';
 
-export const SILENCE_DURATION_MS = 10 * 60_000;
+const SILENCE_DURATION_MS = 10 * 60_000;
+
+/** A recovery must last this long, or the hold time if that is shorter. */
+const MAX_RECOVERY_MS = 2000;
+
+/** Between the limit and the margin, the time counted towards the hold decays at this rate. */
+const HOLD_DECAY_RATE = 0.5;
 
 /** Applies one rule's limit, hold time, margin and silencing to a series of values. */
 export default class AlarmState {
@@ -10,8 +16,9 @@ export default class AlarmState {
 
     private readonly rule: AlarmRule;
     private readonly isBearing: boolean;
-    /** The run of consecutive values beyond the limit. */
-    private violation: { since: number; worstValue: number } | null = null;
+    private pending: { heldMs: number; worstValue: number } | null = null;
+    private recoveredSince: number | null = null;
+    private lastValueAt = -Infinity;
 
     constructor(rule: AlarmRule) {
         this.rule = rule;
@@ -19,24 +26,23 @@ export default class AlarmState {
     }
 
     addValue(value: number, at: number): void {
-        const excess = this.getExcess(value);
-        const isRaised = this.raised?.cause === 'limit';
-        if (excess <= (isRaised ? -this.rule.margin : 0)) return this.clear();
-
-        this.violation ??= { since: at, worstValue: value };
-        if (excess > this.getExcess(this.violation.worstValue)) this.violation.worstValue = value;
-
-        const { since, worstValue } = this.violation;
-        if (at - since >= this.rule.holdSec * 1000) this.raise('limit', at, value, worstValue);
+        if (this.raised?.cause === 'limit') this.updateRaised(this.raised, value, at);
+        else this.updatePending(value, at);
+        this.lastValueAt = at;
     }
 
     reportTimeout(lastValue: number, now: number): void {
-        this.violation = null;
+        this.resetHold();
         this.raise('timeout', now, lastValue, lastValue);
     }
 
+    resetHold(): void {
+        this.pending = null;
+        this.recoveredSince = null;
+    }
+
     clear(): void {
-        this.violation = null;
+        this.resetHold();
         this.raised = null;
     }
 
@@ -49,6 +55,33 @@ export default class AlarmState {
         if (raised && now - (raised.silencedAt ?? now) >= SILENCE_DURATION_MS) {
             this.raised = { ...raised, silencedAt: null };
         }
+    }
+
+    private updatePending(value: number, at: number): void {
+        const { rule, pending } = this;
+        const excess = this.getExcess(value);
+        const elapsedMs = pending ? at - this.lastValueAt : 0;
+        const heldMs = (pending?.heldMs ?? 0) + elapsedMs * (excess > 0 ? 1 : -HOLD_DECAY_RATE);
+        if (excess <= -rule.margin || (excess <= 0 && heldMs <= 0)) return this.clear();
+
+        const worstValue = this.selectWorse(value, pending?.worstValue ?? value);
+        this.pending = { heldMs, worstValue };
+        if (excess > 0 && heldMs >= rule.holdSec * 1000) this.raise('limit', at, value, worstValue);
+    }
+
+    private updateRaised({ worstValue }: RaisedAlarm, value: number, at: number): void {
+        const { margin, holdSec } = this.rule;
+        const isRecovered = this.getExcess(value) <= -margin;
+        if (!isRecovered) {
+            this.recoveredSince = null;
+            return this.raise('limit', at, value, this.selectWorse(value, worstValue));
+        }
+        this.recoveredSince ??= at;
+        if (at - this.recoveredSince >= Math.min(MAX_RECOVERY_MS, holdSec * 1000)) this.clear();
+    }
+
+    private selectWorse(first: number, second: number): number {
+        return this.getExcess(first) > this.getExcess(second) ? first : second;
     }
 
     private raise(cause: AlarmCause, at: number, value: number, worstValue: number): void {

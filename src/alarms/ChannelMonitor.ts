@@ -1,10 +1,10 @@
-import { getChannel } from '@/channels/catalogue';
 import { DEPTH } from '@/channels/ids';
 import type Instruments from '@/instruments';
 import type { Reading } from '@/live/types';
 import type { Unsubscribe } from '@/utility/Emitter';
 import AlarmState from './AlarmState';
 import createMeasure, { type Measure } from './measures';
+import SounderFilter from './SounderFilter';
 import type { AlarmRule } from './types';
 
 const MIN_TIMEOUT_MS = 10_000;
@@ -13,10 +13,6 @@ const TIMEOUT_INTERVAL_COUNT = 3;
 /** Assumed until a channel's interval has been measured, because a barometer may be this slow. */
 const UNKNOWN_INTERVAL_MS = 60_000;
 
-// The depths from which a sounder may lose the bottom. Some report that, and others stop sending.
-const REPORTED_LOSS_METRES = 20;
-const UNREPORTED_LOSS_METRES = 50;
-
 /** Watches one channel for one rule. */
 export default class ChannelMonitor {
     readonly state: AlarmState;
@@ -24,6 +20,7 @@ export default class ChannelMonitor {
     private readonly rule: AlarmRule;
     private readonly channelId: number;
     private readonly instruments: Instruments;
+    private readonly sounder: SounderFilter | null;
     private measure: Measure;
     private lastReading: Reading | undefined;
 
@@ -32,7 +29,9 @@ export default class ChannelMonitor {
         this.rule = rule;
         this.channelId = channelId;
         this.instruments = instruments;
-        this.measure = createMeasure(rule.kind, getChannel(channelId));
+        this.measure = createMeasure(rule, channelId, instruments);
+        this.lastReading = instruments.readings.get(channelId);
+        this.sounder = channelId === DEPTH ? new SounderFilter(this.lastReading?.value) : null;
     }
 
     subscribe(): Unsubscribe {
@@ -48,31 +47,30 @@ export default class ChannelMonitor {
         const isLinkLost = now - this.instruments.getLastPacketTime() >= MIN_TIMEOUT_MS;
         const hasTimedOut = now - Math.max(reading.at, listeningSince) >= this.getTimeoutMs(isLinkLost);
         if (!hasTimedOut) return;
-        if (isLinkLost || !this.hasLostBottom(reading)) this.state.reportTimeout(reading.value, now);
+        if (isLinkLost || !this.sounder?.hasLostBottom(reading)) this.state.reportTimeout(reading.value, now);
         else if (this.state.raised?.cause === 'timeout') this.state.clear();
     }
 
     /** The wind does not shift back, so the direction at this moment becomes the new reference. */
     silence(now: number): void {
         const isShift = this.rule.kind === 'windShift' && this.state.raised?.cause === 'limit';
-        if (isShift) this.measure = createMeasure(this.rule.kind, getChannel(this.channelId));
+        if (isShift) this.measure = createMeasure(this.rule, this.channelId, this.instruments);
         this.state.silence(now);
     }
 
     /** A calculated channel may be empty by design, as a layline is on a reach. */
     private addReading(reading: Reading | undefined): void {
         this.lastReading = reading;
-        if (!reading) this.state.clear();
-        else if (!reading.isInvalidated) this.state.addValue(this.measure(reading), reading.at);
+        if (!reading) return this.state.clear();
+
+        const isAccepted = this.sounder?.acceptReading(reading) ?? !reading.isInvalidated;
+        if (isAccepted) this.state.addValue(this.measure(reading), reading.at);
+        else this.state.resetHold();
     }
 
     private getTimeoutMs(isLinkLost: boolean): number {
         const measuredMs = this.instruments.getSelectedSource(this.channelId)?.intervalMs ?? 0;
         const intervalMs = measuredMs === 0 && !isLinkLost ? UNKNOWN_INTERVAL_MS : measuredMs;
         return Math.max(MIN_TIMEOUT_MS, TIMEOUT_INTERVAL_COUNT * intervalMs);
-    }
-
-    private hasLostBottom({ channelId, value, isInvalidated }: Reading): boolean {
-        return channelId === DEPTH && value >= (isInvalidated ? REPORTED_LOSS_METRES : UNREPORTED_LOSS_METRES);
     }
 }

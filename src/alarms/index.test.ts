@@ -56,9 +56,31 @@ describe('the shallow alarm', () => {
         expect(getEvents()).toHaveLength(1);
     });
 
+    test('is raised in waves that lift every third sample above the limit', async () => {
+        await stream(6, (second) => [createDepth([2.2, 2, 3.1][second % 3])]);
+        expect(getRaised()).toEqual(['shallow limit']);
+    });
+
+    test.each([[6, []], [7, ['shallow limit']]])('%d samples of 0.3 m after 30 m raise %j', async (count, expected) => {
+        await stream(1 + count, (second) => [createDepth(second === 0 ? 30 : 0.3)]);
+        expect(getRaised()).toEqual(expected);
+    });
+
+    test('ignores one echo while the bottom is lost in deep water', async () => {
+        await stream(30, (second) => [{ 0: createDepth(120), 5: createDepth(8) }[second] ?? NO_BOTTOM]);
+        expect(getEvents()).toEqual([]);
+    });
+
+    test('stays raised for a dead sounder when its limit is edited', async () => {
+        await stream(15, (second) => [second < 3 ? createDepth(12) : COMPASS]);
+        arm('shallow', { limit: 4 });
+        await stream(1, [COMPASS]);
+        expect(getRaised()).toEqual(['shallow timeout']);
+    });
+
     test('ends once the depth is beyond the margin', async () => {
         await stream(3, [createDepth(2.1)]);
-        await stream(1, [createDepth(3.6)]);
+        await stream(3, [createDepth(3.6)]);
         expect(getRaised()).toEqual([]);
     });
 
@@ -97,8 +119,13 @@ describe('the shallow alarm', () => {
             expect(app.sound.playTone).toHaveBeenCalled();
         });
 
+        test('stays quiet through one deeper sample', async () => {
+            await stream(10, (second) => [createDepth(second === 2 ? 4.2 : 2.1)]);
+            expect(app.sound.playTone).not.toHaveBeenCalled();
+        });
+
         test('sounds again after a recovery', async () => {
-            await stream(4, (second) => [createDepth(second === 0 ? 10 : 2.1)]);
+            await stream(6, (second) => [createDepth(second < 3 ? 5 : 2.1)]);
             expect(app.sound.playTone).toHaveBeenCalled();
         });
     });
@@ -182,6 +209,13 @@ describe('with a barometer that sends once a minute', () => {
         expect(getRaised()).toEqual(['pressureFall limit']);
     });
 
+    test('a fall from before the alarm was armed counts', async () => {
+        await streamPressure(12, 0.5);
+        arm('pressureFall');
+        await stream(100, [createPressure(1004)]);
+        expect(getRaised()).toEqual(['pressureFall limit']);
+    });
+
     test('its usual interval is no timeout', async () => {
         armCustom(BARO, 'low', 990);
         await streamPressure(4, 0);
@@ -206,4 +240,19 @@ test('a heading passes its limit across north', async () => {
     armCustom(HDG, 'high', 355);
     await stream(5, ['IIHDT,5,T']);
     expect(getRaised()).toEqual(['custom limit']);
+});
+
+test('a magnetic limit is not moved by switching the display to true', async () => {
+    armCustom(HDG, 'high', 100);
+    arm('custom', { north: 'magnetic' });
+    app.dispatch(changeSettings({ north: 'true' }));
+    await stream(5, ['IIHDG,90,,,20,E']);
+    expect(getRaised()).toEqual([]);
+});
+
+test('data lost comes before the timeouts that it causes', async () => {
+    ['shallow', 'dataLost'].forEach((id) => arm(id));
+    await stream(2, [createDepth(12)]);
+    await wait(11_000);
+    expect(getRaised()).toEqual(['dataLost limit', 'shallow timeout']);
 });

@@ -16,9 +16,14 @@ function isSounding({ silencedAt }: RaisedAlarm): boolean {
     return silencedAt === null;
 }
 
+/** A lost link is the cause of every timeout that comes with it. */
+function getUrgency(alarm: RaisedAlarm): number {
+    return alarm.rule.kind === 'dataLost' ? 2 : Number(isSounding(alarm));
+}
+
 /** Evaluates the armed rules against the displayed readings. */
 export default class Alarms {
-    /** Those that are sounding come first. It is updated on each tick. */
+    /** The most urgent comes first. It is updated on each tick. */
     readonly raised = new ObservableValue<readonly RaisedAlarm[]>([], haveSameItems);
 
     private readonly instruments: Instruments;
@@ -79,6 +84,6 @@ export default class Alarms {
 
     private publishAlarms(): void {
         const alarms = [...this.monitors.values()].flatMap(({ state }) => state.raised ?? []);
-        this.raised.set([...alarms.filter(isSounding), ...alarms.filter((alarm) => !isSounding(alarm))]);
+        this.raised.set(alarms.sort((first, second) => getUrgency(second) - getUrgency(first)));
     }
 }

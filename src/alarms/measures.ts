@@ -1,11 +1,16 @@
-import PressureLog from '@/calculations/PressureLog';
+import PressureLog, { TENDENCY_MS } from '@/calculations/PressureLog';
 import VectorMean from '@/calculations/VectorMean';
 import { wrap180 } from '@/channels/angles';
-import type { Channel, North } from '@/channels/types';
+import { getChannel } from '@/channels/catalogue';
+import { BARO } from '@/channels/ids';
+import type { North } from '@/channels/types';
 import { createVector, getDirection } from '@/channels/vector';
+import { selectTier } from '@/history/tiers';
+import type { LiveData } from '@/instruments/types';
+import convertNorth from '@/live/convertNorth';
 import type { Reading } from '@/live/types';
 import { isSymmetric } from './rules';
-import type { AlarmKind } from './types';
+import type { AlarmRule } from './types';
 
 /** Converts each reading into the value that is compared with the limit. */
 export type Measure = (reading: Reading) => number;
@@ -27,16 +32,20 @@ function createShiftMeasure(): Measure {
 }
 
 /** The fall in the last three hours, or in the time recorded so far. */
-function createPressureFallMeasure(): Measure {
+function createPressureFallMeasure({ history }: LiveData): Measure {
     const log = new PressureLog();
+    for (const { x, count, at } of history.getBuckets(BARO, -Infinity, Infinity, selectTier(TENDENCY_MS))) {
+        log.addSample(x / count, at);
+    }
     return ({ value, at }) => {
         log.addSample(value, at);
         return (log.getPastPressure(at) ?? log.getEarliestPressure(at)) - value;
     };
 }
 
-export default function createMeasure(kind: AlarmKind, channel: Channel): Measure {
+export default function createMeasure({ kind, north }: AlarmRule, channelId: number, live: LiveData): Measure {
     if (kind === 'windShift') return createShiftMeasure();
-    if (kind === 'pressureFall') return createPressureFallMeasure();
-    return isSymmetric(channel) ? ({ value }) => Math.abs(value) : ({ value }) => value;
+    if (kind === 'pressureFall') return createPressureFallMeasure(live);
+    if (north) return (reading) => convertNorth(reading, north, live.readings.getVariation()).value;
+    return isSymmetric(getChannel(channelId)) ? ({ value }) => Math.abs(value) : ({ value }) => value;
 }

@@ -1,3 +1,5 @@
+import type { North } from '@/channels/types';
+
 export const ALARM_KINDS = ['low', 'high', 'windShift', 'pressureFall', 'dataLost'] as const;
 export type AlarmKind = typeof ALARM_KINDS[number];
 
@@ -9,6 +11,8 @@ export interface AlarmRule {
     channelId: number | null;
     /** In the channel's base unit, or in seconds for `dataLost`. */
     limit: number;
+    /** The reference of a limit on a bearing. */
+    north?: North;
     /** How far inside the limit the value must return for the alarm to end. */
     margin: number;
     /** How long the value must stay beyond the limit for the alarm to be raised. */

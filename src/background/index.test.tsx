@@ -83,6 +83,13 @@ test('if it cannot start, the failure is reported and the alarm still sounds', a
     expect({ state: app.watchState.get(), isSounding: app.alarms.isSounding() }).toEqual({ state: 'failed', isSounding: true });
 });
 
+test('after Stop, an app that is still open sounds its alarms', async () => {
+    await setShallowAlarm(true);
+    app.background.actions.emit('stop');
+    await runAground();
+    expect(app.sound.playTone).toHaveBeenCalled();
+});
+
 describe('with an alarm raised while the screen is off', () => {
     beforeEach(async () => {
         await setShallowAlarm(true);

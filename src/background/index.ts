@@ -1,4 +1,5 @@
 import type { Runtime } from '@/runtime';
+import observeStore from '@/runtime/observeStore';
 import type { WatchAction, WatchNotification } from '@/services';
 import { selectArmedRules } from '@/store/alarms/selectors';
 import { selectHasFeature } from '@/store/entitlement/selectors';
@@ -24,6 +25,10 @@ export default class BackgroundWatch {
     start(): void {
         const { store, instruments, isVisible, services } = this.runtime;
         store.subscribe(this.update);
+        observeStore(store, selectArmedRules, () => this.resume());
+        instruments.race.phase.subscribe(() => {
+            if (instruments.race.phase.get() === 'prestart' && isVisible.get()) this.resume();
+        });
         instruments.ticks.subscribe(this.update);
         services.background.onAction((action) => this.handleAction(action));
         isVisible.subscribe(() => {
@@ -31,7 +36,7 @@ export default class BackgroundWatch {
         });
     }
 
-    /** Stop lasts until the app is next opened. The alarms stay armed. */
+    /** Stop lasts until the app is next opened, an alarm is changed, or a countdown starts. */
     private handleAction(action: WatchAction): void {
         if (action === 'silence') this.runtime.alarms.silence();
         else this.runtime.watchState.set('stopped');

@@ -19,7 +19,11 @@ test.each([
     expect(record(16, minuteCount, getPressure).getValue('Baro 3 h')).toBe(expected);
 });
 
-test.each([[190, 35], [191, 28]])('the top gust after %d minutes is %d kn', (minuteCount, expected) => {
-    const getSpeed = (minute) => ({ 10: 35, 100: 28 })[minute] ?? 15;
+test.each([[190, 35], [195, 28]])('the top gust after %d minutes is %d kn', (minuteCount, expected) => {
+    const getSpeed = (minute) => ({ 10: 35, 11: 35, 100: 28, 101: 28 })[minute] ?? 15;
     expect(record(5, minuteCount, getSpeed).getValue('Top Gust 3 h')).toBe(expected);
+});
+
+test('one bad sample is not the top gust', () => {
+    expect(record(5, 9, (minute) => (minute === 4 ? 88 : 12)).getValue('Top Gust 3 h')).toBe(12);
 });

@@ -19,10 +19,15 @@ export function createBaroTendency(): Calculation {
 export function createTopGust(): Calculation {
     /** The samples that no later one has reached, and so in descending order of speed. */
     const peaks: { at: number; tws: number }[] = [];
+    let recentSpeeds: number[] = [];
     return {
         inputIds: [TWS],
         outputIds: [TOP_GUST],
-        calculate([tws], { now }) {
+        calculate([latestTws], { now }) {
+            // The median of three samples ignores a single bad one.
+            recentSpeeds = [...recentSpeeds.slice(-2), latestTws];
+            const tws = [...recentSpeeds].sort((a, b) => a - b)[Math.floor((recentSpeeds.length - 1) / 2)];
+
             while (peaks.length > 0 && peaks[peaks.length - 1].tws <= tws) peaks.pop();
             peaks.push({ at: now, tws });
             while (now - peaks[0].at > TENDENCY_MS) peaks.shift();

@@ -13,7 +13,7 @@ export interface Leg {
     bearing: number;
 }
 
-export const METRES_PER_DEGREE = 60 * METRES_PER_MILE;
+const METRES_PER_DEGREE = 60 * METRES_PER_MILE;
 
 /** The great-circle range, and the bearing to set off on. */
 export function legBetween(from: Position, to: Position): Leg {

@@ -3,7 +3,7 @@ import type { CommandType } from './types';
 type CommandTypes = readonly CommandType[];
 
 export const LINE_PINGS: CommandTypes = ['pingPort', 'pingStbd'];
-export const TIMER_COMMANDS: CommandTypes = ['timerSet', 'timerSync', 'timerKill'];
+const TIMER_COMMANDS: CommandTypes = ['timerSet', 'timerSync', 'timerKill'];
 export const MARK_STEPS: CommandTypes = ['markNext', 'markPrev'];
 export const MARK_COMMANDS: CommandTypes = [...MARK_STEPS, 'markPing', 'mob'];
 

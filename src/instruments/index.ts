@@ -96,6 +96,11 @@ export default class Instruments {
         return this.receivers?.displayed.monitor.lastReceivedAt ?? -Infinity;
     }
 
+    /** The time for which the displayed source has delivered packets. */
+    getRecordedMs(): number {
+        return this.receivers?.displayed.pipeline.processor.sourceSelector.clock.activeMs ?? 0;
+    }
+
     getSelectedSource(channelId: number): ChannelSource | undefined {
         return this.receivers?.displayed.pipeline.processor.sourceSelector.getSelected(channelId);
     }

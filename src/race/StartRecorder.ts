@@ -11,7 +11,7 @@ export interface StartResult {
     targetPercent: number | null;
 }
 
-export const RESULT_DURATION_MS = 30_000;
+const RESULT_DURATION_MS = 30_000;
 
 /** The last sample before the gun is carried forward by at most this long. */
 const MAX_EXTRAPOLATION_MS = 1100;

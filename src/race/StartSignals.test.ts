@@ -75,3 +75,11 @@ test('a free user gets no signals', async () => {
     await streamTimer(6, 5.5);
     expect(signalledSeconds).toEqual([]);
 });
+
+test('the real gun sounds after a Sync to zero is undone', async () => {
+    await launch('nmea');
+    app.dispatch(setTimer(8));
+    app.dispatch(app.dispatch(setTimer(0)));
+    await wait(10_000);
+    expect(signalledSeconds).toEqual([0, 5, 4, 3, 2, 1, 0]);
+});

@@ -11,8 +11,11 @@ const MARKS = [...MINUTE_MARKS, 30, 20, 10, 5, 4, 3, 2, 1, 0];
 /** A signal that would be later than this is skipped. */
 const MAX_DELAY_MS = 250;
 
-/** A Sync moves the gun by up to 30 s, which must not repeat a signal. */
+/** A Sync moves the timer back to a mark by up to 30 s, which must not repeat its signal. */
 const REPEAT_INTERVAL_MS = 35_000;
+
+/** A mark that is this far ahead again belongs to a new countdown, and not to a delayed packet. */
+const NEW_COUNTDOWN_MS = 3000;
 
 /** Emits the seconds to the gun at each mark of the countdown. */
 export default class StartSignals {
@@ -37,6 +40,10 @@ export default class StartSignals {
 
         const now = this.clock.now();
         const getMsUntil = (mark: number): number => gunAt - mark * 1000 - now;
+        for (const mark of this.emittedAt.keys()) {
+            if (getMsUntil(mark) > NEW_COUNTDOWN_MS) this.emittedAt.delete(mark);
+        }
+
         const dueMark = MARKS.findLast((mark) => getMsUntil(mark) <= 0);
         const nextMark = MARKS.find((mark) => getMsUntil(mark) > 0);
         if (dueMark !== undefined && -getMsUntil(dueMark) <= MAX_DELAY_MS) this.emitOnce(dueMark, now);

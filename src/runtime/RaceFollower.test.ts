@@ -1,5 +1,5 @@
 import { selectCurrentPage } from '@/store/entitlement/selectors';
-import { showPage } from '@/store/pages';
+import { changePage, showPage } from '@/store/pages';
 import { changeSettings } from '@/store/settings';
 import { layoutOf, SUBSCRIBED } from '../../dev/scenes';
 import { exp } from '../../test/lines';
@@ -73,4 +73,12 @@ test('a turn waits until the last hold is released', async () => {
     expect(showing()).toBe('upwind');
     releaseSecond();
     expect(showing()).toBe('prestart');
+});
+
+test('the Start page stays while the boat sails to the ends without a timer', async () => {
+    const id = pages.pages.ids[1];
+    app.dispatch(changePage({ id, changes: { type: 'start' } }));
+    app.dispatch(showPage(id));
+    await sail(2, 150);
+    expect(await sail(15, 40)).toBe('prestart');
 });

@@ -1,6 +1,6 @@
 import type { Phase } from '@/race/PhaseTracker';
 import type { AppStore } from '@/store';
-import { selectVisiblePages } from '@/store/entitlement/selectors';
+import { selectCurrentPage, selectVisiblePages } from '@/store/entitlement/selectors';
 import { showPage } from '@/store/pages';
 import type { Unsubscribe } from '@/utility/Emitter';
 import type { Observable } from '@/utility/ObservableValue';
@@ -12,6 +12,7 @@ export default class RaceFollower {
     private readonly phase: Observable<Phase | null>;
     private readonly holds = new Set<symbol>();
     private isTurnPending = false;
+    private previousPhase: Phase | null = null;
 
     constructor(store: AppStore, phase: Observable<Phase | null>) {
         this.store = store;
@@ -19,7 +20,7 @@ export default class RaceFollower {
     }
 
     start(): void {
-        this.phase.subscribe(this.requestTurn);
+        this.phase.subscribe(() => this.handlePhaseChange());
         observeStore(this.store, (state) => state.settings.followRace, this.requestTurn);
     }
 
@@ -43,4 +44,11 @@ export default class RaceFollower {
         const phasePage = selectVisiblePages(state).find((page) => page.phase === phase);
         if (phasePage) this.store.dispatch(showPage(phasePage.id));
     };
+
+    /** A boat sails up and down to ping the line, so only the end of a countdown leaves the Start page. */
+    private handlePhaseChange(): void {
+        const isOnStartPage = selectCurrentPage(this.store.getState()).type === 'start';
+        if (!isOnStartPage || this.previousPhase === 'prestart') this.requestTurn();
+        this.previousPhase = this.phase.get();
+    }
 }

@@ -2,6 +2,7 @@ import StartSignals from '@/race/StartSignals';
 import type { Tone } from '@/services';
 import { selectHasFeature } from '@/store/entitlement/selectors';
 import { selectStartOptions } from '@/store/start/selectors';
+import isMuted from './isMuted';
 import type { Runtime } from './types';
 
 function getTone(secondsToGun: number): Tone {
@@ -10,13 +11,14 @@ function getTone(secondsToGun: number): Tone {
     return { pitch: 'low', durationMs: secondsToGun < 60 ? 250 : 600 };
 }
 
-export default function playStartSignals({ store, instruments, services, watchState }: Runtime): void {
+export default function playStartSignals(runtime: Runtime): void {
+    const { store, instruments, services } = runtime;
     const signals = new StartSignals(instruments.countdown, services.clock);
     instruments.ticks.subscribe(signals.update);
 
     signals.marks.subscribe((secondsToGun) => {
         const state = store.getState();
-        if (!selectHasFeature(state, 'start') || watchState.get() === 'stopped') return;
+        if (!selectHasFeature(state, 'start') || isMuted(runtime)) return;
 
         const { hasSound, hasVibration } = selectStartOptions(state);
         const tone = getTone(secondsToGun);

@@ -2,6 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { saveAlarmEvent } from '@/store/alarms';
 import { selectArmedRules } from '@/store/alarms/selectors';
 import type { AlarmEvent } from '@/store/alarms/types';
+import isMuted from './isMuted';
 import observeStore from './observeStore';
 import soundAlarm from './soundAlarm';
 import type { Runtime } from './types';
@@ -26,12 +27,12 @@ function logAlarms({ store, alarms, services }: Runtime): void {
 }
 
 export default function watchAlarms(runtime: Runtime): void {
-    const { store, alarms, instruments, services, watchState } = runtime;
+    const { store, alarms, instruments, services } = runtime;
     let pulseIndex = 0;
 
     logAlarms(runtime);
     observeStore(store, selectArmedRules, (rules) => alarms.setRules(rules));
     instruments.ticks.subscribe(() => {
-        if (alarms.isSounding() && watchState.get() !== 'stopped') soundAlarm(services, pulseIndex++);
+        if (alarms.isSounding() && !isMuted(runtime)) soundAlarm(services, pulseIndex++);
     });
 }

@@ -54,6 +54,22 @@ test('an alarm is set from its tile, in the sailor\'s units', async ({ app, boat
     await expect(page.getByTestId('alarm-banner')).toContainText('Depth: 16.4 ft, under 20.5 ft', { timeout: 8000 });
 });
 
+test('Try Demo asks first during a watch', async ({ app, boat }) => {
+    boat.broadcast(exp('0,17,12'));
+    await launch(app, ARMED);
+    await expect(app.figure(0)).toHaveText('12.0');
+    await app.page.waitForTimeout(300);
+    boat.fallSilent();
+    await app.tap('Try Demo');
+    await expect(app.text('Switch to Demo?')).toBeVisible();
+});
+
+test('a lapse says that the alarms are off', async ({ app }) => {
+    await launch(app, ARMED);
+    await app.restart('billing=lapsed');
+    await expect(app.text('Your alarms are off.')).toBeVisible();
+});
+
 for (const [query, message] of [
     ['volume=off', 'Alarms will not be heard'],
     ['background=refused', 'Notifications are off'],

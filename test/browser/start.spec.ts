@@ -98,6 +98,7 @@ test('swapped ends are questioned, and can be swapped back', async ({ app, boat,
     await launchOnNmea(app);
     await pingAt(app, boat, { x: 0, y: 200 }, 'Ping Port');
     await pingAt(app, boat, { x: 0, y: 0 }, 'Ping Stbd');
+    await expect(page.getByTestId('start-distance')).toBeHidden();
     await app.tap('Swap ends');
     await expect(page.getByTestId('start-bias')).toHaveText('PIN +2.1 lengths');
 });

@@ -46,7 +46,9 @@ describe('111 m below the middle of a 444 m line that faces north', () => {
         ['against 0.5 m/s of tide', {}, ',11,170,12,0.972', STEP_METRES / 1.5],
         ['with a tack, below a short line', { port: [0.01, 0.0018], starboard: [0.01, 0.0022] }, '', STEP_METRES / 2],
         ['reaching to the nearer end', { position: [0.009, 0.00573205] }, '', 2 * STEP_METRES / 2.828],
-        ['zero when over', { position: [0.011, 0.002] }, '', 0],
+        ['zero when just over', { position: [0.0101, 0.002] }, '', 0],
+        ['the reach to the end when just above its extension', { position: [0.01001, 0.006] }, '', 2 * STEP_METRES / 2.828],
+        ['the run back at 150° when far over', { position: [0.011, 0.002] }, '', STEP_METRES / 2.449],
     ])('with targets, Time to Line is %s', (_, geometry, current, expected) => {
         const pipeline = approach({ ...LINE, ...geometry, extra: NORTH_WIND + current, boat: { targets: TARGETS } });
         expectValues(pipeline, { 'Time to Line': expected });

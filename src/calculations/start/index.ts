@@ -8,7 +8,7 @@ import {
     createStartLine, END_CHANNEL_IDS, getBowDirection, getBowPosition, getLineBias, type StartLine,
     toLineCoordinates,
 } from './line';
-import { getTimeToLine, listVelocities } from './timeToLine';
+import { getTimeToLine, isJustOver, listVelocities } from './timeToLine';
 
 const LINE_IDS = [...END_CHANNEL_IDS.port, ...END_CHANNEL_IDS.starboard];
 const BOW_DIRECTION_IDS = [id.HDG, id.COG, id.SOG];
@@ -92,9 +92,9 @@ const TIME_AT_PRESENT_SPEED = requireLine({
     outputIds: [id.TIME_TO_LINE],
     isAtPresentSpeed: true,
     calculate(line, [belowMetres, cog, sog]) {
-        if (belowMetres <= 0) return [0];
-        const closingSpeed = createVelocity(cog - line.normal, sog).x;
-        return closingSpeed < MIN_CLOSING_SPEED ? null : [belowMetres / closingSpeed];
+        if (isJustOver(belowMetres)) return [0];
+        const closingSpeed = createVelocity(cog - line.normal, sog).x * Math.sign(belowMetres);
+        return closingSpeed < MIN_CLOSING_SPEED ? null : [Math.abs(belowMetres) / closingSpeed];
     },
 });
 

@@ -5,12 +5,19 @@ import { createVelocity, splitAlongTracks } from '../tracks';
 
 const REACHING_ANGLES = [52, 60, 70, 80, 90, 100, 110, 120, 135, 150];
 
+/** A bow up to this far over has arrived at the line. Further over, it has to sail back. */
+const JUST_OVER_METRES = 20;
+
 /** Every vector and angle is in the line's coordinates. */
 export interface Approach {
     bow: Vector;
     lineLengthMetres: number;
     windDirection: number;
     current: Vector;
+}
+
+export function isJustOver(belowMetres: number): boolean {
+    return belowMetres <= 0 && belowMetres >= -JUST_OVER_METRES;
 }
 
 /** The polar from the beat to the run. Where it has no speed, the nearest one upwind of that holds. */
@@ -50,15 +57,17 @@ function getTimeToPoint(displacement: Vector, tracks: Vector[]): number {
 export function getTimeToLine(approach: Approach, velocities: Vector[]): number | null {
     const { bow, lineLengthMetres, windDirection, current } = approach;
     if (velocities.length === 0) return null;
-    if (bow.x >= 0) return 0;
+    const isBetweenEnds = (y: number): boolean => y >= 0 && y <= lineLengthMetres;
+    if (isJustOver(-bow.x) && isBetweenEnds(bow.y)) return 0;
 
     const tracks = velocities.map((velocity) => addVectors(rotateVector(velocity, windDirection), current));
-    const bestTrack = tracks.reduce((best, track) => (track.x > best.x ? track : best));
-    if (bestTrack.x <= 0) return null;
+    const getClosingSpeed = ({ x }: Vector): number => (bow.x > 0 ? -x : x);
+    const bestTrack = tracks.reduce((best, track) => (getClosingSpeed(track) > getClosingSpeed(best) ? track : best));
+    if (getClosingSpeed(bestTrack) <= 0) return null;
 
     const directTime = -bow.x / bestTrack.x;
     const crossingY = bow.y + bestTrack.y * directTime;
-    if (crossingY >= 0 && crossingY <= lineLengthMetres) return directTime;
+    if (isBetweenEnds(crossingY)) return directTime;
 
     const nearestEnd = { x: 0, y: crossingY < 0 ? 0 : lineLengthMetres };
     const timeToEnd = getTimeToPoint(subtractVectors(nearestEnd, bow), tracks);

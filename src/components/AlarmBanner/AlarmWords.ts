@@ -28,7 +28,7 @@ export default class AlarmWords {
     getUnit(): string {
         if (!this.channel || this.channel.kind === 'duration') return t('unit-seconds');
         const isInDegrees = this.rule.kind === 'windShift' || ['lat', 'lon'].includes(this.channel.kind);
-        return isInDegrees ? '°' : unitLabel(this.channel, this.units);
+        return isInDegrees ? '°' : unitLabel(this.channel, this.units, this.rule.north);
     }
 
     describeValue(value: number): string {

@@ -10,9 +10,11 @@ import LinePanel from './components/LinePanel';
 import Panel from './components/Panel';
 import { BurnReadout, DistanceReadout, SpeedReadout, TimerReadout } from './components/readouts';
 import ResultPanel from './components/ResultPanel';
+import useIsLineReversed from './useIsLineReversed';
 
 /** Under this page height, the four buttons share one row. */
 const TWO_ROW_HEIGHT = 620;
+const MIN_WIDE_WIDTH = 480;
 
 const Group = styled.View<{ $weight: number; $isRow?: boolean }>`
     flex: ${({ $weight }) => $weight} 1 0px;
@@ -24,16 +26,19 @@ const Group = styled.View<{ $weight: number; $isRow?: boolean }>`
 export default function StartPage({ width, height }: Size): ReactElement {
     const isPageLocked = useAppSelector((state) => state.settings.pageLock);
     const { isOver, isAfterGun, result } = useLive(STAGE_QUERY);
-    const isWide = width > height;
+    const isReversed = useIsLineReversed();
+    const isWide = width > height && width >= MIN_WIDE_WIDTH;
 
-    const figures = (
+    // Which side of a reversed line is the course side is not known yet.
+    const figures = !isReversed && (
         <Group $weight={2.6} $isRow>
             {isAfterGun ? <SpeedReadout /> : <BurnReadout />}
             {isOver ? <SpeedReadout /> : <DistanceReadout />}
         </Group>
     );
-    const announcement = isOver ? <DistanceReadout isOver weight={4} /> : result && <ResultPanel result={result} weight={3} />;
-    const line = <Panel $weight={announcement ? 4 : 5}><LinePanel /></Panel>;
+    const resultPanel = result && <ResultPanel result={result} weight={3} />;
+    const announcement = !isReversed && (isOver ? <DistanceReadout isOver weight={4} /> : resultPanel);
+    const line = <Panel $weight={announcement ? 4 : 5}><LinePanel isReversed={isReversed} /></Panel>;
 
     return (
         <Group $weight={1} testID="start-page">

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { ALARM_CAUSES, ALARM_KINDS } from '@/alarms/types';
+import { NORTHS } from '@/channels/types';
 import type { SliceFormat } from '../persistence/format';
 import { boundedNumber, ChannelIdSchema, entities, type Limits } from '../schema';
 
@@ -11,6 +12,7 @@ const RuleSchema = v.object({
     kind: v.picklist(ALARM_KINDS),
     channelId: v.nullable(ChannelIdSchema),
     limit: v.number(),
+    north: v.optional(v.picklist(NORTHS)),
     margin: v.pipe(v.number(), v.minValue(0)),
     holdSec: boundedNumber(HOLD_LIMITS),
     isArmed: v.boolean(),

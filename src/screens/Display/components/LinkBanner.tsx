@@ -10,6 +10,7 @@ import { changeSettings } from '@/store/settings';
 import { selectInstrumentSettings } from '@/store/settings/selectors';
 import type { Settings } from '@/store/settings/types';
 import describeDiagnosis from '../../describeDiagnosis';
+import useTryDemo from '../useTryDemo';
 import Banner from './Banner';
 
 /** Says why there are no values, and offers the remedy. */
@@ -17,6 +18,7 @@ export default function LinkBanner(): ReactElement | null {
     const navigation = useNavigation();
     const dispatch = useAppDispatch();
     const ifUnlocked = useIfUnlocked('display');
+    const tryDemo = useTryDemo();
     const problem = useObservable(useRuntime().instruments.link.problem);
     const transport = useAppSelector((state) => selectInstrumentSettings(state).network.kind);
     if (!problem) return null;
@@ -41,7 +43,7 @@ export default function LinkBanner(): ReactElement | null {
     if (problem.kind === 'noData') {
         const actions = [
             { title: t('find-boat'), onPress: () => openScreen('FindBoat') },
-            { title: t('try-demo'), onPress: () => applySettings({ demo: true }) },
+            { title: t('try-demo'), onPress: () => ifUnlocked(tryDemo) },
         ];
         return <Banner {...notice} message={t('banner-no-data')} actions={actions} />;
     }

@@ -11,7 +11,13 @@ function FailureBanner(): ReactElement | null {
     return isDismissed ? null : <Banner icon={BellOff} message={t('watch-failed')} actions={[dismiss]} />;
 }
 
-/** Reports that the background service could not start. */
+/** Reports that nothing would be watched with the screen off. */
 export default function WatchBanner(): ReactElement | null {
-    return useObservable(useRuntime().watchState) === 'failed' ? <FailureBanner /> : null;
+    const { watchState } = useRuntime();
+    const state = useObservable(watchState);
+    if (state === 'normal') return null;
+    if (state === 'failed') return <FailureBanner />;
+
+    const resume = { title: t('watch-resume'), onPress: () => watchState.set('normal') };
+    return <Banner icon={BellOff} message={t('watch-stopped')} actions={[resume]} />;
 }

@@ -10,6 +10,9 @@ import useDistanceFormat from '../useDistanceFormat';
 import { describeBias, END_TONES } from '../words';
 import LinePicture from './LinePicture';
 
+/** A longer line usually has one end from an earlier race. */
+const LONG_LINE_METRES = 1500;
+
 const Heading = styled(Row)`
     justify-content: space-between;
     padding: 4px 10px 0;
@@ -29,6 +32,7 @@ export default function LineDiagram({ scene }: { scene: LineScene }): ReactEleme
     const [size, handleLayout] = useSize();
     const { boatLengthMetres } = useDistanceFormat();
     const { wind, boat } = scene;
+    const needsAttention = !boat || scene.lengthMetres > LONG_LINE_METRES;
     const headingSize = Math.round(clamp((size?.width ?? 0) / 16, 19, 42));
 
     return (
@@ -37,7 +41,7 @@ export default function LineDiagram({ scene }: { scene: LineScene }): ReactEleme
                 <Lettering testID="start-bias" $size={headingSize} $tone={wind?.favouredEnd ? END_TONES[wind.favouredEnd] : 'secondary'}>
                     {describeBias(wind, boatLengthMetres)}
                 </Lettering>
-                <ShrinkingLettering $size={Math.round(headingSize * (boat ? 0.62 : 0.8))} $tone={boat ? 'secondary' : 'amber'}>
+                <ShrinkingLettering $size={Math.round(headingSize * (boat ? 0.62 : 0.8))} $tone={needsAttention ? 'amber' : 'secondary'}>
                     {boat ? describeLine(scene) : t('no-fix')}
                 </ShrinkingLettering>
             </Heading>

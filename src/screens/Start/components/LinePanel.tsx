@@ -12,7 +12,7 @@ import LineDiagram from './LineDiagram';
 import LineMessage from './LineMessage';
 
 /** The line's picture, or what must be done before there is one. */
-export default function LinePanel(): ReactElement {
+export default function LinePanel({ isReversed }: { isReversed: boolean }): ReactElement {
     const { clock } = useRuntime().services;
     const view = useLive(useMemo(createLineQuery, []));
     const keptStart = useAppSelector(selectKeptStart);
@@ -35,7 +35,7 @@ export default function LinePanel(): ReactElement {
         return <LineMessage message={t(keptStart ? 'line-none' : 'line-none-sent')} />;
     }
 
-    if (view.wind?.kind === 'reversed' && keptStart && !keptStart.isDownwind) {
+    if (isReversed) {
         const actions = [
             { title: t('bias-reversed'), onPress: () => applyChange(confirmDownwindStart()) },
             { title: t('line-swap'), onPress: () => applyChange(swapLineEnds(), t('line-swapped')) },

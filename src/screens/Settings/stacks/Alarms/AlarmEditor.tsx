@@ -45,7 +45,8 @@ export default function AlarmEditor({ route }: { route: RouteProp<Routes, 'Alarm
     }, [stage, navigation]);
 
     const handleSave = (): void => {
-        if ('rule' in result) saveRule({ ...result.rule, isArmed: true });
+        const north = isCustom && channel?.kind === 'bearing' ? rule.north ?? units.north : undefined;
+        if ('rule' in result) saveRule({ ...result.rule, north, isArmed: true });
         setStage('rule' in result ? 'finished' : 'rejected');
     };
 

@@ -15,7 +15,7 @@ const LOW_VOLUME = 0.4;
 export default function AudibilityNotices(): ReactElement {
     const { services: { sound, background }, instruments, watchState } = useRuntime();
     const isDemo = useAppSelector((state) => state.settings.demo);
-    const hasFailed = useObservable(watchState) === 'failed';
+    const watch = useObservable(watchState);
     const { volume, hasNotifications } = useView(useMemo(() => ({
         read: () => ({ volume: sound.getAlarmVolume(), hasNotifications: background.areNotificationsAllowed() }),
         subscribe: instruments.ticks.subscribe,
@@ -25,7 +25,7 @@ export default function AudibilityNotices(): ReactElement {
     return (
         <>
             {isDemo && <Notice icon={TriangleAlert} tone="red" message={t('alarms-demo')} />}
-            {hasFailed && <Notice icon={BellOff} tone="red" message={t('watch-failed')} />}
+            {watch !== 'normal' && <Notice icon={BellOff} tone="red" message={t(`watch-${watch}`)} />}
             {volume < LOW_VOLUME && <Notice icon={VolumeX} tone="red" message={t(volume === 0 ? 'volume-off' : 'volume-low')} />}
             {!hasNotifications && <Notice icon={BellOff} message={t('notifications-off')} actions={[openSettings]} />}
         </>
