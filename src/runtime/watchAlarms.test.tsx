@@ -1,0 +1,76 @@
+import BackgroundWatch from '@/background';
+import { saveAlarmRule, setAlwaysRecording } from '@/store/alarms';
+import { setEntitlement } from '@/store/entitlement';
+import { changeSettings } from '@/store/settings';
+import { setTimer } from '@/store/start/actions';
+import { SUBSCRIBED } from '../../dev/scenes';
+import { nmea } from '../../test/lines';
+import runApp, { wait } from '../../test/runApp';
+
+let app;
+
+function armAlarm(id, changes = {}) {
+    app.dispatch(saveAlarmRule({ ...app.state().alarms.rules.entities[id], isArmed: true, ...changes }));
+}
+
+async function streamShallowDepth() {
+    for (let second = 0; second < 4; second++) {
+        app.receivePacket(nmea('SDDPT,2.1,0'));
+        await wait(1000);
+    }
+}
+
+beforeEach(async () => {
+    app = await runApp({ saved: { ...SUBSCRIBED, settings: { sourceType: 'nmea' } } });
+    new BackgroundWatch(app).start();
+});
+
+describe('after the subscription has lapsed', () => {
+    beforeEach(async () => {
+        armAlarm('shallow');
+        app.dispatch(setAlwaysRecording(true));
+        await wait(500);
+        app.dispatch(setEntitlement({ ...SUBSCRIBED.entitlement, active: false }));
+    });
+
+    test('an armed alarm does not sound', async () => {
+        await streamShallowDepth();
+        expect(app.sound.playTone).not.toHaveBeenCalled();
+    });
+
+    test('the background service stops', () => {
+        expect(app.background.isRunning.get()).toBe(false);
+    });
+});
+
+test('an alarm in Demo sounds, but is not logged', async () => {
+    app.dispatch(changeSettings({ demo: true }));
+    armAlarm('strongWind', { limit: 1 });
+    await wait(10_000);
+    expect(app.alarms.isSounding()).toBe(true);
+    expect(app.state().alarms.events).toEqual([]);
+});
+
+describe('Stop in the notification', () => {
+    test('ends the tones of a raised alarm', async () => {
+        armAlarm('shallow');
+        await streamShallowDepth();
+        expect(app.sound.playTone).toHaveBeenCalled();
+
+        app.background.actions.emit('stop');
+        app.sound.playTone.mockClear();
+        await streamShallowDepth();
+        expect(app.sound.playTone).not.toHaveBeenCalled();
+    });
+
+    test('ends the signals of a countdown', async () => {
+        app.dispatch(setTimer(40));
+        await wait(15_000);
+        expect(app.sound.playTone).toHaveBeenCalled();
+
+        app.background.actions.emit('stop');
+        app.sound.playTone.mockClear();
+        await wait(30_000);
+        expect(app.sound.playTone).not.toHaveBeenCalled();
+    });
+});
