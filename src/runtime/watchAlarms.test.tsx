@@ -51,12 +51,13 @@ test('an alarm in Demo sounds, but is not logged', async () => {
     expect(app.state().alarms.events).toEqual([]);
 });
 
-describe('Stop in the notification', () => {
+describe('Stop in the notification, with the screen off,', () => {
     test('ends the tones of a raised alarm', async () => {
         armAlarm('shallow');
         await streamShallowDepth();
         expect(app.sound.playTone).toHaveBeenCalled();
 
+        app.system.foreground.emit(false);
         app.background.actions.emit('stop');
         app.sound.playTone.mockClear();
         await streamShallowDepth();
@@ -68,6 +69,7 @@ describe('Stop in the notification', () => {
         await wait(15_000);
         expect(app.sound.playTone).toHaveBeenCalled();
 
+        app.system.foreground.emit(false);
         app.background.actions.emit('stop');
         app.sound.playTone.mockClear();
         await wait(30_000);
