@@ -23,7 +23,6 @@ import Receiver from './Receiver';
 import type { InstrumentSettings } from './types';
 
 const TICK_INTERVAL_MS = 500;
-const COUNTDOWN_INTERVAL_MS = 50;
 const WIFI_POLL_INTERVAL_MS = 2000;
 
 /** A change of this key may mean another boat, so it clears the readings and the history. */
@@ -114,7 +113,7 @@ export default class Instruments {
     subscribeToChannel(channelId: number, listener: () => void): Unsubscribe {
         const unsubscribe = this.readings.subscribe(channelId, listener);
         if (channelId !== TIME_TO_GUN) return unsubscribe;
-        return combine([unsubscribe, every(COUNTDOWN_INTERVAL_MS, listener)]);
+        return combine([unsubscribe, this.countdown.subscribeToSeconds(this.clock, listener)]);
     }
 
     private replaceReceivers(settings: InstrumentSettings): Receivers {

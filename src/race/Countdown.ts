@@ -1,7 +1,10 @@
 import { TIME_TO_GUN } from '@/channels/ids';
 import type Readings from '@/live/Readings';
 import type { Reading } from '@/live/types';
+import type { ClockService } from '@/services';
+import { combine, type Unsubscribe } from '@/utility/Emitter';
 import ObservableValue from '@/utility/ObservableValue';
+import { after } from '@/utility/timers';
 import GunTimeFilter from './GunTimeFilter';
 
 /** A timer that repeats one value for this long is stopped. */
@@ -36,6 +39,25 @@ export default class Countdown {
         const secondsLeft = this.getSecondsLeft(now);
         if (secondsLeft === null) return null;
         return this.gunAt.get() === null ? Math.round(secondsLeft) : Math.ceil(secondsLeft);
+    }
+
+    /** Notifies each time that a running timer passes a whole second. */
+    subscribeToSeconds(clock: ClockService, listener: () => void): Unsubscribe {
+        let cancelTimeout: Unsubscribe | undefined;
+        const scheduleNextSecond = (): void => {
+            cancelTimeout?.();
+            const gunAt = this.gunAt.get();
+            if (gunAt === null) return;
+
+            const remainingMs = gunAt - clock.now();
+            const nextSecond = Math.ceil(remainingMs / 1000) - 1;
+            cancelTimeout = after(Math.ceil(remainingMs - nextSecond * 1000), () => {
+                scheduleNextSecond();
+                listener();
+            });
+        };
+        scheduleNextSecond();
+        return combine([this.gunAt.subscribe(scheduleNextSecond), () => cancelTimeout?.()]);
     }
 
     /** `absentMs` is the time for which packets have arrived without the timer. */

@@ -13,7 +13,7 @@ export default class ChecksumPolicy {
     private readonly repeatCounts = new Map<string, number>();
 
     recordChecksum(header: string): void {
-        if (!this.isFull()) this.headersWithChecksum.add(header);
+        if (!this.headersWithChecksum.has(header) && !this.isFull()) this.headersWithChecksum.add(header);
     }
 
     /** Counts a well-formed sentence without a checksum, and returns whether it may be read. */

@@ -136,6 +136,7 @@ describe('the timer dialog', () => {
         await press('Timer', 'Gun at…');
         fireEvent.changeText(screen.getByLabelText('Time of the gun'), '14:05');
         fireEvent(screen.getByLabelText('Time of the gun'), 'submitEditing');
+        await wait(0);
         expect(new Date(getGunTimestamp())).toEqual(new Date(2027, 5, 5, 14, 5));
     });
 });
