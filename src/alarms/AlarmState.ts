@@ -10,6 +10,8 @@ const MAX_RECOVERY_MS = 2000;
 /** Between the limit and the margin, the time counted towards the hold decays at this rate. */
 const HOLD_DECAY_RATE = 0.5;
 
+const MAX_SKIPPED_MS = 1000;
+
 /** Applies one rule's limit, hold time, margin and silencing to a series of values. */
 export default class AlarmState {
     raised: RaisedAlarm | null = null;
@@ -19,6 +21,7 @@ export default class AlarmState {
     private pending: { heldMs: number; worstValue: number } | null = null;
     private recoveredSince: number | null = null;
     private lastValueAt = -Infinity;
+    private maxElapsedMs = Infinity;
 
     constructor(rule: AlarmRule) {
         this.rule = rule;
@@ -29,16 +32,17 @@ export default class AlarmState {
         if (this.raised?.cause === 'limit') this.updateRaised(this.raised, value, at);
         else this.updatePending(value, at);
         this.lastValueAt = at;
+        this.maxElapsedMs = Infinity;
+    }
+
+    /** Records an unusable sample, so that the time around it counts for little towards the hold. */
+    skipValue(): void {
+        this.maxElapsedMs = MAX_SKIPPED_MS;
     }
 
     reportTimeout(lastValue: number, now: number): void {
         this.resetHold();
         this.raise('timeout', now, lastValue, lastValue);
-    }
-
-    resetHold(): void {
-        this.pending = null;
-        this.recoveredSince = null;
     }
 
     clear(): void {
@@ -57,10 +61,15 @@ export default class AlarmState {
         }
     }
 
+    private resetHold(): void {
+        this.pending = null;
+        this.recoveredSince = null;
+    }
+
     private updatePending(value: number, at: number): void {
         const { rule, pending } = this;
         const excess = this.getExcess(value);
-        const elapsedMs = pending ? at - this.lastValueAt : 0;
+        const elapsedMs = pending ? Math.min(at - this.lastValueAt, this.maxElapsedMs) : 0;
         const heldMs = (pending?.heldMs ?? 0) + elapsedMs * (excess > 0 ? 1 : -HOLD_DECAY_RATE);
         if (excess <= -rule.margin || (excess <= 0 && heldMs <= 0)) return this.clear();
 

@@ -63,9 +63,9 @@ export default class ChannelMonitor {
         this.lastReading = reading;
         if (!reading) return this.state.clear();
 
-        const isAccepted = this.sounder?.acceptReading(reading) ?? !reading.isInvalidated;
+        const isAccepted = !reading.isInvalidated && (this.sounder?.acceptReading(reading) ?? true);
         if (isAccepted) this.state.addValue(this.measure(reading), reading.at);
-        else this.state.resetHold();
+        else this.state.skipValue();
     }
 
     private getTimeoutMs(isLinkLost: boolean): number {

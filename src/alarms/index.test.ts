@@ -66,6 +66,16 @@ describe('the shallow alarm', () => {
         expect(getRaised()).toEqual(expected);
     });
 
+    test.each([createDepth(60), NO_BOTTOM])('is raised although every other sample is %s', async (badSample) => {
+        await stream(6, (second) => [second % 2 === 0 ? createDepth(2.1) : badSample]);
+        expect(getRaised()).toEqual(['shallow limit']);
+    });
+
+    test('ignores two echoes with no bottom between them', async () => {
+        await stream(8, (second) => [second % 6 === 0 ? createDepth(0.8) : NO_BOTTOM]);
+        expect(getEvents()).toEqual([]);
+    });
+
     test('ignores one echo while the bottom is lost in deep water', async () => {
         await stream(30, (second) => [{ 0: createDepth(120), 5: createDepth(8) }[second] ?? NO_BOTTOM]);
         expect(getEvents()).toEqual([]);
