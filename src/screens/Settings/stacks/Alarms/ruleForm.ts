@@ -1,9 +1,9 @@
 import { getLimitRange } from '@/alarms/rules';
 import type { AlarmRule } from '@/alarms/types';
+import FormParser from '@/components/Field/FormParser';
 import { createDecimalRule } from '@/components/Field/rules';
 import { t } from '@/localisation';
 import { HOLD_LIMITS } from '@/store/alarms/types';
-import type { Limits } from '@/store/schema';
 import roundTo from '@/utility/roundTo';
 
 export type RuleField = 'limit' | 'holdSec' | 'margin';
@@ -29,20 +29,13 @@ export function parseRuleForm(
     texts: RuleTexts,
     { label, factor }: DisplayUnit,
 ): { rule: AlarmRule } | { errors: Partial<RuleTexts> } {
-    const errors: Partial<RuleTexts> = {};
-    const parseField = (field: RuleField, limits: Limits, unit: string): number => {
-        const result = createDecimalRule(limits, unit).parse(texts[field]);
-        if ('value' in result) return result.value;
-        errors[field] = result.error;
-        return NaN;
-    };
-
+    const form = new FormParser<RuleField>(texts);
     const [min, max] = getLimitRange(rule).map((bound) => Math.trunc(bound * factor));
     const parsedRule = {
         ...rule,
-        limit: parseField('limit', { min, max }, label) / factor,
-        holdSec: parseField('holdSec', HOLD_LIMITS, t('unit-seconds')),
-        margin: parseField('margin', { min: 0, max }, label) / factor,
+        limit: form.parseField('limit', createDecimalRule({ min, max }, label)) / factor,
+        holdSec: form.parseField('holdSec', createDecimalRule(HOLD_LIMITS, t('unit-seconds'))),
+        margin: form.parseField('margin', createDecimalRule({ min: 0, max }, label)) / factor,
     };
-    return Object.keys(errors).length > 0 ? { errors } : { rule: parsedRule };
+    return form.hasErrors() ? { errors: form.errors } : { rule: parsedRule };
 }

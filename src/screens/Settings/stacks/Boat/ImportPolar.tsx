@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { type ReactElement, useMemo } from 'react';
-import { ScrollView } from 'react-native';
 import Polar from '@/calculations/polar';
 import Button, { RowButton } from '@/components/Button';
 import { useIfUnlocked } from '@/components/guards';
 import Notice from '@/components/Notice';
-import Screen, { Content } from '@/components/Screen';
+import { ScrollScreen } from '@/components/Screen';
 import { Caption, Prose } from '@/components/Typography';
 import useUndo from '@/components/useUndo';
 import { t } from '@/localisation';
@@ -47,27 +46,26 @@ export default function ImportPolar(): ReactElement {
         navigation.goBack();
     });
 
+    const footer = draft.state === 'valid' && (
+        <Footer>
+            <RowButton
+                variant="filled"
+                title={t(storedPolar ? 'polar-replace' : 'polar-use')}
+                onPress={() => handleSave(draft.polar)}
+            />
+        </Footer>
+    );
+
     return (
-        <Screen title={t('polar-import')}>
-            <ScrollView keyboardShouldPersistTaps="handled">
-                <Content>
-                    <Button icon={FolderOpen} title={t('polar-choose-file')} onPress={pickFile} />
-                    {!isFilePreview && <PasteInput label={t('polar-paste')} value={pastedText} onChangeText={pasteText} />}
-                    {draft.state === 'empty' && <Prose>{t('polar-forms')}</Prose>}
-                    {draft.state === 'reading' && <Prose role="alert">{t('polar-reading')}</Prose>}
-                    {draft.state === 'invalid' && <Notice icon={CircleAlert} tone="red" message={draft.message} />}
-                    {draft.state === 'valid' && <Preview {...draft.polar} />}
-                </Content>
-            </ScrollView>
-            {draft.state === 'valid' && (
-                <Footer>
-                    <RowButton
-                        variant="filled"
-                        title={t(storedPolar ? 'polar-replace' : 'polar-use')}
-                        onPress={() => handleSave(draft.polar)}
-                    />
-                </Footer>
+        <ScrollScreen title={t('polar-import')} keyboardShouldPersistTaps="handled" footer={footer}>
+            <Button icon={FolderOpen} title={t('polar-choose-file')} onPress={pickFile} />
+            {!isFilePreview && (
+                <PasteInput label={t('polar-paste')} value={pastedText} onChangeText={pasteText} />
             )}
-        </Screen>
+            {draft.state === 'empty' && <Prose>{t('polar-forms')}</Prose>}
+            {draft.state === 'reading' && <Prose role="alert">{t('polar-reading')}</Prose>}
+            {draft.state === 'invalid' && <Notice icon={CircleAlert} tone="red" message={draft.message} />}
+            {draft.state === 'valid' && <Preview {...draft.polar} />}
+        </ScrollScreen>
     );
 }

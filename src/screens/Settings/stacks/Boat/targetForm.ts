@@ -1,4 +1,5 @@
 import { type PolarPoint, TARGET_KINDS, type TargetKind, type TargetRow } from '@/calculations/polar/types';
+import FormParser from '@/components/Field/FormParser';
 import { createDecimalRule, type Rule } from '@/components/Field/rules';
 import { t } from '@/localisation';
 import { TYPED_TARGET_LIMITS } from '@/store/boat/types';
@@ -25,20 +26,14 @@ export function formatTargetForm(row: TargetRow): TargetTexts {
 
 /** Either target may be left empty, but not both. */
 export function parseTargetForm(texts: TargetTexts): { row: TargetRow } | { errors: TargetTexts } {
-    const errors: TargetTexts = {};
-
-    const parseField = (field: TargetField): number => {
-        const result = RULES[field].parse(texts[field] ?? '');
-        if ('value' in result) return result.value;
-        errors[field] = result.error;
-        return NaN;
-    };
+    const form = new FormParser<TargetField>(texts);
+    const parseField = (field: TargetField): number => form.parseField(field, RULES[field]);
     const parseTarget = (kind: TargetKind): PolarPoint | null => {
         const isEmpty = !texts[`${kind}-twa`]?.trim() && !texts[`${kind}-bsp`]?.trim();
         return isEmpty ? null : { twa: parseField(`${kind}-twa`), bsp: parseField(`${kind}-bsp`) };
     };
 
     const row = { tws: parseField('tws'), upwind: parseTarget('upwind'), downwind: parseTarget('downwind') };
-    if (!row.upwind && !row.downwind) errors['upwind-twa'] = t('target-required');
-    return Object.keys(errors).length > 0 ? { errors } : { row };
+    if (!row.upwind && !row.downwind) form.errors['upwind-twa'] = t('target-required');
+    return form.hasErrors() ? { errors: form.errors } : { row };
 }
