@@ -1,14 +1,18 @@
 import { BELOW_LINE, TARG_BSP_PERCENT } from '@/channels/ids';
 import type Readings from '@/live/Readings';
-import type { Reading } from '@/live/types';
 import type Countdown from './Countdown';
-import { MAX_FIX_AGE_MS } from './fix';
+import { getLastFix, MAX_FIX_AGE_MS } from './fix';
 
 export interface StartResult {
     gunAt: number;
     /** Negative if the boat was over. */
     belowMetres: number;
     targetPercent: number | null;
+}
+
+interface Sample {
+    value: number;
+    at: number;
 }
 
 const RESULT_DURATION_MS = 30_000;
@@ -20,13 +24,13 @@ const MAX_EXTRAPOLATION_MS = 1100;
 export default class StartRecorder {
     private readonly readings: Readings;
     private readonly countdown: Countdown;
-    private previous: Reading | undefined;
+    private previous: Sample | undefined;
     private result: StartResult | null = null;
 
     constructor(readings: Readings, countdown: Countdown) {
         this.readings = readings;
         this.countdown = countdown;
-        readings.subscribe(BELOW_LINE, () => this.addSample(readings.get(BELOW_LINE)));
+        readings.subscribe(BELOW_LINE, () => this.addSample(this.readSample()));
     }
 
     /** Null outside the time after the gun in which it is shown, or without data at the gun. */
@@ -37,7 +41,14 @@ export default class StartRecorder {
         return now >= gunAt && now < gunAt + RESULT_DURATION_MS ? result : null;
     }
 
-    private addSample(latest: Reading | undefined): void {
+    /** A calculated reading has the time of its oldest input, which may be an end. Its distance is that of the fix. */
+    private readSample(): Sample | undefined {
+        const reading = this.readings.get(BELOW_LINE);
+        const fix = getLastFix(this.readings);
+        return reading?.origin.kind === 'calculation' && fix ? { value: reading.value, at: fix.at } : reading;
+    }
+
+    private addSample(latest: Sample | undefined): void {
         const { previous } = this;
         const gunAt = this.countdown.gunAt.get();
         this.previous = latest;

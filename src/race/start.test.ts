@@ -113,9 +113,21 @@ describe('the phone\'s line', () => {
         expect(getValue(PORT_END_LAT)).toBeNull();
     });
 
+    test('is withdrawn if the app stays open overnight', async () => {
+        app.clock.sleep(24 * HOUR_MS);
+        await wait(500);
+        expect(getValue(PORT_END_LAT)).toBeNull();
+    });
+
     test('is used on a later day once it is confirmed', async () => {
         await reboot(24 * HOUR_MS);
         app.dispatch(confirmLine());
+        expect(getValue(PORT_END_LAT)).toBe(PIN.lat);
+    });
+
+    test('survives a change of connection', async () => {
+        app.dispatch(changeSettings({ listenPort: 10111 }));
+        await wait(1000);
         expect(getValue(PORT_END_LAT)).toBe(PIN.lat);
     });
 
@@ -144,17 +156,18 @@ describe('the result', () => {
     const getResult = () => app.instruments.startRecorder.getResult(app.clock.now());
 
     /** The gun is 5.5 s after the first fix, which is 20 m below the line. */
-    async function approach(fixCount) {
+    async function approach(fixCount, firstFixDelayMs = 0) {
         setLine();
-        app.dispatch(setTimer(5.5));
+        app.dispatch(setTimer(5.5 + firstFixDelayMs / 1000));
+        await wait(firstFixDelayMs);
         for (let second = 0; second < 8; second++) {
             if (second < fixCount) app.receivePacket(createFixLines({ x: -20 + 3 * second, y: 100 }));
             await wait(1000);
         }
     }
 
-    test('is the distance at the moment of the gun', async () => {
-        await approach(8);
+    test.each([0, 150, 400, 900])('is the distance at the gun, with fixes %i ms after the ends', async (delayMs) => {
+        await approach(8, delayMs);
         expect(getResult().belowMetres).toBeCloseTo(3.5, 1);
     });
 

@@ -1,6 +1,9 @@
+import type { PhoneStart } from '@/race/PhoneStartFeed';
+import { selectInstrumentSettings } from '@/store/settings/selectors';
 import { changeStart } from '@/store/start';
 import { needsConfirmation, selectKeptStart } from '@/store/start/selectors';
 import type { KeptStart, Ping } from '@/store/start/types';
+import sameFields from '@/utility/sameFields';
 import observeStore from './observeStore';
 import type { Runtime } from './types';
 
@@ -30,26 +33,35 @@ function followClockChange(runtime: Runtime): void {
     if (!timer) return;
 
     const gunTimestamp = clock.wall() + timer.gunAt - clock.now();
-    if (Math.abs(gunTimestamp - timer.gunTimestamp) > MAX_CLOCK_DRIFT_MS) saveTimer(runtime, { ...timer, gunTimestamp });
+    const driftMs = Math.abs(gunTimestamp - timer.gunTimestamp);
+    if (driftMs > MAX_CLOCK_DRIFT_MS) saveTimer(runtime, { ...timer, gunTimestamp });
 }
 
 /** Feeds the stored line and timer to the instruments. */
 export default function keepPhoneStart(runtime: Runtime): void {
     const { store, instruments, services } = runtime;
+    let publishedEnds: PhoneStart['ends'] | null = null;
 
     const getUsableEnd = (ping: Ping | null): Ping | null => (
         ping && needsConfirmation(ping, services.clock.wall()) ? null : ping
     );
-    const publishStart = (): void => {
+    const getUsableEnds = (): PhoneStart['ends'] | null => {
         const start = selectKeptStart(store.getState());
-        if (!start) return;
-        const ends = { port: getUsableEnd(start.port), starboard: getUsableEnd(start.starboard) };
-        instruments.setPhoneStart({ ends, gunAt: start.timer && start.timer.gunAt });
+        return start && { port: getUsableEnd(start.port), starboard: getUsableEnd(start.starboard) };
+    };
+    const publishStart = (): void => {
+        const gunAt = selectKeptStart(store.getState())?.timer?.gunAt ?? null;
+        publishedEnds = getUsableEnds();
+        if (publishedEnds) instruments.setPhoneStart({ ends: publishedEnds, gunAt });
     };
 
     restoreTimer(runtime);
     observeStore(store, selectKeptStart, publishStart);
-    instruments.ticks.subscribe(() => followClockChange(runtime));
-    // The day may have changed, or the connection, which replaces the pipeline.
-    instruments.ticks.subscribe(publishStart);
+    // A change of connection replaces the pipeline.
+    observeStore(store, selectInstrumentSettings, publishStart);
+    instruments.ticks.subscribe(() => {
+        followClockChange(runtime);
+        const hasDayChanged = !sameFields(getUsableEnds(), publishedEnds);
+        if (hasDayChanged) publishStart();
+    });
 }
