@@ -54,8 +54,17 @@ test('--polar adds the targets', () => {
 });
 
 test('a refused polar exits with 1 and the cause', () => {
-    const { status, stderr } = decode('--source', 'nmea', '--polar', save('bad.pol', 'TWA 6 8\n40 4 5\n90 6'), 'any.log');
-    expect({ status, stderr }).toEqual({ status: 1, stderr: expect.stringContaining('Line 3: the table has 2 wind speeds') });
+    const { status, stderr } = decode(
+        '--source',
+        'nmea',
+        '--polar',
+        save('bad.pol', 'TWA 6 8\n40 4 5\n90 6'),
+        'any.log',
+    );
+    expect({ status, stderr }).toEqual({
+        status: 1,
+        stderr: expect.stringContaining('Line 3: the table has 2 wind speeds'),
+    });
 });
 
 test.each([['nmea', nmeaLines], ['navigation', expeditionLine]])('a %s log is paced by its GPS times, through midnight', (sourceType, write) => {

@@ -15,7 +15,8 @@ import readLog from './boat/readLog';
 import parseDatagrams, { DEFAULT_SENDER } from './parseDatagrams';
 import readPolar from './readPolar';
 
-const USAGE = 'Usage: npm run -s decode -- --source nmea|navigation [--north true|magnetic] [--polar FILE] [--bow-offset METRES] FILE...';
+const USAGE =
+    'Usage: npm run -s decode -- --source nmea|navigation [--north true|magnetic] [--polar FILE] [--bow-offset METRES] FILE...';
 
 function readDatagrams(file: string): Datagram[] {
     if (file.toLowerCase().endsWith('.json')) {
@@ -50,7 +51,9 @@ function decodeFile(file: string, sourceType: SourceType, north: North, boat: Bo
 function parseBowOffset(text: string): number {
     const metres = text.trim() === '' ? NaN : Number(text.replace(',', '.'));
     if (v.is(boundedNumber(BOW_OFFSET_LIMITS), metres)) return metres;
-    throw new Error(`--bow-offset must be from ${BOW_OFFSET_LIMITS.min} to ${BOW_OFFSET_LIMITS.max} metres, not "${text}"`);
+    throw new Error(
+        `--bow-offset must be from ${BOW_OFFSET_LIMITS.min} to ${BOW_OFFSET_LIMITS.max} metres, not "${text}"`,
+    );
 }
 
 /** Returns null, and sets the exit code, if `read` throws. */

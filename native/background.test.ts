@@ -5,7 +5,13 @@ import { watch } from '../test/doubles/watch';
 import background, { runWatchTask, WATCH_TASK_NAME } from './background';
 import UdpService from './socket';
 
-const NOTIFICATION = { channelName: 'Watch', title: 'On watch', text: 'Shallow', silenceLabel: 'Silence', stopLabel: 'Stop' };
+const NOTIFICATION = {
+    channelName: 'Watch',
+    title: 'On watch',
+    text: 'Shallow',
+    silenceLabel: 'Silence',
+    stopLabel: 'Stop',
+};
 
 const startService = () => settle(background.start(NOTIFICATION), 6000);
 

@@ -13,7 +13,8 @@ const field = fc.oneof(
     bytes,
 );
 
-const SENTENCES = 'MWV VWR VWT MWD MTW MDA MMB MTA HDG HDT HDM VHW VBW VLW VPW ROT RMC VTG GGA GLL DPT DBK DBT DBS RSA XDR VDR RMB BWC XTE';
+const SENTENCES =
+    'MWV VWR VWT MWD MTW MDA MMB MTA HDG HDT HDM VHW VBW VLW VPW ROT RMC VTG GGA GLL DPT DBK DBT DBS RSA XDR VDR RMB BWC XTE';
 
 const nmeaLine = fc.tuple(fc.constantFrom('II', 'GP', 'WI'), fc.constantFrom(...SENTENCES.split(' ')), fc.array(field, { maxLength: 20 }))
     .map(([talker, type, fields]) => nmea(`${talker}${type},${fields}`));

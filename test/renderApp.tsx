@@ -42,7 +42,9 @@ configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 beforeEach(() => {
     consoleErrors = [];
-    ['warn', 'error'].forEach((level) => jest.spyOn(console, level).mockImplementation((...words) => consoleErrors.push(words.join(' '))));
+    ['warn', 'error'].forEach((level) =>
+        jest.spyOn(console, level).mockImplementation((...words) => consoleErrors.push(words.join(' '))),
+    );
 });
 
 afterEach(() => {

@@ -28,6 +28,8 @@ export default function replayLog(file: string, speed: number): () => Promise<vo
             next = 0;
             startedAt = performance.now() + REST_MS / speed;
         });
-        console.log(`Replaying ${file} as ${sourceType === 'nmea' ? 'NMEA 0183' : 'Expedition'} on ${tcpServer ? 'UDP and TCP' : 'UDP'} port ${to.port}`);
+        console.log(
+            `Replaying ${file} as ${sourceType === 'nmea' ? 'NMEA 0183' : 'Expedition'} on ${tcpServer ? 'UDP and TCP' : 'UDP'} port ${to.port}`,
+        );
     };
 }

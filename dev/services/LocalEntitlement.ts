@@ -5,7 +5,16 @@ import {
 import Emitter from '@/utility/Emitter';
 import { pause } from '@/utility/timers';
 
-export const BILLING_MODES = ['normal', 'trial', 'slow', 'offline', 'refusing', 'pending', 'subscribed', 'lapsed'] as const;
+export const BILLING_MODES = [
+    'normal',
+    'trial',
+    'slow',
+    'offline',
+    'refusing',
+    'pending',
+    'subscribed',
+    'lapsed',
+] as const;
 export type BillingMode = typeof BILLING_MODES[number];
 
 /** The store's own record, which outlives the app's storage. */

@@ -5,7 +5,13 @@ import background, { runWatchTask } from '../background';
 import createTcpService from '.';
 
 const GATEWAY = { address: '127.0.0.1', port: 10_110 };
-const NOTIFICATION = { channelName: 'Watch', title: 'On watch', text: 'Shallow', silenceLabel: 'Silence', stopLabel: 'Stop' };
+const NOTIFICATION = {
+    channelName: 'Watch',
+    title: 'On watch',
+    text: 'Shallow',
+    silenceLabel: 'Silence',
+    stopLabel: 'Stop',
+};
 
 describe('with the service running and the screen off', () => {
     let texts;

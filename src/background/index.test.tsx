@@ -80,7 +80,10 @@ test('if it cannot start, the failure is reported and the alarm still sounds', a
     app.background.mode = 'failing';
     await setShallowAlarm(true);
     await runAground();
-    expect({ state: app.watchState.get(), isSounding: app.alarms.isSounding() }).toEqual({ state: 'failed', isSounding: true });
+    expect({ state: app.watchState.get(), isSounding: app.alarms.isSounding() }).toEqual({
+        state: 'failed',
+        isSounding: true,
+    });
 });
 
 test('after Stop, an app that is still open sounds its alarms', async () => {

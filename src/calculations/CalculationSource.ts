@@ -97,7 +97,9 @@ export default class CalculationSource {
         this.outputs.forEach((channel, index) => {
             const result = results[index];
             const value = result === null ? null : createValue(channel, result, inputs.north);
-            if (value && isPossibleValue(channel.id, value.value)) this.setOutput(value, context, inputs.longestIntervalMs);
+            if (value && isPossibleValue(channel.id, value.value)) {
+                this.setOutput(value, context, inputs.longestIntervalMs);
+            }
             else this.removeOutput(channel.id);
         });
     }

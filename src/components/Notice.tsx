@@ -35,7 +35,9 @@ export default function Notice({ icon, tone = 'amber', message, actions = [] }: 
                 <Fill><Caption $tone="text">{message}</Caption></Fill>
             </Message>
             <Row $gap={0}>
-                {actions.map(({ title, onPress }) => <Button key={title} variant="plain" title={title} onPress={onPress} />)}
+                {actions.map(({ title, onPress }) => (
+                    <Button key={title} variant="plain" title={title} onPress={onPress} />
+                ))}
             </Row>
         </Box>
     );

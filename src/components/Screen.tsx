@@ -68,7 +68,11 @@ export function Header({ title, action, onBack }: HeaderProps): ReactElement {
     );
 }
 
-export default function Screen({ children, hasOwnAlarmBanner, ...header }: PropsWithChildren<ScreenProps>): ReactElement {
+export default function Screen({
+    children,
+    hasOwnAlarmBanner,
+    ...header
+}: PropsWithChildren<ScreenProps>): ReactElement {
     const navigation = useNavigation();
     return (
         <AboveKeyboard behavior="padding">
@@ -81,7 +85,12 @@ export default function Screen({ children, hasOwnAlarmBanner, ...header }: Props
     );
 }
 
-export function ScrollScreen({ keyboardShouldPersistTaps, children, footer, ...header }: ScrollScreenProps): ReactElement {
+export function ScrollScreen({
+    keyboardShouldPersistTaps,
+    children,
+    footer,
+    ...header
+}: ScrollScreenProps): ReactElement {
     return (
         <Screen {...header}>
             <ScrollView keyboardShouldPersistTaps={keyboardShouldPersistTaps}><Content>{children}</Content></ScrollView>

@@ -16,7 +16,10 @@ describe('a damped tile', () => {
     let app;
 
     beforeEach(async () => {
-        app = await launch({ ...SUBSCRIBED, pages: layoutOf({ name: 'One', tiles: [{ slot: 0, channelId: BSP, decimals: 1, dampingSec: 1 }] }) });
+        app = await launch({
+            ...SUBSCRIBED,
+            pages: layoutOf({ name: 'One', tiles: [{ slot: 0, channelId: BSP, decimals: 1, dampingSec: 1 }] }),
+        });
     });
 
     test('is read once for a burst of packets within one frame', async () => {

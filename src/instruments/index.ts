@@ -130,7 +130,9 @@ export default class Instruments {
         };
         this.readings.clear();
         // The three-hour channels need Demo's past.
-        subscription.source.getPastPackets?.([BARO, TWS], TENDENCY_MS).forEach((packet) => pipeline.processPacket(packet));
+        subscription.source
+            .getPastPackets?.([BARO, TWS], TENDENCY_MS)
+            .forEach((packet) => pipeline.processPacket(packet));
         resetDerivedState();
         pipeline.processor.boatChanged.subscribe(resetDerivedState);
 

@@ -28,7 +28,9 @@ test.each([[7, 12], [8, null]])(
     (portCount, expected) => {
         const line = nmea('SDDPT,12,0');
         pipeline.receiveText(line.slice(0, 8), 0, { port: 4000 });
-        for (let index = 1; index <= portCount; index++) pipeline.receiveText(nmea('IIHDT,90,T'), 0, { port: 4000 + index });
+        for (let index = 1; index <= portCount; index++) {
+            pipeline.receiveText(nmea('IIHDT,90,T'), 0, { port: 4000 + index });
+        }
         pipeline.receiveText(line.slice(8), 0, { port: 4000 });
         expect(getDepth()).toBe(expected);
     },

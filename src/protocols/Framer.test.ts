@@ -10,8 +10,12 @@ test.each([
     for (let first = 0; first <= stream.length; first++) {
         for (let second = first; second <= stream.length; second += 3) {
             const pipeline = createPipeline(sourceType);
-            [stream.slice(0, first), stream.slice(first, second), stream.slice(second)].forEach((text) => pipeline.receiveText(text));
-            expect([pipeline.getValue('HDG'), pipeline.getValue('BSP'), pipeline.statistics.droppedCount]).toEqual([63, 7.2, 0]);
+            [stream.slice(0, first), stream.slice(first, second), stream.slice(second)].forEach((text) =>
+                pipeline.receiveText(text),
+            );
+            expect([pipeline.getValue('HDG'), pipeline.getValue('BSP'), pipeline.statistics.droppedCount]).toEqual([
+                63, 7.2, 0,
+            ]);
         }
     }
 });

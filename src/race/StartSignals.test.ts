@@ -67,7 +67,10 @@ test('with the sound off, the gun only vibrates', async () => {
     app.dispatch(changeStartOptions({ hasSound: false }));
     app.dispatch(setTimer(0.5));
     await wait(1000);
-    expect({ tones: signalledSeconds, vibrations: app.haptics.vibrate.mock.calls }).toEqual({ tones: [], vibrations: [[1200]] });
+    expect({ tones: signalledSeconds, vibrations: app.haptics.vibrate.mock.calls }).toEqual({
+        tones: [],
+        vibrations: [[1200]],
+    });
 });
 
 test('a free user gets no signals', async () => {

@@ -96,7 +96,16 @@ describe('when one tile throws', () => {
 });
 
 test('History opens with a stored time that is not a date', async () => {
-    const record = { id: 'a', type: 'timerSet', argSec: 300, sentAt: 1.8e16, state: 'acked', attempts: 1, note: null, cause: null };
+    const record = {
+        id: 'a',
+        type: 'timerSet',
+        argSec: 300,
+        sentAt: 1.8e16,
+        state: 'acked',
+        attempts: 1,
+        note: null,
+        cause: null,
+    };
     await launch({ ...SUBSCRIBED, history: { records: [record] } });
     await press('Commands', 'History');
     expect(screen.getByTestId('history-row')).toHaveTextContent(/Time unknown/);

@@ -96,7 +96,10 @@ export default class AppDriver {
 
     async touch(type, ...touchPoints) {
         this.devTools ??= await this.page.context().newCDPSession(this.page);
-        await this.devTools.send('Input.dispatchTouchEvent', { type, touchPoints: touchPoints.map((point, id) => ({ id, ...point })) });
+        await this.devTools.send('Input.dispatchTouchEvent', {
+            type,
+            touchPoints: touchPoints.map((point, id) => ({ id, ...point })),
+        });
     }
 
     async getCentre(locator) {

@@ -33,7 +33,9 @@ export default function findLayoutFaults() {
         const texts = [...cell.querySelectorAll('div[dir=auto]:not([data-testid=dial-label])')]
             .filter(({ textContent }) => textContent)
             .map(measureText);
-        const drawings = [...selectAll(cell, 'plot'), ...selectAll(cell, 'target-bar')].map((part) => part.getBoundingClientRect());
+        const drawings = [...selectAll(cell, 'plot'), ...selectAll(cell, 'target-bar')].map((part) =>
+            part.getBoundingClientRect(),
+        );
         const scaleLabels = new Set(selectAll(cell, 'value-tick').map(({ textContent }) => textContent));
 
         const faults = texts.flatMap(({ text, testId, fontSize, isCut, bounds }, index) => [

@@ -11,7 +11,10 @@ export const test = base.extend({
     async app({ page }, provide) {
         const consoleErrors = [];
         page.on('pageerror', (error) => consoleErrors.push(error.message));
-        page.on('console', (message) => ['error', 'warning'].includes(message.type()) && consoleErrors.push(message.text()));
+        page.on(
+            'console',
+            (message) => ['error', 'warning'].includes(message.type()) && consoleErrors.push(message.text()),
+        );
         await provide(new AppDriver(page, await freePort()));
         expect(consoleErrors).toEqual([]);
     },

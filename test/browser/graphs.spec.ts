@@ -40,7 +40,10 @@ test('channels are added up to four, ordered and removed, and can stand side by 
 
 test('a gust is recorded while its page is out of sight', async ({ app, page, boat }) => {
     const tiles = [{ slot: 0, channelId: 3, decimals: 0 }];
-    await app.launch({ subscribed: true, pages: layoutOf({ name: 'Grid', tiles }, { name: 'Gusts', type: 'graph', windowMin: 30, series: [3] }) });
+    await app.launch({
+        subscribed: true,
+        pages: layoutOf({ name: 'Grid', tiles }, { name: 'Gusts', type: 'graph', windowMin: 30, series: [3] }),
+    });
     boat.broadcast(exp('0,3,10'));
     await expect(app.figure(0)).toHaveText('10');
     await boat.say(exp('0,3,40') + exp('0,3,10'));

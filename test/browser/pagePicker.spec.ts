@@ -47,11 +47,16 @@ test('the page list shows each race phase, and Downwind fits its button at 320 d
 });
 
 test('the page list scrolls while a row is dragged to its edge', async ({ app, page }) => {
-    await app.launch({ subscribed: true, pages: layoutOf(...Array.from({ length: 12 }, (_, index) => ({ name: `P${index}` }))) });
+    await app.launch({
+        subscribed: true,
+        pages: layoutOf(...Array.from({ length: 12 }, (_, index) => ({ name: `P${index}` }))),
+    });
     await app.editPages();
     const { x, y } = await app.getCentre(app.control('slider', 'Reorder P0'));
     await app.touch('touchStart', { x, y });
-    for (const pointerY of [y + 5, y + 20, page.viewportSize().height - 10]) await app.touch('touchMove', { x, y: pointerY });
+    for (const pointerY of [y + 5, y + 20, page.viewportSize().height - 10]) {
+        await app.touch('touchMove', { x, y: pointerY });
+    }
     const getTop = async (name) => (await app.control('slider', `Reorder ${name}`).boundingBox()).y;
     await expect.poll(async () => await getTop('P0') - await getTop('P11')).toBeGreaterThan(50);
     await app.touch('touchEnd');

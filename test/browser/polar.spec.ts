@@ -74,7 +74,9 @@ for (const [choice, button, expectedName] of [['Keep mine', 'Add to my layout', 
         const boat = { ...STORED_BOAT, importedPolar: { name: 'new.txt', curves: readCurves('orc-diagonal.csv') } };
         await app.launch({ subscribed: true, boat: STORED_BOAT });
         await app.tap('Settings', 'Share or import');
-        await app.control('textbox', 'Paste a shared layout here').fill(encodeLayout({ pages: [{ name: 'Bow' }], channels: [], boat }));
+        await app
+            .control('textbox', 'Paste a shared layout here')
+            .fill(encodeLayout({ pages: [{ name: 'Bow' }], channels: [], boat }));
         await app.choose(choice);
         await app.tap(button, 'Settings', /^Boat/);
         await expect(app.text(expectedName)).toBeVisible();

@@ -41,7 +41,11 @@ test('a locked display follows the race from the Start template to Helm', async 
 
 test('a shared layout is added on another phone, behind what it has', async ({ app, browser }) => {
     const pages = layoutOf({ name: 'Bow', tiles: [{ slot: 0, channelId: 172, decimals: 1 }] });
-    await app.launch({ subscribed: true, pages, channels: { ids: [172], entities: { 172: { id: 172, name: 'Tack Load', unit: 't' } } } });
+    await app.launch({
+        subscribed: true,
+        pages,
+        channels: { ids: [172], entities: { 172: { id: 172, name: 'Tack Load', unit: 't' } } },
+    });
     await app.tap('Settings', 'Share or import', 'Share my pages');
     const message = await app.control('textbox', 'What Android was given').inputValue();
 

@@ -61,7 +61,9 @@ test('a whole start through the simulated Expedition', async ({ app, page }) => 
         await setCustomTimer(app, '0:25');
         await expect(page.getByTestId('start-timer')).toHaveText(/^0:0[4-6]$/, { timeout: 25_000 });
         await app.tap('Ping Stbd');
-        await expect(page.getByTestId('start-result')).toHaveText(/^\d+ m (below|over),\s\d+% of target$/, { timeout: 10_000 });
+        await expect(page.getByTestId('start-result')).toHaveText(/^\d+ m (below|over),\s\d+% of target$/, {
+            timeout: 10_000,
+        });
 
         await app.tap('Timer', 'Kill Timer');
         await expect(page.getByTestId('start-timer')).toHaveText('No timer—');
@@ -108,7 +110,9 @@ test('last week\'s line gives no figure until it is confirmed', async ({ app, bo
     const port = { ...PIN, timestamp, confirmedTimestamp: timestamp };
     const start = startSlice.getInitialState();
     boat.broadcast(createFixLines({ x: -50, y: 50 }));
-    await launchOnNmea(app, { start: { ...start, boat: { ...start.boat, port, starboard: { ...port, lon: PIN.lon + 0.003 } } } });
+    await launchOnNmea(app, {
+        start: { ...start, boat: { ...start.boat, port, starboard: { ...port, lon: PIN.lon + 0.003 } } },
+    });
     await page.waitForTimeout(600);
     await expect(page.getByTestId('start-distance')).toContainText('—');
     await app.tap('Use it');

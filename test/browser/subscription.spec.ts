@@ -58,8 +58,16 @@ for (const [billing, message] of [['offline', 'cannot be reached'], ['refusing',
 }
 
 test('a lapse hides pages and blanks locked tiles, and renewing brings them back', async ({ app, page, boat }) => {
-    const tiles = [1, 17].map((channelId, slot) => ({ slot, channelId, decimals: 1, kind: slot === 0 ? 'target' : 'number' }));
-    await app.launch({ subscribed: true, pages: layoutOf({ name: 'Big', cols: 3, rows: 5, tiles }, { name: 'Second' }) });
+    const tiles = [1, 17].map((channelId, slot) => ({
+        slot,
+        channelId,
+        decimals: 1,
+        kind: slot === 0 ? 'target' : 'number',
+    }));
+    await app.launch({
+        subscribed: true,
+        pages: layoutOf({ name: 'Big', cols: 3, rows: 5, tiles }, { name: 'Second' }),
+    });
     boat.broadcast(exp('0,1,7,17,12,238,7.5'));
     await app.restart('billing=lapsed');
     await expect(page.getByTestId(/^tile-/)).toHaveText(['BSPkn7.0', 'Depth', 'Empty', 'Empty']);

@@ -44,7 +44,13 @@ function createGridPages(cols, rows, rearranges = false) {
     }));
 }
 
-const GRAPH_SERIES = [[TWD], [TWA, LON], [TWS, TIME_TO_PORT_END, USER_CHANNEL], [TWD, TWS, AWA, BSP], [TWD, LON, GPS_TIME, USER_CHANNEL]];
+const GRAPH_SERIES = [
+    [TWD],
+    [TWA, LON],
+    [TWS, TIME_TO_PORT_END, USER_CHANNEL],
+    [TWD, TWS, AWA, BSP],
+    [TWD, LON, GPS_TIME, USER_CHANNEL],
+];
 
 const PAGES = [
     ...RACING_SET.map((name) => draftFromTemplate(name, name)),

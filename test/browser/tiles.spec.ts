@@ -6,7 +6,11 @@ import { exp, nmea } from '../lines';
 import { COLOURS, expect, test } from './fixtures';
 
 function launchPage(app, page, settings = {}) {
-    return app.launch({ subscribed: true, pages: layoutOf({ name: 'Page', ...page }), settings: { isTargetOfferDeclined: true, ...settings } });
+    return app.launch({
+        subscribed: true,
+        pages: layoutOf({ name: 'Page', ...page }),
+        settings: { isTargetOfferDeclined: true, ...settings },
+    });
 }
 
 test('1.6 kn under target fills the slow side of the bar in red', async ({ app, page, boat }) => {
@@ -31,7 +35,11 @@ test('a needle crosses the stern the short way, and no SVG is redrawn', async ({
     boat.broadcast(exp('0,4,175'));
     await launchPage(app, { tiles: [{ slot: 0, kind: 'dial' }] });
     await expect(needle).toHaveAttribute('style', /rotate\(175deg\)/);
-    const readDrawings = () => app.tile(0).locator('svg').evaluateAll((drawings) => drawings.map(({ outerHTML }) => outerHTML));
+    const readDrawings = () =>
+        app
+            .tile(0)
+            .locator('svg')
+            .evaluateAll((drawings) => drawings.map(({ outerHTML }) => outerHTML));
     const expectedDrawings = await readDrawings();
 
     boat.broadcast(exp('0,4,-175'));

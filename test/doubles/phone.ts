@@ -73,5 +73,7 @@ let day = 0;
 beforeEach(() => {
     jest.useFakeTimers({ now: Date.UTC(2027, 0, ++day) });
     Object.assign(phone, initial());
-    jest.mocked(AppState.addEventListener).mockImplementation((type, listener) => ({ remove: phone.events[type].subscribe(listener) }));
+    jest.mocked(AppState.addEventListener).mockImplementation((type, listener) => ({
+        remove: phone.events[type].subscribe(listener),
+    }));
 });

@@ -29,7 +29,10 @@ const getPoints = (path) => path.match(/-?\d+,-?\d+/g).map((point) => point.spli
 
 function createOptions(overrides = {}) {
     const options = { ...OPTIONS, ...overrides };
-    return { ...options, formatLabel: (value, decimals) => formatValue(options.channel, value, options.units, decimals) };
+    return {
+        ...options,
+        formatLabel: (value, decimals) => formatValue(options.channel, value, options.units, decimals),
+    };
 }
 
 function createPlot(samples, overrides) {
@@ -119,7 +122,10 @@ test('noise neither fills the scale nor moves it', () => {
 });
 
 test('a path is empty, or whole numbers after a move, whatever the samples and the size', () => {
-    const value = fc.oneof(fc.constantFrom(0, 7, 1e-300, 1e33, -1e33), fc.double({ min: -1e33, max: 1e33, noNaN: true }));
+    const value = fc.oneof(
+        fc.constantFrom(0, 7, 1e-300, 1e33, -1e33),
+        fc.double({ min: -1e33, max: 1e33, noNaN: true }),
+    );
     const size = fc.constantFrom(0, -5, 0.4, 1, 333.3, NaN);
     const options = fc.record({
         channel: fc.nat(417).map(getChannel), trend: fc.constantFrom('none', 'ma', 'ema'), isStrip: fc.boolean(), length: size, breadth: size,
@@ -127,7 +133,9 @@ test('a path is empty, or whole numbers after a move, whatever the samples and t
     const examples = [[], [7], [7, 7, 7], [1e33, 1e33], [1e33, -1e33]].map((values) => [values, {}]);
     fc.assert(fc.property(fc.array(value), options, (values, chosen) => {
         const frame = createPlot(createSamples(values.length, 1000, (index) => values[index]), chosen).draw(20_000);
-        ['line', 'dots', 'trend', 'above', 'below'].forEach((name) => expect(frame[name]).toMatch(/^(M(-?\d+,-?\d+ )+Z?)*$/));
+        ['line', 'dots', 'trend', 'above', 'below'].forEach((name) =>
+            expect(frame[name]).toMatch(/^(M(-?\d+,-?\d+ )+Z?)*$/),
+        );
         expect(frame.ticks.filter(({ offset }) => !Number.isFinite(offset))).toEqual([]);
     }), { ...seeded, numRuns: 500, examples });
 });

@@ -88,7 +88,8 @@ export default class Plot {
             const trendOptions = trend === 'none'
                 ? null
                 : { kind: trend, periodSec: trendPeriodSec, isCircular: this.isCircular };
-            const getBuckets = (from: number): Bucket[] => this.history.getBuckets(channel.id, from, Infinity, this.tier);
+            const getBuckets = (from: number): Bucket[] =>
+                this.history.getBuckets(channel.id, from, Infinity, this.tier);
             const timing = { columnMs: this.columnMs, gapMs: this.tier.gapMs };
             this.cache = { revision, columns: new Columns(getBuckets, timing, trendOptions) };
         }

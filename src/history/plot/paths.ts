@@ -31,7 +31,12 @@ export interface TimeScale {
 }
 
 /** SVG paths for the columns. Every coordinate is a whole number, since NaN crashes Android. */
-export function drawPaths(columns: readonly Column[], timeScale: TimeScale, [least, most]: Range, canvas: Canvas): Paths {
+export function drawPaths(
+    columns: readonly Column[],
+    timeScale: TimeScale,
+    [least, most]: Range,
+    canvas: Canvas,
+): Paths {
     const { length, breadth, isStrip } = canvas;
     const { newestIndex, columnCount } = timeScale;
     const columnWidth = length * PATH_SCALE / columnCount;

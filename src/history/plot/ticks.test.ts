@@ -17,7 +17,13 @@ test('any scale with room for two labels has two or more different ones that do 
     fc.assert(fc.property(channels, lows, spans, breadths, (channel, low, span, breadth) => {
         const formatLabel = (value, decimals) => formatValue(channel, value, UNITS, decimals);
         const range = fitRange(channel, [low, low + span], null);
-        const [first, second] = chooseTicks(range, { channel, units: UNITS, breadth, labelExtent: LABEL_EXTENT, formatLabel });
+        const [first, second] = chooseTicks(range, {
+            channel,
+            units: UNITS,
+            breadth,
+            labelExtent: LABEL_EXTENT,
+            formatLabel,
+        });
         expect(second.label).not.toBe(first.label);
         expect(second.labelOffset - first.labelOffset).toBeGreaterThanOrEqual(LABEL_EXTENT);
     }), { seed: 15, numRuns: 3000 });

@@ -5,7 +5,8 @@ import runApp, { wait } from '../../../test/runApp';
 import createFigureQuery from '.';
 
 let app;
-const show = (id, options) => createFigureQuery(getChannel(id), app.state().settings, options).read(app.instruments, app.clock.now());
+const show = (id, options) =>
+    createFigureQuery(getChannel(id), app.state().settings, options).read(app.instruments, app.clock.now());
 
 async function sail(...bodies) {
     for (const body of bodies) {

@@ -77,7 +77,11 @@ export default function Settings(): ReactElement {
                     detail={t('alarms-armed', { count: armedCount })}
                     onPress={() => requireFeature('alarms', () => navigate('Alarms'))}
                 />
-                <LinkRow icon={Timer} title={t('start-settings')} onPress={() => requireFeature('start', () => navigate('StartSettings'))} />
+                <LinkRow
+                    icon={Timer}
+                    title={t('start-settings')}
+                    onPress={() => requireFeature('start', () => navigate('StartSettings'))}
+                />
                 <LinkRow icon={SunMoon} title={t('palette')} detail={t(`palette-${settings.palette}`)} onPress={() => navigate('Palette')} />
                 <SwitchRow
                     icon={Lightbulb}

@@ -94,7 +94,10 @@ test.each([[70, 'red'], [50, 'amber']])(
     async (seconds, tone) => {
         dispatch(setTimer(seconds));
         await sendFix({ belowMetres: 185, knots: 6 });
-        expect(screen.UNSAFE_getByType(SvgText).props).toMatchObject({ children: 'at the gun', fill: palettes.dark[tone] });
+        expect(screen.UNSAFE_getByType(SvgText).props).toMatchObject({
+            children: 'at the gun',
+            fill: palettes.dark[tone],
+        });
     },
 );
 

@@ -66,7 +66,11 @@ export default function TimerDialog(): ReactElement {
             </Row>
             {isKeptByPhone && <MinuteStepper />}
             <Row>
-                <RowButton variant="plain" title={t('start-settings')} onPress={() => navigation.dispatch(StackActions.replace('StartSettings'))} />
+                <RowButton
+                    variant="plain"
+                    title={t('start-settings')}
+                    onPress={() => navigation.dispatch(StackActions.replace('StartSettings'))}
+                />
                 <RowButton isMultiTouch title={t('done')} onPress={navigation.goBack} />
             </Row>
         </Dialog>

@@ -8,7 +8,8 @@ import { selectCurrentPage, selectHasLapsed, selectTileOwnerId } from './selecto
 
 const gridOf = (...channelIds) => layoutOf({ name: 'Mine', tiles: channelIds.map((id, slot) => newTile(slot, id)) });
 const getOwnerId = (app) => selectTileOwnerId(app.state(), selectCurrentPage(app.state()).id);
-const getShownChannels = (app) => [0, 1, 2, 3].flatMap((slot) => selectTile(app.state(), getOwnerId(app), slot)?.channelId ?? []);
+const getShownChannels = (app) =>
+    [0, 1, 2, 3].flatMap((slot) => selectTile(app.state(), getOwnerId(app), slot)?.channelId ?? []);
 
 async function lapseWith(pages) {
     const app = await runApp({ saved: { ...SUBSCRIBED, pages }, billing: 'lapsed' });

@@ -9,14 +9,22 @@ const [wind, helm, navigator] = layout.pages.ids;
 const after = (...actions) => actions.reduce(pages.reducer, layout);
 
 test('shrinking a grid or changing its type keeps its tiles and graphs', () => {
-    const changed = after(changePage({ id: navigator, changes: { rows: 1, type: 'graph' } }), changePage({ id: wind, changes: { type: 'grid' } }));
+    const changed = after(
+        changePage({ id: navigator, changes: { rows: 1, type: 'graph' } }),
+        changePage({ id: wind, changes: { type: 'grid' } }),
+    );
     expect([changed.tiles, changed.series]).toEqual([layout.tiles, layout.series]);
 });
 
 test('pages can be reordered and deleted, all but the last', () => {
     expect(after(movePage({ from: 0, to: 2 })).pages.ids).toEqual([helm, navigator, wind]);
     const left = after(...layout.pages.ids.map((id) => deletePage(id)));
-    expect([left.pages.ids, left.currentPageId, left.tiles.ids.length, left.series.ids]).toEqual([[navigator], navigator, 9, []]);
+    expect([left.pages.ids, left.currentPageId, left.tiles.ids.length, left.series.ids]).toEqual([
+        [navigator],
+        navigator,
+        9,
+        [],
+    ]);
 });
 
 test('a label typed for one channel never names another', () => {

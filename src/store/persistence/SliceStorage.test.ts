@@ -18,12 +18,16 @@ async function rename(app, name) {
 }
 
 function openSample(sample) {
-    return runApp({ stored: Object.fromEntries(Object.entries(sample).map(([key, value]) => [key, JSON.stringify(value)])) });
+    return runApp({
+        stored: Object.fromEntries(Object.entries(sample).map(([key, value]) => [key, JSON.stringify(value)])),
+    });
 }
 
 test('everything saved in format 1 opens whole', async () => {
     const app = await openSample(formatOne);
-    const { 'luffline.mob': mob, ...unchanged } = JSON.parse(JSON.stringify(formatOne).replace('"compared":true', '"kind":"target"'));
+    const { 'luffline.mob': mob, ...unchanged } = JSON.parse(
+        JSON.stringify(formatOne).replace('"compared":true', '"kind":"target"'),
+    );
     const [{ position, ...alarm }] = mob.state.alarms;
     Object.entries(unchanged).forEach(([key, { state }]) => expect(app.state()[key.split('.')[1]]).toMatchObject(state));
     expect(app.state().mob.alarms).toMatchObject([{ ...alarm, fixBefore: position }]);

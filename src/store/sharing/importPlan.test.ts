@@ -26,7 +26,10 @@ test('a page that is already there is neither added nor replaced', async () => {
 });
 
 test('a corrected page can replace the page of the same name, in its position', async () => {
-    const { crew, plan } = await planImport({ pages: [{ name: 'start', rows: 4 }] }, { pages: [{ name: 'Start' }, { name: 'Helm' }] });
+    const { crew, plan } = await planImport(
+        { pages: [{ name: 'start', rows: 4 }] },
+        { pages: [{ name: 'Start' }, { name: 'Helm' }] },
+    );
     crew.dispatch(setPages(plan.replacements));
     expect(selectAllPages(crew.state())).toMatchObject([{ name: 'start', rows: 4 }, { name: 'Helm' }]);
 });

@@ -7,7 +7,8 @@ import { fuzzing } from '../../../../test/arbitraries';
 import { readPolarText } from '../../../../test/polars';
 import PolarError from './PolarError';
 
-const TABLE = 'TWA\\TWS\t6\t10\t14\n40\t4.5\t6.4\t7.0\n52\t5.3\t7.1\t7.5\n90\t6.2\t7.7\t8.3\n140\t5\t7\t8\n180\t3.2\t5\t6.5';
+const TABLE =
+    'TWA\\TWS\t6\t10\t14\n40\t4.5\t6.4\t7.0\n52\t5.3\t7.1\t7.5\n90\t6.2\t7.7\t8.3\n140\t5\t7\t8\n180\t3.2\t5\t6.5';
 const CERTIFICATE = readPolarText('orc-certificate.txt');
 const DIAGONAL = readPolarText('orc-diagonal.csv');
 const EXPEDITION = readPolarText('expedition.txt');

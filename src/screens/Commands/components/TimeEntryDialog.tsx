@@ -59,8 +59,15 @@ export default function TimeEntryDialog({ title, label, placeholder, parse, onSe
             />
             {error !== null && <Caption $tone="red" role="alert">{error}</Caption>}
             <Keypad $gap={6}>
-                {[...'123456789:0'].map((key) => <Key key={key} $perRow={perRow} title={key} onPress={() => handleChange(text + key)} />)}
-                <Key $perRow={perRow} icon={Delete} aria-label={t('backspace')} onPress={() => handleChange(text.slice(0, -1))} />
+                {[...'123456789:0'].map((key) => (
+                    <Key key={key} $perRow={perRow} title={key} onPress={() => handleChange(text + key)} />
+                ))}
+                <Key
+                    $perRow={perRow}
+                    icon={Delete}
+                    aria-label={t('backspace')}
+                    onPress={() => handleChange(text.slice(0, -1))}
+                />
             </Keypad>
             <Row>
                 <RowButton isMultiTouch title={t('cancel')} onPress={onClose} />

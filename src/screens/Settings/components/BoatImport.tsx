@@ -22,7 +22,10 @@ export default function BoatImport({ plan, replacesOwn, onChange }: Props): Reac
             <Label>{t('import-boat')}</Label>
             {importedPolar && <Fact label={t('polar')} value={importedPolar.name} />}
             {typedTargets && (
-                <Fact label={t('polar-typed')} value={t('knots', { value: joinWords(typedTargets.map(({ tws }) => String(tws))) })} />
+                <Fact
+                    label={t('polar-typed')}
+                    value={t('knots', { value: joinWords(typedTargets.map(({ tws }) => String(tws))) })}
+                />
             )}
             {settings && (
                 <>

@@ -38,7 +38,9 @@ export default function Purchase(): ReactElement {
         try {
             const outcome = await entitlement[request](PRODUCT_ID);
             const isGranted = outcome === 'purchased' || outcome === 'restored';
-            if (outcome && outcome !== 'cancelled') showToast(isGranted ? 'success' : 'info', t(`store-${outcome}`), 'top');
+            if (outcome && outcome !== 'cancelled') {
+                showToast(isGranted ? 'success' : 'info', t(`store-${outcome}`), 'top');
+            }
         } catch (error) {
             showToast('error', t(`store-${error instanceof StoreError ? error.fault : 'unreachable'}`), 'top');
         }
@@ -59,7 +61,9 @@ export default function Purchase(): ReactElement {
             <Caption>{describeTerms(terms, hasTrial)}</Caption>
             <Row>
                 {renderButton('restore')}
-                {isSubscribed ? renderButton('manage') : renderButton('purchase', t(hasTrial ? 'start-trial' : 'purchase'))}
+                {isSubscribed
+                    ? renderButton('manage')
+                    : renderButton('purchase', t(hasTrial ? 'start-trial' : 'purchase'))}
             </Row>
         </Stack>
     );

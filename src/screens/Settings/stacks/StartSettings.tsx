@@ -54,10 +54,19 @@ export default function StartSettings(): ReactElement {
                 onChange={(distanceUnit) => ifUnlocked(() => dispatch(changeStartOptions({ distanceUnit })))}
             />
             <List>
-                <LinkRow icon={Sailboat} title={t('boat')} detail={t('start-boat-detail')} onPress={() => navigate('Boat')} />
+                <LinkRow
+                    icon={Sailboat}
+                    title={t('boat')}
+                    detail={t('start-boat-detail')}
+                    onPress={() => navigate('Boat')}
+                />
             </List>
             {hasKeptLine && (
-                <Button tone="red" title={t('line-clear')} onPress={() => applyChange(clearLineEnds(LINE_ENDS), t('line-cleared'))} />
+                <Button
+                    tone="red"
+                    title={t('line-clear')}
+                    onPress={() => applyChange(clearLineEnds(LINE_ENDS), t('line-cleared'))}
+                />
             )}
         </ScrollScreen>
     );

@@ -38,7 +38,14 @@ export default function BoatMarker({ boat, project, scale, pictureWidth }: Props
             {gun && (
                 <>
                     <Path d={`M${bow.x} ${bow.y}L${gun.x} ${gun.y}`} stroke={trackColor} strokeWidth={2.5 * scale} />
-                    <Circle cx={gun.x} cy={gun.y} r={6 * scale} fill={theme.ground} stroke={trackColor} strokeWidth={3 * scale} />
+                    <Circle
+                        cx={gun.x}
+                        cy={gun.y}
+                        r={6 * scale}
+                        fill={theme.ground}
+                        stroke={trackColor}
+                        strokeWidth={3 * scale}
+                    />
                     <Text
                         x={gun.x + labelSide * 14 * scale}
                         y={gun.y + (willBeOver ? -6 : 12) * scale}

@@ -38,10 +38,17 @@ export default function LineDiagram({ scene }: { scene: LineScene }): ReactEleme
     return (
         <>
             <Heading>
-                <Lettering testID="start-bias" $size={headingSize} $tone={wind?.favouredEnd ? END_TONES[wind.favouredEnd] : 'secondary'}>
+                <Lettering
+                    testID="start-bias"
+                    $size={headingSize}
+                    $tone={wind?.favouredEnd ? END_TONES[wind.favouredEnd] : 'secondary'}
+                >
                     {describeBias(wind, boatLengthMetres)}
                 </Lettering>
-                <ShrinkingLettering $size={Math.round(headingSize * (boat ? 0.62 : 0.8))} $tone={needsAttention ? 'amber' : 'secondary'}>
+                <ShrinkingLettering
+                    $size={Math.round(headingSize * (boat ? 0.62 : 0.8))}
+                    $tone={needsAttention ? 'amber' : 'secondary'}
+                >
                     {boat ? describeLine(scene) : t('no-fix')}
                 </ShrinkingLettering>
             </Heading>

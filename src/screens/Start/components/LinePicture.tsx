@@ -39,10 +39,23 @@ export default function LinePicture({ scene, size }: { scene: LineScene; size: S
             />
             <Path d={`M${port.x} ${port.y}H${starboard.x}`} stroke={theme.text} strokeWidth={2.5 * scale} />
             {favoured && (
-                <Circle cx={favoured.x} cy={favoured.y} r={radius * 2} fill={theme.ground} stroke={theme.text} strokeWidth={2} />
+                <Circle
+                    cx={favoured.x}
+                    cy={favoured.y}
+                    r={radius * 2}
+                    fill={theme.ground}
+                    stroke={theme.text}
+                    strokeWidth={2}
+                />
             )}
             <Circle cx={port.x} cy={port.y} r={radius} fill={theme.red} />
-            <Rect x={starboard.x - radius} y={starboard.y - radius} width={2 * radius} height={2 * radius} fill={theme.green} />
+            <Rect
+                x={starboard.x - radius}
+                y={starboard.y - radius}
+                width={2 * radius}
+                height={2 * radius}
+                fill={theme.green}
+            />
             {wind && (
                 <Path
                     d={WIND_ARROW_PATH}

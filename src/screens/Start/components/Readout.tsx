@@ -62,7 +62,9 @@ function Content({ size, ...props }: ContentProps & { size: Size }): ReactElemen
         <>
             {(label !== '' || note !== '') && (
                 <Heading $isOverlay={isBesideLabel}>
-                    <ShrinkingLettering $size={labelSize} $tone={isAlert ? 'onAlert' : 'text'}>{label}</ShrinkingLettering>
+                    <ShrinkingLettering $size={labelSize} $tone={isAlert ? 'onAlert' : 'text'}>
+                        {label}
+                    </ShrinkingLettering>
                     <Lettering $size={labelSize} $tone={isAlert ? 'onAlert' : noteTone}>{note}</Lettering>
                 </Heading>
             )}

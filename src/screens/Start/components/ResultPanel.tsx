@@ -24,7 +24,10 @@ export default function ResultPanel({ result, weight }: { result: StartResult; w
     return (
         <Panel testID="start-result" role="alert" $weight={weight} $isAlert={wasOver} onLayout={handleLayout}>
             {size && (
-                <Sentence $size={Math.floor(Math.min(size.width / 10.5, size.height / 2.6))} $tone={wasOver ? 'onAlert' : 'text'}>
+                <Sentence
+                    $size={Math.floor(Math.min(size.width / 10.5, size.height / 2.6))}
+                    $tone={wasOver ? 'onAlert' : 'text'}
+                >
                     {describeResult(result, format).replace(', ', ',\n')}
                 </Sentence>
             )}

@@ -69,5 +69,13 @@ export function DistanceReadout({ isOver, weight }: { isOver?: boolean; weight?:
 export function SpeedReadout(): ReactElement {
     const channel = getChannel(BSP);
     const { text, unit, isStale } = useFigure(channel);
-    return <Readout testID="start-speed" label={channel.label} note={unit} text={isStale ? NO_VALUE : text} usualText="00.0" />;
+    return (
+        <Readout
+            testID="start-speed"
+            label={channel.label}
+            note={unit}
+            text={isStale ? NO_VALUE : text}
+            usualText="00.0"
+        />
+    );
 }

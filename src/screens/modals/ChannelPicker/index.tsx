@@ -42,7 +42,10 @@ export default function ChannelPicker({ chosenIds, onPick, onFocus }: Props): Re
 
     const search = useMemo(() => createSearch(channels), [channels]);
     const found = useMemo(() => {
-        const matches = search(query, new Set([...known.filter(({ heard }) => heard).map(({ id }) => id), ...readings.getChannelIds()]));
+        const matches = search(
+            query,
+            new Set([...known.filter(({ heard }) => heard).map(({ id }) => id), ...readings.getChannelIds()]),
+        );
         if (query !== '') return matches;
         const open = matches.filter(({ id }) => selectIsChannelOpen(store.getState(), id));
         return [...new Set([...channels.filter(({ id }) => chosenAtFirst.includes(id)), ...open, ...matches])];

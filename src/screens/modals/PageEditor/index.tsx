@@ -57,7 +57,9 @@ export default function PageEditor(): ReactElement {
         handleBack();
     };
 
-    const addButton = <Button variant="plain" icon={hasPages ? Plus : Lock} title={t('add-page')} onPress={handleAddPage} />;
+    const addButton = (
+        <Button variant="plain" icon={hasPages ? Plus : Lock} title={t('add-page')} onPress={handleAddPage} />
+    );
 
     return (
         <Sheet title={t(step)} action={step === 'page' && addButton} onBack={step === 'page' ? undefined : handleBack}>

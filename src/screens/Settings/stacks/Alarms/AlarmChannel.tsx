@@ -13,7 +13,9 @@ export default function AlarmChannel(): ReactElement {
 
     const handlePick = (channelId: number): void => {
         const channel = getChannel(channelId);
-        if (canHaveAlarm(channel)) navigation.dispatch(StackActions.replace('AlarmEditor', { rule: createRule(channel) }));
+        if (canHaveAlarm(channel)) {
+            navigation.dispatch(StackActions.replace('AlarmEditor', { rule: createRule(channel) }));
+        }
         else showToast('info', t('alarm-not-numeric'));
     };
 

@@ -57,7 +57,11 @@ export default function Polar(): ReactElement {
         <Screen title={t('polar')} action={importedPolar && removeButton}>
             <PolarContent />
             <Footer>
-                <RowButton variant="filled" title={t('import')} onPress={() => ifUnlocked(() => navigate('ImportPolar'))} />
+                <RowButton
+                    variant="filled"
+                    title={t('import')}
+                    onPress={() => ifUnlocked(() => navigate('ImportPolar'))}
+                />
                 <RowButton
                     title={t(hasTargets ? 'targets-edit' : 'targets-type')}
                     onPress={() => ifUnlocked(() => navigate('Targets'))}

@@ -26,7 +26,9 @@ export default function AudibilityNotices(): ReactElement {
         <>
             {isDemo && <Notice icon={TriangleAlert} tone="red" message={t('alarms-demo')} />}
             {watch !== 'normal' && <Notice icon={BellOff} tone="red" message={t(`watch-${watch}`)} />}
-            {volume < LOW_VOLUME && <Notice icon={VolumeX} tone="red" message={t(volume === 0 ? 'volume-off' : 'volume-low')} />}
+            {volume < LOW_VOLUME && (
+                <Notice icon={VolumeX} tone="red" message={t(volume === 0 ? 'volume-off' : 'volume-low')} />
+            )}
             {!hasNotifications && <Notice icon={BellOff} message={t('notifications-off')} actions={[openSettings]} />}
         </>
     );

@@ -54,7 +54,9 @@ export default function PolarChart({ polar, presentTws, boatPoint }: PolarChartP
                     <ChartGrid scale={scale} />
                     {curves.map((curve) => <Curve key={curve.tws} curve={curve} scale={scale} />)}
                     {presentCurve && <Curve isPresent curve={presentCurve} scale={scale} />}
-                    {boat && <Circle cx={boat.x} cy={boat.y} r={8} fill={theme.text} stroke={theme.ground} strokeWidth={2} />}
+                    {boat && (
+                        <Circle cx={boat.x} cy={boat.y} r={8} fill={theme.text} stroke={theme.ground} strokeWidth={2} />
+                    )}
                 </Svg>
             )}
         </View>
