@@ -1,17 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { phone, settle, wait } from '../test/doubles/phone';
 import { udp } from '../test/doubles/udp';
-import { watch } from '../test/doubles/watch';
+import { NOTIFICATION, watch } from '../test/doubles/watch';
 import background, { runWatchTask, WATCH_TASK_NAME } from './background';
 import UdpService from './socket';
-
-const NOTIFICATION = {
-    channelName: 'Watch',
-    title: 'On watch',
-    text: 'Shallow',
-    silenceLabel: 'Silence',
-    stopLabel: 'Stop',
-};
 
 const startService = () => settle(background.start(NOTIFICATION), 6000);
 

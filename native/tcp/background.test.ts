@@ -1,17 +1,10 @@
 import { phone, settle, wait } from '../../test/doubles/phone';
 import { tcpModule } from '../../test/doubles/tcp';
-import { watch } from '../../test/doubles/watch';
+import { NOTIFICATION, watch } from '../../test/doubles/watch';
 import background, { runWatchTask } from '../background';
 import createTcpService from '.';
 
 const GATEWAY = { address: '127.0.0.1', port: 10_110 };
-const NOTIFICATION = {
-    channelName: 'Watch',
-    title: 'On watch',
-    text: 'Shallow',
-    silenceLabel: 'Silence',
-    stopLabel: 'Stop',
-};
 
 describe('with the service running and the screen off', () => {
     let texts;

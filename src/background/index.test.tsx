@@ -1,9 +1,9 @@
-import { saveAlarmRule, setAlwaysRecording } from '@/store/alarms';
+import { setAlwaysRecording } from '@/store/alarms';
 import { changeSettings } from '@/store/settings';
 import { setTimer } from '@/store/start/actions';
 import BackgroundWatch from '.';
 import { SUBSCRIBED } from '../../dev/scenes';
-import { nmea } from '../../test/lines';
+import { armAlarm, streamShallowDepth } from '../../test/alarms';
 import runApp, { wait } from '../../test/runApp';
 
 let app;
@@ -12,15 +12,8 @@ const isRunning = () => app.background.isRunning.get();
 const getNotificationText = () => app.background.notification.get()?.text;
 
 async function setShallowAlarm(isArmed) {
-    app.dispatch(saveAlarmRule({ ...app.state().alarms.rules.entities.shallow, isArmed }));
+    armAlarm(app, 'shallow', { isArmed });
     await wait(500);
-}
-
-async function runAground() {
-    for (let second = 0; second < 4; second++) {
-        app.receivePacket(nmea('SDDPT,2.1,0'));
-        await wait(1000);
-    }
 }
 
 beforeEach(async () => {
@@ -29,7 +22,7 @@ beforeEach(async () => {
 });
 
 test('the service is off by default', async () => {
-    await runAground();
+    await streamShallowDepth(app);
     expect(isRunning()).toBe(false);
 });
 
@@ -79,7 +72,7 @@ test('it is not started from the background', async () => {
 test('if it cannot start, the failure is reported and the alarm still sounds', async () => {
     app.background.mode = 'failing';
     await setShallowAlarm(true);
-    await runAground();
+    await streamShallowDepth(app);
     expect({ state: app.watchState.get(), isSounding: app.alarms.isSounding() }).toEqual({
         state: 'failed',
         isSounding: true,
@@ -89,7 +82,7 @@ test('if it cannot start, the failure is reported and the alarm still sounds', a
 test('after Stop, an app that is still open sounds its alarms', async () => {
     await setShallowAlarm(true);
     app.background.actions.emit('stop');
-    await runAground();
+    await streamShallowDepth(app);
     expect(app.sound.playTone).toHaveBeenCalled();
 });
 
@@ -97,7 +90,7 @@ describe('with an alarm raised while the screen is off', () => {
     beforeEach(async () => {
         await setShallowAlarm(true);
         app.system.foreground.emit(false);
-        await runAground();
+        await streamShallowDepth(app);
     });
 
     test('the notification shows it', () => {

@@ -1,24 +1,13 @@
 import BackgroundWatch from '@/background';
-import { saveAlarmRule, setAlwaysRecording } from '@/store/alarms';
+import { setAlwaysRecording } from '@/store/alarms';
 import { setEntitlement } from '@/store/entitlement';
 import { changeSettings } from '@/store/settings';
 import { setTimer } from '@/store/start/actions';
 import { SUBSCRIBED } from '../../dev/scenes';
-import { nmea } from '../../test/lines';
+import { armAlarm, streamShallowDepth } from '../../test/alarms';
 import runApp, { wait } from '../../test/runApp';
 
 let app;
-
-function armAlarm(id, changes = {}) {
-    app.dispatch(saveAlarmRule({ ...app.state().alarms.rules.entities[id], isArmed: true, ...changes }));
-}
-
-async function streamShallowDepth() {
-    for (let second = 0; second < 4; second++) {
-        app.receivePacket(nmea('SDDPT,2.1,0'));
-        await wait(1000);
-    }
-}
 
 beforeEach(async () => {
     app = await runApp({ saved: { ...SUBSCRIBED, settings: { sourceType: 'nmea' } } });
@@ -27,14 +16,14 @@ beforeEach(async () => {
 
 describe('after the subscription has lapsed', () => {
     beforeEach(async () => {
-        armAlarm('shallow');
+        armAlarm(app, 'shallow');
         app.dispatch(setAlwaysRecording(true));
         await wait(500);
         app.dispatch(setEntitlement({ ...SUBSCRIBED.entitlement, active: false }));
     });
 
     test('an armed alarm does not sound', async () => {
-        await streamShallowDepth();
+        await streamShallowDepth(app);
         expect(app.sound.playTone).not.toHaveBeenCalled();
     });
 
@@ -45,7 +34,7 @@ describe('after the subscription has lapsed', () => {
 
 test('an alarm in Demo sounds, but is not logged', async () => {
     app.dispatch(changeSettings({ demo: true }));
-    armAlarm('strongWind', { limit: 1 });
+    armAlarm(app, 'strongWind', { limit: 1 });
     await wait(10_000);
     expect(app.alarms.isSounding()).toBe(true);
     expect(app.state().alarms.events).toEqual([]);
@@ -53,14 +42,14 @@ test('an alarm in Demo sounds, but is not logged', async () => {
 
 describe('Stop in the notification, with the screen off,', () => {
     test('ends the tones of a raised alarm', async () => {
-        armAlarm('shallow');
-        await streamShallowDepth();
+        armAlarm(app, 'shallow');
+        await streamShallowDepth(app);
         expect(app.sound.playTone).toHaveBeenCalled();
 
         app.system.foreground.emit(false);
         app.background.actions.emit('stop');
         app.sound.playTone.mockClear();
-        await streamShallowDepth();
+        await streamShallowDepth(app);
         expect(app.sound.playTone).not.toHaveBeenCalled();
     });
 

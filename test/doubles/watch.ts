@@ -48,3 +48,11 @@ beforeEach(() => {
     watch.destroyService();
     Object.assign(watch, createInitialState());
 });
+
+export const NOTIFICATION = {
+    channelName: 'Watch',
+    title: 'On watch',
+    text: 'Shallow',
+    silenceLabel: 'Silence',
+    stopLabel: 'Stop',
+};
