@@ -99,8 +99,9 @@ export default class CalculationSource {
             const value = result === null ? null : createValue(channel, result, inputs.north);
             if (value && isPossibleValue(channel.id, value.value)) {
                 this.setOutput(value, context, inputs.longestIntervalMs);
+            } else {
+                this.removeOutput(channel.id);
             }
-            else this.removeOutput(channel.id);
         });
     }
 

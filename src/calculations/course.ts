@@ -1,12 +1,13 @@
 import { RADIANS_PER_DEGREE } from '@/channels/angles';
 import * as id from '@/channels/ids';
 import { signToLeeward } from './leeway';
+import getVmg from './polar/getVmg';
 import type { Calculation } from './types';
 
 export const VMG: Calculation = {
     inputIds: [id.BSP, id.TWA],
     outputIds: [id.VMG],
-    calculate: ([bsp, twa]) => [bsp * Math.cos(twa * RADIANS_PER_DEGREE)],
+    calculate: ([bsp, twa]) => [getVmg({ twa, bsp })],
 };
 
 export const VMC: Calculation = {

@@ -30,6 +30,8 @@ const dark = {
 export type Palette = typeof dark;
 export type Tone = keyof Palette;
 
+export const SIDE_TONES = { port: 'red', starboard: 'green' } as const;
+
 export const palettes: Record<PaletteName, Palette> = {
     dark,
     sunlight: {

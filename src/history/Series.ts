@@ -1,11 +1,11 @@
 import type { North } from '@/channels/types';
-import { createVector, getDirection, getLength } from '@/channels/vector';
+import { rotateVector } from '@/channels/vector';
 import Chunk, { type Bucket, type Sample } from './Chunk';
 import type { Tier } from './tiers';
 
 function rotateBucket(bucket: Bucket, degrees: number): Bucket {
     const { at, count, min, max } = bucket;
-    const { x, y } = createVector(getDirection(bucket) + degrees, getLength(bucket));
+    const { x, y } = rotateVector(bucket, degrees);
     return { at, count, min: min + degrees, max: max + degrees, x, y };
 }
 

@@ -1,4 +1,3 @@
-import type { Tone } from '@/components/Colors';
 import type { LineWind } from '@/instruments/start/readLine';
 import { t } from '@/localisation';
 import type { StartResult } from '@/race/StartRecorder';
@@ -8,8 +7,6 @@ export interface DistanceFormat {
     unit: StartOptions['distanceUnit'];
     boatLengthMetres: number;
 }
-
-export const END_TONES = { port: 'red', starboard: 'green' } as const satisfies Record<string, Tone>;
 
 /** The magnitude of `belowMetres`. A boat that is over is never shown as 0. */
 export function formatDistance(belowMetres: number, { unit, boatLengthMetres }: DistanceFormat): string {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Button from '@/components/Button';
 import Field from '@/components/Field';
-import { addressRule, numberRule } from '@/components/Field/rules';
+import { addressRule } from '@/components/Field/rules';
 import { Columns, Fill, Wide } from '@/components/Layout';
 import { List } from '@/components/ListRow';
 import SwitchRow from '@/components/SwitchRow';
@@ -10,10 +10,11 @@ import { t } from '@/localisation';
 import { ACK_TIMEOUT_LIMITS, PORT_LIMITS } from '@/store/settings/types';
 import useSenderAsTarget from '../../Commands/useSenderAsTarget';
 import useSettings from '../useSettings';
+import NumberSetting from './NumberSetting';
 
 /** Where commands go, and how they are acknowledged. */
 export default function CommandTarget(): ReactElement {
-    const [{ targetIp, targetPort, ackEnabled, ackTimeoutMs, dataLock }, change] = useSettings();
+    const [{ targetIp, ackEnabled, dataLock }, change] = useSettings();
     const { address: sender, isProbing, setTarget } = useSenderAsTarget();
 
     return (
@@ -31,13 +32,7 @@ export default function CommandTarget(): ReactElement {
                     />
                 </Wide>
                 <Fill>
-                    <Field
-                        label={t('target-port')}
-                        value={targetPort}
-                        rule={numberRule(PORT_LIMITS)}
-                        readOnly={dataLock}
-                        onCommit={(port) => change({ targetPort: port })}
-                    />
+                    <NumberSetting name="targetPort" label={t('target-port')} limits={PORT_LIMITS} />
                 </Fill>
             </Columns>
             {sender !== null && (
@@ -51,13 +46,7 @@ export default function CommandTarget(): ReactElement {
                 <SwitchRow title={t('ack')} detail={t('ack-detail')} value={ackEnabled} onChange={(isOn) => change({ ackEnabled: isOn })} />
             </List>
             {ackEnabled && (
-                <Field
-                    label={t('ack-timeout')}
-                    value={ackTimeoutMs}
-                    rule={numberRule(ACK_TIMEOUT_LIMITS)}
-                    readOnly={dataLock}
-                    onCommit={(timeout) => change({ ackTimeoutMs: timeout })}
-                />
+                <NumberSetting name="ackTimeoutMs" label={t('ack-timeout')} limits={ACK_TIMEOUT_LIMITS} />
             )}
         </>
     );

@@ -1,33 +1,22 @@
 import type { ReactElement } from 'react';
 import Field from '@/components/Field';
-import { endpointRule, numberRule } from '@/components/Field/rules';
+import { endpointRule } from '@/components/Field/rules';
 import { Columns, Fill, Wide } from '@/components/Layout';
 import { t } from '@/localisation';
 import { BOAT_NUMBER_LIMITS, PORT_LIMITS } from '@/store/settings/types';
 import useSettings from '../useSettings';
+import NumberSetting from './NumberSetting';
 
 export function UdpFields(): ReactElement {
-    const [{ sourceType, listenPort, boatNumber, dataLock }, change] = useSettings();
+    const [{ sourceType }] = useSettings();
     return (
         <Columns>
             <Wide>
-                <Field
-                    label={t('listen-port')}
-                    value={listenPort}
-                    rule={numberRule(PORT_LIMITS)}
-                    readOnly={dataLock}
-                    onCommit={(port) => change({ listenPort: port })}
-                />
+                <NumberSetting name="listenPort" label={t('listen-port')} limits={PORT_LIMITS} />
             </Wide>
             {sourceType === 'navigation' && (
                 <Fill>
-                    <Field
-                        label={t('boat-number')}
-                        value={boatNumber}
-                        rule={numberRule(BOAT_NUMBER_LIMITS)}
-                        readOnly={dataLock}
-                        onCommit={(value) => change({ boatNumber: value })}
-                    />
+                    <NumberSetting name="boatNumber" label={t('boat-number')} limits={BOAT_NUMBER_LIMITS} />
                 </Fill>
             )}
         </Columns>
@@ -51,13 +40,7 @@ export function TcpFields(): ReactElement {
                 />
             </Wide>
             <Fill>
-                <Field
-                    label={t('tcp-port')}
-                    value={tcpPort}
-                    rule={numberRule(PORT_LIMITS)}
-                    readOnly={dataLock}
-                    onCommit={(port) => change({ tcpPort: port })}
-                />
+                <NumberSetting name="tcpPort" label={t('tcp-port')} limits={PORT_LIMITS} />
             </Fill>
         </Columns>
     );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { SIDE_TONES } from '@/components/Colors';
 import { Fill, Row } from '@/components/Layout';
 import { Lettering, ShrinkingLettering } from '@/components/Lettering';
 import useSize from '@/hooks/useSize';
@@ -7,7 +8,7 @@ import type { LineScene } from '@/instruments/start/createLineQuery';
 import { t } from '@/localisation';
 import clamp from '@/utility/clamp';
 import useDistanceFormat from '../useDistanceFormat';
-import { describeBias, END_TONES } from '../words';
+import { describeBias } from '../words';
 import LinePicture from './LinePicture';
 
 /** A longer line usually has one end from an earlier race. */
@@ -41,7 +42,7 @@ export default function LineDiagram({ scene }: { scene: LineScene }): ReactEleme
                 <Lettering
                     testID="start-bias"
                     $size={headingSize}
-                    $tone={wind?.favouredEnd ? END_TONES[wind.favouredEnd] : 'secondary'}
+                    $tone={wind?.favouredEnd ? SIDE_TONES[wind.favouredEnd] : 'secondary'}
                 >
                     {describeBias(wind, boatLengthMetres)}
                 </Lettering>

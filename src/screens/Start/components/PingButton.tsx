@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import type { LineEnd } from '@/calculations/start/line';
+import { SIDE_TONES } from '@/components/Colors';
 import useLive from '@/hooks/useLive';
 import useRuntime from '@/hooks/useRuntime';
 import { readEnd } from '@/instruments/start/readLine';
@@ -10,7 +11,7 @@ import { selectKeptStart } from '@/store/start/selectors';
 import CommandButton from '../../Commands/components/CommandButton';
 import useStartActions, { PING_COMMANDS } from '../useStartActions';
 import useUnresolvedCommand from '../useUnresolvedCommand';
-import { describePingAge, END_TONES } from '../words';
+import { describePingAge } from '../words';
 
 function toWholeMinutes(durationMs: number): number {
     return Math.floor(durationMs / 60_000);
@@ -39,7 +40,7 @@ export default function PingButton({ end }: { end: LineEnd }): ReactElement {
             aria-label={title}
             detail={detail}
             accessibilityHint={detail}
-            tone={END_TONES[end]}
+            tone={SIDE_TONES[end]}
             unresolvedRecord={unresolvedRecord}
             onPress={() => pingEnd(end)}
         />

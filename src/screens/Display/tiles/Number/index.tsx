@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { TIME_ON_PORT, TIME_ON_STBD } from '@/channels/ids';
+import { SIDE_TONES } from '@/components/Colors';
 import LabelledFigure from '../components/LabelledFigure';
-import { SIDE_TONES } from '../components/SideMark';
 import { SHIFT_TONES } from '../Shift';
 import type { TileProps } from '../types';
 import useChannelFigure from '../useChannelFigure';

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Text } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { Side } from '@/channels/format';
+import { SIDE_TONES } from '@/components/Colors';
 import { figureWidth } from '@/components/Figure';
 import { t } from '@/localisation';
 
@@ -10,8 +11,6 @@ interface Props {
     figureSize: number;
     isStale: boolean;
 }
-
-export const SIDE_TONES = { port: 'red', starboard: 'green' } as const;
 
 // In ems of the figure.
 const LETTER_SIZE = 0.5;

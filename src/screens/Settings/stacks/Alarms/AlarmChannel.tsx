@@ -15,8 +15,9 @@ export default function AlarmChannel(): ReactElement {
         const channel = getChannel(channelId);
         if (canHaveAlarm(channel)) {
             navigation.dispatch(StackActions.replace('AlarmEditor', { rule: createRule(channel) }));
+        } else {
+            showToast('info', t('alarm-not-numeric'));
         }
-        else showToast('info', t('alarm-not-numeric'));
     };
 
     return (
