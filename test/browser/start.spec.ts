@@ -125,3 +125,19 @@ test('Sync goes to the nearest minute', async ({ app, page }) => {
     await app.tap('Sync');
     await expect(page.getByTestId('start-timer')).toHaveText(/^(4:00|3:5[5-9])$/);
 });
+
+test.describe('on a small phone in landscape', () => {
+    test.use({ viewport: { width: 640, height: 360 } });
+
+    test('the toast of a ping leaves MOB uncovered', async ({ app, boat, page }) => {
+        await launchOnNmea(app);
+        await pingAt(app, boat, { x: 0, y: 0 }, 'Ping Port');
+        expect(await app.isCoveredByToast(page.getByTestId('mob-hold'))).toBe(false);
+    });
+
+    test('the length of the line is not truncated', async ({ app, page }) => {
+        await launchOnNmea(app, { settings: { demo: true } });
+        const length = page.getByText(/line \d+ m$/);
+        await expect.poll(() => length.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+    });
+});

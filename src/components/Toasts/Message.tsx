@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ToastConfigParams } from 'react-native-toast-message';
 import styled from 'styled-components/native';
+import useIsLandscape from '@/hooks/useIsLandscape';
 import { t } from '@/localisation';
 import { useAppSelector } from '@/store';
 import Button from '../Button';
@@ -27,6 +28,7 @@ type Props = ToastConfigParams<{ onUndo?(): void }>;
 const BACK_BUTTON_WIDTH = 52;
 const BAR_ACTION_WIDTH = 94;
 const DEMO_BADGE_WIDTH = 66;
+const SIDE_RAIL_WIDTH = 90;
 
 /** Only Undo takes touches. Every other touch reaches the control under the toast. */
 export const touchStyles = StyleSheet.create({
@@ -67,11 +69,12 @@ const UndoButton = styled(Button)`
 export default function Message(params: Props): ReactElement | null {
     const { type, position, text1, isVisible, hide, props: { onUndo } } = params;
     const isDemo = useAppSelector((state) => state.settings.demo);
+    const isLandscape = useIsLandscape();
     if (!text1) return null;
 
     const { glyph, tone } = KINDS[type as ToastKind];
     const isTop = position === 'top';
-    const actionsWidth = BAR_ACTION_WIDTH + (isDemo ? DEMO_BADGE_WIDTH : 0);
+    const actionsWidth = BAR_ACTION_WIDTH + (isDemo ? DEMO_BADGE_WIDTH : 0) + (isLandscape ? SIDE_RAIL_WIDTH : 0);
     const padding = isTop
         ? { paddingLeft: BACK_BUTTON_WIDTH, paddingRight: actionsWidth }
         : { paddingHorizontal: 8 };

@@ -15,7 +15,9 @@ import LinePicture from './LinePicture';
 const LONG_LINE_METRES = 1500;
 
 const Heading = styled(Row)`
+    flex-wrap: wrap;
     justify-content: space-between;
+    gap: 0 8px;
     padding: 4px 10px 0;
 `;
 
