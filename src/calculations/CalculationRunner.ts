@@ -47,7 +47,7 @@ export default class CalculationRunner {
      * the calculations that are waiting for their `minIntervalMs`.
      */
     run(now: number, isFlush: boolean = false): void {
-        this.readings.getChangedIds().forEach(this.markDependents);
+        for (const { channelId } of this.readings.getChangedStates()) this.markDependents(channelId);
         if (now < this.nextRunAt && !isFlush) return;
 
         let nextRunAt = Infinity;

@@ -105,7 +105,7 @@ export default class Instruments {
     }
 
     /** Every sensor and calculation that has provided the channel. */
-    getChannelSources(channelId: number): ChannelSource[] {
+    getChannelSources(channelId: number): readonly ChannelSource[] {
         return this.receivers?.displayed.pipeline.processor.sourceSelector.getSources(channelId) ?? [];
     }
 

@@ -18,10 +18,13 @@ const RATE_WEIGHT = 0.1;
 
 /** One sensor or calculation that provides one channel. */
 export default class ChannelSource {
+    readonly originId: string;
+    readonly priority: number;
     /** Its latest reading, whether or not it is the selected source. */
     reading: Reading;
     /** The usual time between its readings; 0 until measured. */
     intervalMs = 0;
+    isSlow = false;
     /** False after it reports no bottom, no fix or no result. */
     isAvailable = true;
 
@@ -31,22 +34,19 @@ export default class ChannelSource {
     private meanIntervalMs = 0;
 
     constructor(reading: Reading, clock: LinkClock) {
+        this.originId = reading.origin.id;
+        this.priority = reading.origin.priority;
         this.reading = reading;
         this.clock = clock;
         this.lastActiveMs = clock.activeMs;
     }
 
-    update(reading: Reading): void {
-        const intervalMs = reading.arrivedAt - this.reading.arrivedAt;
-        const spansOutage = this.reading.arrivedAt < this.clock.resumedAt;
-        if (intervalMs > BURST_MS && !spansOutage) {
-            // The shorter of two intervals, so that one lost line does not make a source slow.
-            this.intervalMs = Math.min(intervalMs, this.previousIntervalMs);
-            this.previousIntervalMs = intervalMs;
-        }
-        if (this.meanIntervalMs === 0) this.meanIntervalMs = intervalMs;
-        else if (!spansOutage) this.meanIntervalMs += (intervalMs - this.meanIntervalMs) * RATE_WEIGHT;
+    /** Without `intervalMs`, the interval is measured. */
+    update(reading: Reading, intervalMs?: number): void {
+        if (intervalMs === undefined) this.measureInterval(reading.arrivedAt);
+        else this.intervalMs = intervalMs;
 
+        this.isSlow = this.intervalMs > SLOW_INTERVAL_MS;
         this.reading = reading;
         this.isAvailable = true;
         this.lastActiveMs = this.clock.activeMs;
@@ -60,7 +60,7 @@ export default class ChannelSource {
     }
 
     isActive(): boolean {
-        const timeoutMs = this.isSlow() ? this.intervalMs * TIMEOUT_INTERVAL_COUNT : SILENT_AFTER_MS;
+        const timeoutMs = this.isSlow ? this.intervalMs * TIMEOUT_INTERVAL_COUNT : SILENT_AFTER_MS;
         return this.isAvailable && this.getAbsentMs() <= timeoutMs;
     }
 
@@ -69,14 +69,22 @@ export default class ChannelSource {
         return this.clock.activeMs - this.lastActiveMs;
     }
 
-    isSlow(): boolean {
-        return this.intervalMs > SLOW_INTERVAL_MS;
-    }
-
     /** A slow source yields to a faster one, unless that is an estimate. */
     yieldsTo(other: ChannelSource): boolean {
-        return this.isSlow()
+        return this.isSlow
             && other.intervalMs * MIN_RATE_RATIO < this.intervalMs
             && other.reading.origin.kind !== 'estimate';
+    }
+
+    private measureInterval(arrivedAt: number): void {
+        const intervalMs = arrivedAt - this.reading.arrivedAt;
+        const spansOutage = this.reading.arrivedAt < this.clock.resumedAt;
+        if (intervalMs > BURST_MS && !spansOutage) {
+            // The shorter of two intervals, so that one lost line does not make a source slow.
+            this.intervalMs = Math.min(intervalMs, this.previousIntervalMs);
+            this.previousIntervalMs = intervalMs;
+        }
+        if (this.meanIntervalMs === 0) this.meanIntervalMs = intervalMs;
+        else if (!spansOutage) this.meanIntervalMs += (intervalMs - this.meanIntervalMs) * RATE_WEIGHT;
     }
 }

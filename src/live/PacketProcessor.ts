@@ -60,12 +60,12 @@ export default class PacketProcessor {
             const reading = createReading(value, context);
             if (reading.variation !== null) this.bearingPairs.emit(reading);
             if (!readings.hasCapacityFor(value.channelId)) isOverLimit = true;
-            else if (sourceSelector.selectSource(reading)) readings.set(reading);
+            else if (sourceSelector.getChannel(value.channelId).selectSource(reading)) readings.set(reading);
         }
         if (isOverLimit) this.decoder.statistics.countDrop('overLimit');
 
         for (const channelId of line.unavailableIds) {
-            if (sourceSelector.markUnavailable(channelId, origin.id)) readings.invalidate(channelId);
+            if (sourceSelector.getChannel(channelId).markUnavailable(origin.id)) readings.invalidate(channelId);
         }
     }
 
@@ -75,9 +75,9 @@ export default class PacketProcessor {
         if (message.kind !== 'sail') {
             this.messages.emit({ ...message, address });
         } else if (message.name !== '' && this.boatSelector.acceptData(address, at)) {
-            const value = { channelId: message.channelId, value: 0, text: message.name };
             const context = { origin: createOrigin(address), at, arrivedAt: at };
-            this.readings.set(createReading(value, context));
+            const reading = createReading({ channelId: message.channelId, value: 0 }, context);
+            this.readings.set({ ...reading, text: message.name });
         }
     }
 

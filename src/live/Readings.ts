@@ -2,18 +2,19 @@ import { MAX_CHANNELS } from '@/channels/catalogue';
 import { MAG_VAR } from '@/channels/ids';
 import type { North } from '@/channels/types';
 import Emitter, { type Unsubscribe } from '@/utility/Emitter';
+import ChannelState from './ChannelState';
 import convertNorth from './convertNorth';
 import { isFresh } from './freshness';
 import type { Reading } from './types';
 
 interface PendingChanges {
     samples: Reading[];
-    changedIds: Set<number>;
+    changedStates: ChannelState[];
     addedIds: number[];
 }
 
 function createPendingChanges(): PendingChanges {
-    return { samples: [], changedIds: new Set(), addedIds: [] };
+    return { samples: [], changedStates: [], addedIds: [] };
 }
 
 /**
@@ -25,25 +26,29 @@ export default class Readings {
     readonly samples = new Emitter<readonly Reading[]>();
     readonly channelAdded = new Emitter<number>();
 
-    private readonly latest = new Map<number, Reading>();
-    /** Each bearing before conversion, for when the north or the variation changes. */
-    private readonly originalBearings = new Map<number, Reading>();
-    private readonly subscribers = new Map<number, Emitter>();
+    private readonly states = new Map<number, ChannelState>();
+    private readonly variationState = this.getState(MAG_VAR);
+    /** The channels that have a reading. */
+    private readonly presentIds = new Set<number>();
     private north: North = 'magnetic';
     private pending = createPendingChanges();
 
     get(channelId: number): Reading | undefined {
-        return this.latest.get(channelId);
+        return this.states.get(channelId)?.reading;
     }
 
     /** The reading, unless it is invalidated or older than `maxAgeMs`. */
     getFresh(channelId: number, now: number, maxAgeMs?: number): Reading | undefined {
-        const reading = this.latest.get(channelId);
+        const reading = this.get(channelId);
         return reading && isFresh(reading, now, maxAgeMs) ? reading : undefined;
     }
 
+    getState(channelId: number): Readonly<ChannelState> {
+        return this.states.get(channelId) ?? this.addState(channelId);
+    }
+
     getChannelIds(): number[] {
-        return [...this.latest.keys()];
+        return [...this.presentIds];
     }
 
     getNorth(): North {
@@ -52,52 +57,58 @@ export default class Readings {
 
     /** Degrees east, or null if unknown. It changes too slowly to become stale. */
     getVariation(): number | null {
-        return this.latest.get(MAG_VAR)?.value ?? null;
+        return this.variationState.reading?.value ?? null;
     }
 
     hasCapacityFor(channelId: number): boolean {
-        return this.latest.size < MAX_CHANNELS || this.latest.has(channelId);
+        return this.presentIds.size < MAX_CHANNELS || this.presentIds.has(channelId);
     }
 
     /** The channels that have changed since the previous commit. */
-    getChangedIds(): ReadonlySet<number> {
-        return this.pending.changedIds;
+    getChangedStates(): readonly Readonly<ChannelState>[] {
+        return this.pending.changedStates;
     }
 
     subscribe(channelId: number, listener: () => void): Unsubscribe {
-        const emitter = this.subscribers.get(channelId) ?? new Emitter();
-        this.subscribers.set(channelId, emitter);
-        return emitter.subscribe(listener);
+        return this.getState(channelId).changes.subscribe(listener);
     }
 
     /** A provisional reading is shown, but is not published as a sample. */
     set(original: Reading, isProvisional: boolean = false): void {
-        const { channelId } = original;
-        const previous = this.latest.get(channelId);
-        const reading = this.store(original);
+        const state = this.getState(original.channelId);
+        const previous = state.reading;
+        const reading = this.store(state, original);
 
         if (!isProvisional) this.pending.samples.push(reading);
-        if (!previous) this.pending.addedIds.push(channelId);
-        if (channelId === MAG_VAR && reading.value !== previous?.value) this.convertBearings();
+        if (!previous) {
+            this.presentIds.add(state.channelId);
+            this.pending.addedIds.push(state.channelId);
+        }
+        if (state === this.variationState && reading.value !== previous?.value) this.convertBearings();
     }
 
     invalidate(channelId: number): void {
-        const original = this.originalBearings.get(channelId) ?? this.latest.get(channelId);
-        if (original && !original.isInvalidated) this.store({ ...original, isInvalidated: true });
+        const state = this.getState(channelId);
+        const { original } = state;
+        if (original && !original.isInvalidated) this.store(state, { ...original, isInvalidated: true });
     }
 
     remove(channelId: number): void {
-        this.originalBearings.delete(channelId);
-        if (this.latest.delete(channelId)) this.pending.changedIds.add(channelId);
+        if (!this.presentIds.delete(channelId)) return;
+        const state: ChannelState = this.getState(channelId);
+        state.reading = undefined;
+        state.original = undefined;
+        this.markChanged(state);
     }
 
     commit(): void {
-        const { samples, changedIds, addedIds } = this.pending;
-        if (changedIds.size === 0) return;
+        const { samples, changedStates, addedIds } = this.pending;
+        if (changedStates.length === 0) return;
         this.pending = createPendingChanges();
+        for (const state of changedStates) state.isChanged = false;
 
         this.samples.emit(samples);
-        for (const channelId of changedIds) this.subscribers.get(channelId)?.emit();
+        for (const state of changedStates) state.changes.emit();
         for (const channelId of addedIds) this.channelAdded.emit(channelId);
     }
 
@@ -115,19 +126,28 @@ export default class Readings {
         this.commit();
     }
 
-    private convertBearings(): void {
-        this.originalBearings.forEach((original) => this.store(original));
+    private addState(channelId: number): ChannelState {
+        const state = new ChannelState(channelId);
+        this.states.set(channelId, state);
+        return state;
     }
 
-    private store(original: Reading): Reading {
-        const { channelId } = original;
-        let reading = original;
-        if (original.north !== null) {
-            this.originalBearings.set(channelId, original);
-            reading = convertNorth(original, this.north, this.getVariation());
-        }
-        this.latest.set(channelId, reading);
-        this.pending.changedIds.add(channelId);
-        return reading;
+    private convertBearings(): void {
+        this.states.forEach((state) => {
+            if (state.original?.north) this.store(state, state.original);
+        });
+    }
+
+    private store(state: ChannelState, original: Reading): Reading {
+        const needsConversion = original.north !== null && original.north !== this.north;
+        state.original = original;
+        state.reading = needsConversion ? convertNorth(original, this.north, this.getVariation()) : original;
+        this.markChanged(state);
+        return state.reading;
+    }
+
+    private markChanged(state: ChannelState): void {
+        if (!state.isChanged) this.pending.changedStates.push(state);
+        state.isChanged = true;
     }
 }

@@ -1,14 +1,13 @@
 import type { ChannelValue } from '@/protocols/DataLine';
-import type { Origin, Reading } from './types';
+import type { Reading } from './types';
 
-export type ReadingContext = Pick<Reading, 'at' | 'arrivedAt'> & { origin: Origin };
+export type ReadingContext = Pick<Reading, 'origin' | 'at' | 'arrivedAt'>;
 
-type ReadingValue = Pick<ChannelValue, 'channelId' | 'value'>
-    & Partial<Pick<Reading, 'north' | 'variation' | 'text'>>;
+type ReadingValue = Pick<ChannelValue, 'channelId' | 'value'> & Partial<ChannelValue>;
 
 export default function createReading(
-    { channelId, value, north = null, variation = null, text = null }: ReadingValue,
-    { at, arrivedAt, origin }: ReadingContext,
+    { channelId, value, north = null, variation = null }: ReadingValue,
+    { origin, at, arrivedAt }: ReadingContext,
 ): Reading {
-    return { channelId, value, north, variation, text, at, arrivedAt, origin, isInvalidated: false };
+    return { channelId, value, north, variation, text: null, at, arrivedAt, origin, isInvalidated: false };
 }

@@ -3,7 +3,6 @@ export const MAX_LINE_LENGTH = 16 * 1024;
 /** Text that arrives later than this does not continue a partial line. */
 const PARTIAL_LINE_TIMEOUT_MS = 5000;
 
-const LINE_END = /[\r\n\0]+/;
 const CHECKSUM_SUFFIX = /\*X?[0-9A-F]{2}$/i;
 const START_CHARACTERS = '$!#';
 
@@ -19,6 +18,11 @@ export interface FramedText {
 
 export function startsNewLine(text: string): boolean {
     return START_CHARACTERS.includes(text[0]);
+}
+
+/** Hermes splits on a string many times faster than on a regular expression. */
+function splitAtLineEnds(text: string): string[] {
+    return text.replaceAll('\r', '\n').replaceAll('\0', '\n').split('\n');
 }
 
 function isPartialLine(text: string): boolean {
@@ -39,7 +43,7 @@ export default class Framer {
     splitLines(text: string, at: number): FramedText {
         if (text === '') return { lines: [], hasLostLine: false };
 
-        const framed = { lines: text.split(LINE_END), hasLostLine: false };
+        const framed = { lines: splitAtLineEnds(text), hasLostLine: false };
         if (framed.lines.length > 1) this.usesLineEnds = true;
         if (this.partialLine !== '' || this.isSkipping) this.resolvePartialLine(framed, at);
         this.lastReceivedAt = at;

@@ -47,7 +47,7 @@ export default class VariationCalculator {
     private getImplied(now: number): Variation | null {
         const source = this.implied.findSource(now - VALIDITY_MS);
         if (!source) return null;
-        return { degrees: source.median, origin: createCalculationOrigin(0, [source.channelId]) };
+        return { degrees: source.median, origin: createCalculationOrigin(0, { inputIds: [source.channelId] }) };
     }
 
     private getModelled(now: number): Variation | null {
@@ -57,7 +57,7 @@ export default class VariationCalculator {
 
         const { model } = this;
         if (!model || Math.hypot(lat - model.lat, lon - model.lon) > MODEL_RESOLUTION_DEGREES) {
-            const origin = createCalculationOrigin(1, [LAT, LON]);
+            const origin = createCalculationOrigin(1, { inputIds: [LAT, LON] });
             this.model = { lat, lon, origin, degrees: magvar(lat, lon) };
         }
         return this.model;

@@ -1,0 +1,94 @@
+import { changeNorth } from '@/channels/angles';
+import type { North } from '@/channels/types';
+import type ChannelSources from '@/live/ChannelSources';
+import type ChannelState from '@/live/ChannelState';
+import { isFresh, SILENT_AFTER_MS } from '@/live/freshness';
+import type Readings from '@/live/Readings';
+import type SourceSelector from '@/live/SourceSelector';
+import type { CalculationOrigin, Reading } from '@/live/types';
+import type { Calculation } from './types';
+
+/** `unusable`: an input is too old, circular, or from another north. */
+export type InputStatus = 'usable' | 'empty' | 'invalidated' | 'unusable';
+
+interface RequiredInput {
+    state: Readonly<ChannelState>;
+    sources: ChannelSources;
+}
+
+/** The inputs of one calculation. The public fields describe the latest `read` that was usable. */
+export default class Inputs {
+    readonly values: number[] = [];
+    readonly optionalValues: (number | null)[] = [];
+    /** The north of the bearings in `values`; null if there are none. */
+    north: North | null = null;
+    oldestAt = 0;
+    longestIntervalMs = 0;
+    hasEstimate = false;
+    hasPresentSpeedTime = false;
+
+    private readonly readings: Readings;
+    private readonly required: RequiredInput[];
+    private readonly optional: Readonly<ChannelState>[];
+    private readonly outputIds: readonly number[];
+
+    constructor(calculation: Calculation, readings: Readings, selector: SourceSelector) {
+        const { inputIds, optionalInputIds = [], outputIds } = calculation;
+        this.readings = readings;
+        this.required = inputIds.map((id) => ({ state: readings.getState(id), sources: selector.getChannel(id) }));
+        this.optional = optionalInputIds.map((id) => readings.getState(id));
+        this.outputIds = calculation.hasInverse ? outputIds : [];
+    }
+
+    read(now: number): InputStatus {
+        const { required, optional } = this;
+        this.north = null;
+        this.oldestAt = now;
+        this.longestIntervalMs = 0;
+        this.hasEstimate = false;
+        this.hasPresentSpeedTime = false;
+
+        for (let index = 0; index < required.length; index++) {
+            const { state: { reading }, sources: { selected } } = required[index];
+            if (!reading) return 'empty';
+            const { origin, at } = reading;
+            const { kind } = origin;
+            if (kind === 'calculation' || kind === 'estimate') {
+                if (this.outputIds.length > 0 && this.isCircular(origin)) return 'unusable';
+                if (kind === 'estimate') this.hasEstimate = true;
+                if (origin.isAtPresentSpeed) this.hasPresentSpeedTime = true;
+            }
+            if (reading.isInvalidated) return 'invalidated';
+            if (now - at > SILENT_AFTER_MS) return 'unusable';
+            const value = reading.north === null ? reading.value : this.readValue(reading);
+            if (value === null) return 'unusable';
+
+            this.values[index] = value;
+            if (at < this.oldestAt) this.oldestAt = at;
+            if (selected && selected.intervalMs > this.longestIntervalMs) this.longestIntervalMs = selected.intervalMs;
+        }
+        for (let index = 0; index < optional.length; index++) {
+            const { reading } = optional[index];
+            const isUsable = reading && isFresh(reading, now, SILENT_AFTER_MS);
+            this.optionalValues[index] = isUsable ? this.readValue(reading) : null;
+        }
+        return 'usable';
+    }
+
+    private isCircular(origin: CalculationOrigin): boolean {
+        return this.outputIds.some((channelId) => origin.inputIds.includes(channelId));
+    }
+
+    /**
+     * The value of `reading`, or null for a bearing that cannot be brought to `north`. Bearings
+     * are true if the variation is known, so that the display north does not affect a calculation.
+     */
+    private readValue({ value, north }: Reading): number | null {
+        if (north === null) return value;
+
+        const variation = this.readings.getVariation();
+        this.north ??= variation === null ? north : 'true';
+        if (variation !== null) return changeNorth(value, north, 'true', variation);
+        return north === this.north ? value : null;
+    }
+}

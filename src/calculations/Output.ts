@@ -1,0 +1,66 @@
+import { wrap180, wrap360 } from '@/channels/angles';
+import isPossibleValue from '@/channels/bounds';
+import { getChannel } from '@/channels/catalogue';
+import type { ChannelKind } from '@/channels/types';
+import type ChannelSources from '@/live/ChannelSources';
+import createReading, { type ReadingContext } from '@/live/createReading';
+import type Readings from '@/live/Readings';
+import type SourceSelector from '@/live/SourceSelector';
+import type Inputs from './Inputs';
+
+export interface CalculationHost {
+    readings: Readings;
+    selector: SourceSelector;
+    onOutputChange(channelId: number): void;
+}
+
+/** The time in which a new link delivers its first sentences, any of which may replace a result. */
+const FIRST_CYCLE_MS = 2000;
+
+/** One channel of one calculation. It changes the channel only while it is the selected source. */
+export default class Output {
+    readonly sources: ChannelSources;
+
+    private readonly channelId: number;
+    private readonly kind: ChannelKind;
+    private readonly originId: string;
+    private readonly host: CalculationHost;
+
+    constructor(channelId: number, originId: string, host: CalculationHost) {
+        this.sources = host.selector.getChannel(channelId);
+        this.channelId = channelId;
+        this.kind = getChannel(channelId).kind;
+        this.originId = originId;
+        this.host = host;
+    }
+
+    /** A null or impossible `result` empties the channel. */
+    setResult(result: number | null, inputs: Inputs, context: ReadingContext): void {
+        if (result === null) return this.remove();
+
+        const { channelId, kind, host } = this;
+        let value = result;
+        if (kind === 'bearing') value = wrap360(result);
+        if (kind === 'windAngle') value = wrap180(result);
+        if (!isPossibleValue(channelId, value)) return this.remove();
+
+        const north = kind === 'bearing' ? inputs.north : null;
+        const reading = createReading({ channelId, value, north, variation: null }, context);
+        if (!this.sources.selectSource(reading, inputs.longestIntervalMs)) return;
+
+        host.readings.set(reading, host.selector.clock.activeMs < FIRST_CYCLE_MS);
+        host.onOutputChange(channelId);
+    }
+
+    invalidate(): void {
+        if (!this.sources.markUnavailable(this.originId)) return;
+        this.host.readings.invalidate(this.channelId);
+        this.host.onOutputChange(this.channelId);
+    }
+
+    remove(): void {
+        if (!this.sources.markUnavailable(this.originId)) return;
+        this.host.readings.remove(this.channelId);
+        this.host.onOutputChange(this.channelId);
+    }
+}
