@@ -20,9 +20,15 @@ export function legBetween(from: Position, to: Position): Leg {
     const fromLat = from.lat * RADIANS_PER_DEGREE;
     const toLat = to.lat * RADIANS_PER_DEGREE;
     const across = (to.lon - from.lon) * RADIANS_PER_DEGREE;
-    const east = Math.cos(toLat) * Math.sin(across);
-    const north = Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(across);
-    const up = Math.sin(fromLat) * Math.sin(toLat) + Math.cos(fromLat) * Math.cos(toLat) * Math.cos(across);
+    const sinFrom = Math.sin(fromLat);
+    const cosFrom = Math.cos(fromLat);
+    const sinTo = Math.sin(toLat);
+    const cosTo = Math.cos(toLat);
+    const cosAcross = Math.cos(across);
+
+    const east = cosTo * Math.sin(across);
+    const north = cosFrom * sinTo - sinFrom * cosTo * cosAcross;
+    const up = sinFrom * sinTo + cosFrom * cosTo * cosAcross;
     return {
         metres: Math.atan2(Math.hypot(east, north), up) / RADIANS_PER_DEGREE * METRES_PER_DEGREE,
         bearing: wrap360(Math.atan2(east, north) / RADIANS_PER_DEGREE),

@@ -2,7 +2,7 @@ import { wrap180 } from '@/channels/angles';
 import type { North } from '@/channels/types';
 import { createVector } from '@/channels/vector';
 import { DAMPING_RETENTION_MS, type Retention, TREND_RETENTION_MS } from './RetentionPolicy';
-import Series from './Series';
+import Series, { type Sample } from './Series';
 import { FINEST_TIER, type Tier, TIERS } from './tiers';
 
 /** One channel's samples, in each tier that its retention needs. */
@@ -28,18 +28,20 @@ export default class ChannelHistory {
         return this.seriesList.find((series) => series.tier === tier);
     }
 
-    addSample(at: number, rawValue: number, north: North | null): void {
-        const sample = { at, north, value: rawValue, x: rawValue, y: 0 };
-        if (this.isCircular) {
-            const previous = this.lastValue ?? rawValue;
-            this.lastValue = previous + wrap180(rawValue - previous);
-            Object.assign(sample, createVector(rawValue), { value: this.lastValue });
-        }
+    addSample(at: number, value: number, north: North | null): void {
+        const sample = this.isCircular ? this.unwrapAngle(at, value, north) : { at, north, value, x: value, y: 0 };
         for (const series of this.seriesList) series.addSample(sample);
     }
 
     clear(): void {
         this.seriesList.forEach((series) => series.clear());
         this.lastValue = null;
+    }
+
+    private unwrapAngle(at: number, degrees: number, north: North | null): Sample {
+        const previous = this.lastValue ?? degrees;
+        const { x, y } = createVector(degrees);
+        this.lastValue = previous + wrap180(degrees - previous);
+        return { at, north, value: this.lastValue, x, y };
     }
 }

@@ -10,15 +10,6 @@ export interface Bucket extends SampleSum {
     readonly max: number;
 }
 
-/** `value` is unwrapped, and `x` and `y` are its contribution to a bucket's sums. */
-export interface Sample {
-    at: number;
-    north: North | null;
-    value: number;
-    x: number;
-    y: number;
-}
-
 const CAPACITY = 256;
 
 /** A fixed number of consecutive buckets, in typed arrays. */
@@ -48,20 +39,14 @@ export default class Chunk {
         return this.times[this.length - 1];
     }
 
-    startBucket(at: number): void {
-        this.times[this.length] = at;
-        this.minima[this.length] = Infinity;
-        this.maxima[this.length] = -Infinity;
-        this.length++;
-    }
-
-    addToLastBucket({ value, x, y }: Sample): void {
-        const index = this.length - 1;
-        this.counts[index]++;
-        if (value < this.minima[index]) this.minima[index] = value;
-        if (value > this.maxima[index]) this.maxima[index] = value;
-        this.xSums[index] += x;
-        if (this.ySums) this.ySums[index] += y;
+    addBucket({ at, count, min, max, x, y }: Bucket): void {
+        const index = this.length++;
+        this.times[index] = at;
+        this.counts[index] = count;
+        this.minima[index] = min;
+        this.maxima[index] = max;
+        this.xSums[index] = x;
+        if (this.ySums) this.ySums[index] = y;
     }
 
     /** The buckets from time `from` to time `to`, inclusive. */

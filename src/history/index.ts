@@ -71,8 +71,9 @@ export default class History {
     }
 
     private addSamples(samples: readonly Reading[]): void {
-        for (const { channelId, arrivedAt, value, north, text } of samples) {
-            if (text === null) this.channels.get(channelId)?.addSample(arrivedAt, value, north);
+        for (const sample of samples) {
+            const channel = this.channels.get(sample.channelId);
+            if (channel && sample.text === null) channel.addSample(sample.arrivedAt, sample.value, sample.north);
         }
     }
 

@@ -33,7 +33,7 @@ export default class Pipeline {
         this.calculators = this.createCalculators();
 
         this.processor.bearingPairs.subscribe((reading) => {
-            this.calculators.variation.implied.addSample(reading);
+            this.calculators.variation.addBearingPair(reading);
         });
         this.processor.boatChanged.subscribe(() => {
             readings.clear();

@@ -1,16 +1,13 @@
-import { lruMemoize } from '@reduxjs/toolkit';
 import * as id from '@/channels/ids';
 import { rotateVector, type Vector } from '@/channels/vector';
 import DampedValue from '../DampedValue';
 import { createCurrent, createVelocity } from '../tracks';
 import { type Calculation, type CalculationContext, SLOW_INTERVAL_MS } from '../types';
-import {
-    createStartLine, END_CHANNEL_IDS, getBowDirection, getBowPosition, getLineBias, type StartLine,
-    toLineCoordinates,
-} from './line';
-import { getTimeToLine, isJustOver, listVelocities } from './timeToLine';
+import { getBowDirection, getBowPosition, getLineBias, type StartLine, toLineCoordinates } from './line';
+import requireLine from './requireLine';
+import { getTimeToLine, isJustOver } from './timeToLine';
+import VelocityTable from './VelocityTable';
 
-const LINE_IDS = [...END_CHANNEL_IDS.port, ...END_CHANNEL_IDS.starboard];
 const BOW_DIRECTION_IDS = [id.HDG, id.COG, id.SOG];
 
 /** Times are shown in whole seconds. */
@@ -18,27 +15,6 @@ const TIME_INTERVAL_MS = 200;
 
 /** In metres a second. A slower approach is GPS noise. */
 const MIN_CLOSING_SPEED = 0.05;
-
-interface LineCalculation extends Omit<Calculation, 'calculate'> {
-    calculate(line: StartLine, ...args: Parameters<Calculation['calculate']>): ReturnType<Calculation['calculate']>;
-}
-
-const getLine = lruMemoize((portLat: number, portLon: number, starboardLat: number, starboardLon: number) => (
-    createStartLine({ lat: portLat, lon: portLon }, { lat: starboardLat, lon: starboardLon })
-));
-
-/** Adds the line's ends to the inputs of `calculation`, and passes them to it as a `StartLine`. */
-function requireLine(calculation: LineCalculation): Calculation {
-    return {
-        ...calculation,
-        inputIds: [...LINE_IDS, ...calculation.inputIds],
-        calculate(inputs, context) {
-            const [portLat, portLon, starboardLat, starboardLon] = inputs;
-            const line = getLine(portLat, portLon, starboardLat, starboardLon);
-            return line && calculation.calculate(line, inputs.slice(LINE_IDS.length), context);
-        },
-    };
-}
 
 /** `context.optionalInputs` must start with `BOW_DIRECTION_IDS`. */
 function locateBow(line: StartLine, lat: number, lon: number, context: CalculationContext): Vector {
@@ -65,7 +41,7 @@ const LINE_BIAS = requireLine({
 function createTimeAtFullSpeed(): Calculation {
     const dampedTwd = new DampedValue({ isBearing: true });
     const dampedTws = new DampedValue();
-    const getVelocities = lruMemoize(listVelocities);
+    let table: VelocityTable | undefined;
     return requireLine({
         inputIds: [id.LAT, id.LON, id.TWD, id.TWS],
         optionalInputIds: [...BOW_DIRECTION_IDS, id.SET, id.DRIFT],
@@ -81,8 +57,8 @@ function createTimeAtFullSpeed(): Calculation {
                 windDirection: dampedTwd.update(twd, now) - line.normal,
                 current: rotateVector(createCurrent(set, drift), -line.normal),
             };
-            const roundedTws = Math.round(dampedTws.update(tws, now) * 10) / 10;
-            return [getTimeToLine(approach, getVelocities(boat.polar, roundedTws))];
+            if (table?.polar !== boat.polar) table = new VelocityTable(boat.polar);
+            return [getTimeToLine(approach, table.getVelocities(dampedTws.update(tws, now)))];
         },
     });
 }

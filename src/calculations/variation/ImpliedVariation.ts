@@ -1,46 +1,41 @@
-import type { Reading } from '@/live/types';
+import type { CalculationOrigin, Reading } from '@/live/types';
+import createCalculationOrigin from '../origin';
+import RecentMedian from './RecentMedian';
 
-interface SourceSamples {
-    channelId: number;
-    samples: { at: number; degrees: number }[];
-    median: number;
+interface Source {
+    origin: CalculationOrigin;
+    median: RecentMedian;
 }
 
-const WINDOW_MS = 60_000;
 const MIN_SAMPLE_INTERVAL_MS = 500;
-
-/** Older samples are kept up to this count, so that one sample cannot decide after a dropout. */
-const MIN_SAMPLE_COUNT = 5;
 const MAX_SOURCE_COUNT = 8;
-
-function getMedian(values: number[]): number {
-    return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
-}
 
 /**
  * The variation implied by bearings that are sent in both norths. The two fields may be sampled at
  * different times, so each source gives the median of its last minute.
  */
 export default class ImpliedVariation {
-    private readonly sources = new Map<string, SourceSamples>();
+    private readonly sources = new Map<string, Source>();
 
-    addSample({ channelId, variation, origin, at }: Reading): void {
-        if (variation === null) return;
-        const previousSamples = this.sources.get(origin.id)?.samples;
-        if (!previousSamples && this.sources.size >= MAX_SOURCE_COUNT) return;
-        if (previousSamples && at - previousSamples[0].at < MIN_SAMPLE_INTERVAL_MS) return;
+    /** Returns whether `reading` was used. */
+    addSample({ channelId, variation, origin, at }: Reading): boolean {
+        if (variation === null) return false;
+        const source = this.sources.get(origin.id) ?? this.addSource(origin.id, channelId);
+        if (!source || at - source.median.lastSampleAt < MIN_SAMPLE_INTERVAL_MS) return false;
 
-        const samples = [{ at, degrees: variation }, ...previousSamples ?? []]
-            .filter((sample, index) => index < MIN_SAMPLE_COUNT || at - sample.at <= WINDOW_MS);
-        const median = getMedian(samples.map(({ degrees }) => degrees));
-        this.sources.set(origin.id, { channelId, samples, median });
+        source.median.addSample(variation, at);
+        return true;
     }
 
     /** The first source with a sample after `since`. A median of 0 means that it has no variation. */
-    findSource(since: number): SourceSamples | undefined {
-        for (const source of this.sources.values()) {
-            if (source.median !== 0 && source.samples[0].at >= since) return source;
-        }
-        return undefined;
+    findSource(since: number): Source | undefined {
+        return [...this.sources.values()].find(({ median }) => median.value !== 0 && median.lastSampleAt >= since);
+    }
+
+    private addSource(originId: string, channelId: number): Source | undefined {
+        if (this.sources.size >= MAX_SOURCE_COUNT) return undefined;
+        const source = { origin: createCalculationOrigin(0, { inputIds: [channelId] }), median: new RecentMedian() };
+        this.sources.set(originId, source);
+        return source;
     }
 }

@@ -2,7 +2,7 @@ import { magvar } from 'magvar';
 import { LAT, LON, MAG_VAR } from '@/channels/ids';
 import createReading from '@/live/createReading';
 import type Readings from '@/live/Readings';
-import type { CalculationOrigin } from '@/live/types';
+import type { CalculationOrigin, Reading } from '@/live/types';
 import createCalculationOrigin from '../origin';
 import ImpliedVariation from './ImpliedVariation';
 
@@ -22,18 +22,25 @@ interface Variation {
 
 /** Provides the variation if the boat sends none: an implied one, or else the magnetic model's. */
 export default class VariationCalculator {
-    readonly implied = new ImpliedVariation();
-
+    private readonly implied = new ImpliedVariation();
     private readonly readings: Readings;
     private model: (Variation & { lat: number; lon: number }) | null = null;
+    private hasNewSample = false;
 
     constructor(readings: Readings) {
         this.readings = readings;
     }
 
+    /** `reading` is a bearing that was sent in both norths. */
+    addBearingPair(reading: Reading): void {
+        if (this.implied.addSample(reading)) this.hasNewSample = true;
+    }
+
     update(now: number): void {
         const current = this.readings.get(MAG_VAR);
         const ageMs = now - (current?.at ?? -Infinity);
+        if (ageMs < REFRESH_INTERVAL_MS && !this.hasNewSample) return;
+        this.hasNewSample = false;
         if (current?.origin.kind === 'sensor' && ageMs <= VALIDITY_MS) return;
 
         const variation = this.getImplied(now) ?? this.getModelled(now);
@@ -46,8 +53,7 @@ export default class VariationCalculator {
 
     private getImplied(now: number): Variation | null {
         const source = this.implied.findSource(now - VALIDITY_MS);
-        if (!source) return null;
-        return { degrees: source.median, origin: createCalculationOrigin(0, { inputIds: [source.channelId] }) };
+        return source ? { degrees: source.median.value, origin: source.origin } : null;
     }
 
     private getModelled(now: number): Variation | null {

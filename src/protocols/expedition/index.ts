@@ -2,7 +2,7 @@ import { CATALOGUE } from '@/channels/catalogue';
 import { DEPTH, LAT, MAG_VAR } from '@/channels/ids';
 import { checksumFault } from '../checksum';
 import DataLine, { FIX_CHANNEL_IDS, isValidPosition } from '../DataLine';
-import parseDecimal from '../decimal';
+import { DECIMAL_PATTERN } from '../decimal';
 import type { DecodedLine, LineDecoder } from '../types';
 import { isRequest } from './messages';
 import convertFromWire from './units';
@@ -10,21 +10,18 @@ import convertFromWire from './units';
 const LINE_START = /# *\w+ *[,*]/;
 const WHOLE_NUMBER = /^ *\d{1,9}$/;
 
+/** A boat number, then pairs of an id and a value that may be empty, then an optional empty field. */
+const DATA_SHAPE = new RegExp(`^ *\\d+(?:, *\\d{1,9},(?: *${DECIMAL_PATTERN}|\\s*))*(?:,\\s*)?$`);
+
 /** In Expedition's table, each longitude has the id after its latitude. */
 const LATITUDE_IDS = CATALOGUE.filter(({ kind }) => kind === 'lat').map(({ id }) => id);
 
-/** The non-empty values by channel id, or null if any pair is malformed. */
-function parsePairs(fields: string[]): Map<number, number> | null {
+/** The non-empty values by channel id. */
+function parsePairs(fields: string[]): Map<number, number> {
     const values = new Map<number, number>();
-    for (let index = 1; index < fields.length; index += 2) {
-        const idText = fields[index];
-        const valueText = fields[index + 1];
-        if (valueText === undefined) return idText.trim() === '' ? values : null;
-        if (!WHOLE_NUMBER.test(idText)) return null;
-
-        const value = parseDecimal(valueText);
-        if (value !== null) values.set(Number(idText), value);
-        else if (valueText.trim() !== '') return null;
+    for (let index = 2; index < fields.length; index += 2) {
+        const value = parseFloat(fields[index]);
+        if (!Number.isNaN(value)) values.set(Number(fields[index - 1]), value);
     }
     return values;
 }
@@ -72,14 +69,15 @@ export default class ExpeditionDecoder implements LineDecoder {
         const cause = checksumFault(line, startIndex, hasXSuffix ? starIndex + 1 : starIndex);
         if (cause) return { kind: 'dropped', cause };
 
-        const fields = line.slice(startIndex + 1, starIndex).split(',');
+        const body = line.slice(startIndex + 1, starIndex);
+        const fields = body.split(',');
         if (!WHOLE_NUMBER.test(fields[0])) {
             return { kind: isRequest(fields) ? 'request' : 'message', fields };
         }
         const boatNumber = Number(fields[0]);
         if (boatNumber !== this.boatNumber) return { kind: 'otherBoat', boatNumber };
 
-        const values = parsePairs(fields);
-        return values ? createDataLine(values) : { kind: 'dropped', cause: 'malformed' };
+        if (!DATA_SHAPE.test(body)) return { kind: 'dropped', cause: 'malformed' };
+        return createDataLine(parsePairs(fields));
     }
 }
