@@ -10,6 +10,8 @@ const KNOTS_PER_UNIT: Partial<Record<string, number>> = {
 /** The fields of a sentence with a valid shape, indexed from 1. An empty field reads as null. */
 export default class Sentence {
     readonly fields: string[];
+    /** Set by a decoder that finds what the shape cannot reject. The sentence is then dropped whole. */
+    isMalformed = false;
 
     constructor(fields: string[]) {
         this.fields = fields;
@@ -17,7 +19,7 @@ export default class Sentence {
 
     getNumber(index: number, scale: number = 1): number | null {
         const text = this.fields[index];
-        return text ? Number(text) * scale : null;
+        return text ? parseFloat(text) * scale : null;
     }
 
     /** A number whose sign is the letter in the next field. Only zero needs no letter. */

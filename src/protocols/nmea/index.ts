@@ -1,55 +1,60 @@
+import { checksumFault } from '../checksum';
 import DataLine from '../DataLine';
 import type { DecodedLine, LineDecoder } from '../types';
-import ChecksumPolicy from './ChecksumPolicy';
-import parseFrame from './frame';
+import findStartIndex from './findStartIndex';
+import Header from './Header';
 import Sentence from './Sentence';
-import findSentenceType from './sentences';
 import type { SenderState } from './types';
-import { classifyUnusedHeader } from './unusedLines';
 
-const VALID_HEADER = /^[A-Z0-9]{4,8}$/;
 const MAX_HEADER_LENGTH = 8;
 
-function getHeader(body: string): string {
-    const commaIndex = body.indexOf(',');
-    return commaIndex > 0 && commaIndex <= MAX_HEADER_LENGTH ? body.slice(0, commaIndex) : '';
-}
+/** Bounds the memory that noise can take. Headers beyond it are never read without a checksum. */
+const MAX_HEADER_COUNT = 1024;
 
 export default class NmeaDecoder implements LineDecoder {
-    private readonly checksumPolicy = new ChecksumPolicy();
+    private readonly headers = new Map<string, Header>();
     private readonly state: SenderState = { depthOffset: { metres: 0, sentence: '' } };
 
     decodeLine(line: string): DecodedLine {
-        const frame = parseFrame(line);
-        if (typeof frame === 'string') return { kind: 'dropped', cause: frame };
+        const startIndex = findStartIndex(line);
+        if (typeof startIndex === 'string') return { kind: 'dropped', cause: startIndex };
 
-        const { body, hasChecksum, checksumError } = frame;
-        const header = getHeader(body);
-        if (hasChecksum) this.checksumPolicy.recordChecksum(header);
-        if (checksumError) return { kind: 'dropped', cause: checksumError };
-        if (!hasChecksum && !this.acceptWithoutChecksum(header, body)) {
-            return { kind: 'dropped', cause: 'noChecksum' };
-        }
+        const starIndex = line.indexOf('*', startIndex);
+        if (starIndex < 0) return this.decodeWithoutChecksum(line.slice(startIndex + 1).trimEnd());
+
+        const body = line.slice(startIndex + 1, starIndex);
+        const header = this.getHeader(body);
+        header.requiresChecksum = true;
+        const cause = checksumFault(line, startIndex + 1, starIndex);
+        return cause ? { kind: 'dropped', cause } : this.decodeBody(header, body);
+    }
+
+    private decodeWithoutChecksum(body: string): DecodedLine {
+        const header = this.getHeader(body);
+        if (!header.acceptWithoutChecksum(body)) return { kind: 'dropped', cause: 'noChecksum' };
         return this.decodeBody(header, body);
     }
 
-    private acceptWithoutChecksum(header: string, body: string): boolean {
-        const isWellFormed = findSentenceType(header)?.shape.test(body) ?? true;
-        return VALID_HEADER.test(header)
-            && isWellFormed
-            && this.checksumPolicy.acceptWithoutChecksum(header, body.split(',').length);
+    private decodeBody({ name, type, unusedKind }: Header, body: string): DecodedLine {
+        if (!type) return { kind: unusedKind };
+        const fields = type.parseFields(body);
+        if (!fields) return { kind: 'dropped', cause: 'malformed' };
+
+        const sentence = new Sentence(fields);
+        const line = new DataLine(name, type.priority);
+        type.decode(sentence, line, this.state);
+        return sentence.isMalformed ? { kind: 'dropped', cause: 'malformed' } : line;
     }
 
-    private decodeBody(header: string, body: string): DecodedLine {
-        const type = findSentenceType(header);
-        if (!type) return { kind: classifyUnusedHeader(header) };
+    private getHeader(body: string): Header {
+        const commaIndex = body.indexOf(',');
+        const text = commaIndex > 0 && commaIndex <= MAX_HEADER_LENGTH ? body.slice(0, commaIndex) : '';
+        return this.headers.get(text) ?? this.addHeader(text);
+    }
 
-        const sentence = new Sentence(body.split(','));
-        const isValid = type.shape.test(body) && (type.isValid?.(sentence) ?? true);
-        if (!isValid) return { kind: 'dropped', cause: 'malformed' };
-
-        const dataLine = new DataLine(header, type.priority);
-        type.decode(sentence, dataLine, this.state);
-        return dataLine;
+    private addHeader(text: string): Header {
+        const header = new Header(text);
+        if (this.headers.size < MAX_HEADER_COUNT) this.headers.set(text, header);
+        return header;
     }
 }

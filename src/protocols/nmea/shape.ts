@@ -1,6 +1,8 @@
 // Multiplexers splice two sentences and add a valid checksum, so every field is validated, even an
 // unused one. Each pattern here matches its fields with their leading commas. Any may be empty.
 import { DECIMAL_PATTERN } from '../decimal';
+import normalizeFields from './normalizeFields';
+import type { FieldParser } from './types';
 
 /** One of the characters in `letters`. */
 export function matchLetter(letters: string): string {
@@ -28,7 +30,12 @@ export const TRUE_AND_MAGNETIC = matchQuantity('T') + matchQuantity('M');
  * Matches a header and the `required` patterns, then any leading part of the `optional` patterns,
  * then any number of empty fields.
  */
-export function defineShape(required: string[], optional: string[] = []): RegExp {
+export function defineShape(required: string[], optional: string[] = []): FieldParser {
     const optionalPattern = optional.reduceRight((rest, pattern) => `(?:${pattern}${rest})?`, '');
-    return new RegExp(`^.{5}${required.join('')}${optionalPattern},*$`);
+    const shape = new RegExp(`^.{5}${required.join('')}${optionalPattern},*$`);
+    return (body) => {
+        if (shape.test(body)) return body.split(',');
+        const normalizedBody = normalizeFields(body);
+        return shape.test(normalizedBody) ? normalizedBody.split(',') : null;
+    };
 }

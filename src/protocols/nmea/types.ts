@@ -7,9 +7,10 @@ export interface SenderState {
     depthOffset: { metres: number; sentence: string };
 }
 
+/** Returns the fields of the text between the start character and the checksum, or null for a wrong shape. */
+export type FieldParser = (body: string) => string[] | null;
+
 export interface SentenceType {
-    shape: RegExp;
-    /** A further check after `shape`. A sentence that fails it is dropped whole. */
-    isValid?(sentence: Sentence): boolean;
+    parseFields: FieldParser;
     decode(sentence: Sentence, line: DataLine, state: SenderState): void;
 }

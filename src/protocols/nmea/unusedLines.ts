@@ -14,7 +14,9 @@ export function isRawNmea2000(line: string): boolean {
     return RAW_NMEA_2000_FORMATS.some((format) => format.test(line.trimStart()));
 }
 
-export function classifyUnusedHeader(header: string): 'ais' | 'nmea2000' | 'unused' {
+export type UnusedKind = 'ais' | 'nmea2000' | 'unused';
+
+export function classifyUnusedHeader(header: string): UnusedKind {
     if (header.endsWith('VDM') || header.endsWith('VDO')) return 'ais';
     return NMEA_2000_HEADERS.includes(header) ? 'nmea2000' : 'unused';
 }

@@ -21,7 +21,7 @@ function addOffset(metres: number | null, offsetMetres: number): number | null {
 
 /** Depth below the transducer, and the offset to the waterline or keel. */
 export const DPT: SentenceType = {
-    shape: defineShape([NUMBER], [NUMBER, NUMBER]),
+    parseFields: defineShape([NUMBER], [NUMBER, NUMBER]),
     decode(sentence, line, state) {
         const sentOffset = sentence.getNumber(2);
         if (sentOffset !== null && Math.abs(sentOffset) <= MAX_OFFSET_METRES) {
@@ -34,7 +34,7 @@ export const DPT: SentenceType = {
 
 /** Depth below the transducer. The last DPT offset applies, so that a failover keeps the datum. */
 export const DBT: SentenceType = {
-    shape: SOUNDING_SHAPE,
+    parseFields: SOUNDING_SHAPE,
     decode(sentence, line, state) {
         line.addDepth(addOffset(getSounding(sentence), state.depthOffset.metres));
     },
@@ -42,7 +42,7 @@ export const DBT: SentenceType = {
 
 /** Depth below the keel. */
 export const DBK: SentenceType = {
-    shape: SOUNDING_SHAPE,
+    parseFields: SOUNDING_SHAPE,
     decode: (sentence, line) => line.addDepth(getSounding(sentence)),
 };
 

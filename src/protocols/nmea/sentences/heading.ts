@@ -13,7 +13,7 @@ export function getCorrection(sentence: Sentence, index: number): number | null 
 
 /** The compass reading, its deviation and the variation. */
 export const HDG: SentenceType = {
-    shape: defineShape([NUMBER], [EAST_WEST, EAST_WEST]),
+    parseFields: defineShape([NUMBER], [EAST_WEST, EAST_WEST]),
     decode(sentence, line) {
         const variation = getCorrection(sentence, 4);
         line.addValue(id.MAG_VAR, variation);
@@ -26,18 +26,18 @@ export const HDG: SentenceType = {
 };
 
 export const HDT: SentenceType = {
-    shape: defineShape([NUMBER], [matchLetter('T')]),
+    parseFields: defineShape([NUMBER], [matchLetter('T')]),
     decode: (sentence, line) => line.addBearing(id.HDG, sentence.getNumber(1), 'true'),
 };
 
 export const HDM: SentenceType = {
-    shape: defineShape([NUMBER], [matchLetter('M')]),
+    parseFields: defineShape([NUMBER], [matchLetter('M')]),
     decode: (sentence, line) => line.addBearing(id.HDG, sentence.getNumber(1), 'magnetic'),
 };
 
 /** Rate of turn, sent in degrees a minute. */
 export const ROT: SentenceType = {
-    shape: defineShape([NUMBER], [STATUS]),
+    parseFields: defineShape([NUMBER], [STATUS]),
     decode(sentence, line) {
         if (sentence.fields[2] !== 'V') line.addValue(id.ROT, sentence.getNumber(1, 1 / 60));
     },
@@ -45,7 +45,7 @@ export const ROT: SentenceType = {
 
 /** Rudder angle: the starboard or only rudder, or else the port one. */
 export const RSA: SentenceType = {
-    shape: defineShape([NUMBER], [STATUS, NUMBER, STATUS]),
+    parseFields: defineShape([NUMBER], [STATUS, NUMBER, STATUS]),
     decode(sentence, line) {
         const getAngle = (index: number): number | null => (
             sentence.fields[index + 1] === 'V' ? null : sentence.getNumber(index)

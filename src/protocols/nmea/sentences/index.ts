@@ -9,7 +9,7 @@ import { VBW, VDR, VHW, VLW, VPW } from './water';
 import { MDA, MMB, MTA, MTW } from './weather';
 import { MWD, MWV, VWR, VWT } from './wind';
 
-type RankedSentenceType = SentenceType & { priority: number };
+export type RankedSentenceType = SentenceType & { priority: number };
 
 /** Where two sentences carry the same channel, the earlier one has priority. */
 const TYPES_IN_PRIORITY_ORDER = {

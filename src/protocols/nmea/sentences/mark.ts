@@ -14,56 +14,56 @@ function getCrossTrack(sentence: Sentence, index: number, metresPerUnit: number)
     return sentence.getSigned(index, 'R', metresPerUnit);
 }
 
-/** Free-text waypoint names let a spliced sentence match its shape, so the values are checked. */
-function areAllPossible(values: [channelId: number, value: number | null][]): boolean {
-    return values.every(([channelId, value]) => (
-        value === null || isPossibleValue(channelId, value)
-    ));
+/** Free-text waypoint names let a spliced sentence match its shape, so any impossible value rejects it. */
+function requirePossible(sentence: Sentence, channelId: number, value: number | null): number | null {
+    if (value !== null && !isPossibleValue(channelId, value)) sentence.isMalformed = true;
+    return value;
+}
+
+function checkPosition(sentence: Sentence, latIndex: number): void {
+    requirePossible(sentence, id.LAT, sentence.getCoordinate(latIndex, 'S'));
+    requirePossible(sentence, id.LON, sentence.getCoordinate(latIndex + 2, 'W'));
 }
 
 /** Cross-track error, and range, bearing and closing speed to the waypoint. */
 export const RMB: SentenceType = {
-    shape: defineShape(
+    parseFields: defineShape(
         [STATUS, LEFT_RIGHT, TEXT, TEXT, POSITION, NUMBER, NUMBER, NUMBER, STATUS],
         [MODE],
     ),
-    isValid: (sentence) => areAllPossible([
-        [id.XTE, getCrossTrack(sentence, 2, METRES_PER_MILE)],
-        [id.LAT, sentence.getCoordinate(6, 'S')],
-        [id.LON, sentence.getCoordinate(8, 'W')],
-        [id.MARK_RANGE, sentence.getNumber(10, METRES_PER_MILE)],
-        [id.MARK_BRG, sentence.getNumber(11)],
-        [id.VMC, sentence.getNumber(12)],
-    ]),
     decode(sentence, line) {
+        checkPosition(sentence, 6);
+        const crossTrack = requirePossible(sentence, id.XTE, getCrossTrack(sentence, 2, METRES_PER_MILE));
+        const range = requirePossible(sentence, id.MARK_RANGE, sentence.getNumber(10, METRES_PER_MILE));
+        const bearing = requirePossible(sentence, id.MARK_BRG, sentence.getNumber(11));
+        const closingSpeed = requirePossible(sentence, id.VMC, sentence.getNumber(12));
         if (sentence.isVoid(1, 14)) return;
-        line.addValue(id.XTE, getCrossTrack(sentence, 2, METRES_PER_MILE));
-        line.addValue(id.MARK_RANGE, sentence.getNumber(10, METRES_PER_MILE));
-        line.addBearing(id.MARK_BRG, sentence.getNumber(11), 'true');
-        line.addValue(id.VMC, sentence.getNumber(12));
+
+        line.addValue(id.XTE, crossTrack);
+        line.addValue(id.MARK_RANGE, range);
+        line.addBearing(id.MARK_BRG, bearing, 'true');
+        line.addValue(id.VMC, closingSpeed);
     },
 };
 
 /** Bearing and range to the waypoint. */
 export const BWC: SentenceType = {
-    shape: defineShape([NUMBER, POSITION, TRUE_AND_MAGNETIC, matchQuantity('N')], [TEXT, MODE]),
-    isValid: (sentence) => areAllPossible([
-        [id.GPS_TIME, sentence.getTime(1)],
-        [id.LAT, sentence.getCoordinate(2, 'S')],
-        [id.LON, sentence.getCoordinate(4, 'W')],
-        [id.MARK_BRG, sentence.getNumber(6)],
-        [id.MARK_BRG, sentence.getNumber(8)],
-        [id.MARK_RANGE, sentence.getNumber(10, METRES_PER_MILE)],
-    ]),
+    parseFields: defineShape([NUMBER, POSITION, TRUE_AND_MAGNETIC, matchQuantity('N')], [TEXT, MODE]),
     decode(sentence, line) {
+        requirePossible(sentence, id.GPS_TIME, sentence.getTime(1));
+        checkPosition(sentence, 2);
+        const trueBearing = requirePossible(sentence, id.MARK_BRG, sentence.getNumber(6));
+        const magneticBearing = requirePossible(sentence, id.MARK_BRG, sentence.getNumber(8));
+        const range = requirePossible(sentence, id.MARK_RANGE, sentence.getNumber(10, METRES_PER_MILE));
         if (sentence.fields[13] === 'N') return;
-        addBearingPair(line, id.MARK_BRG, sentence.getNumber(6), sentence.getNumber(8));
-        line.addValue(id.MARK_RANGE, sentence.getNumber(10, METRES_PER_MILE));
+
+        addBearingPair(line, id.MARK_BRG, trueBearing, magneticBearing);
+        line.addValue(id.MARK_RANGE, range);
     },
 };
 
 export const XTE: SentenceType = {
-    shape: defineShape([STATUS, STATUS, LEFT_RIGHT], [matchLetter('NK'), MODE]),
+    parseFields: defineShape([STATUS, STATUS, LEFT_RIGHT], [matchLetter('NK'), MODE]),
     decode(sentence, line) {
         if (sentence.isVoid(1, 6) || sentence.fields[2] === 'V') return;
         const metresPerUnit = sentence.fields[5] === 'K' ? 1000 : METRES_PER_MILE;

@@ -36,7 +36,7 @@ function addFix(sentence: Sentence, line: DataLine, fields: FixFields): boolean 
 
 /** Position, track and variation. */
 export const RMC: SentenceType = {
-    shape: defineShape([NUMBER, STATUS, POSITION, NUMBER, NUMBER, NUMBER], [EAST_WEST, MODE, MODE]),
+    parseFields: defineShape([NUMBER, STATUS, POSITION, NUMBER, NUMBER, NUMBER], [EAST_WEST, MODE, MODE]),
     decode(sentence, line) {
         const isVoid = sentence.isVoid(2, 12);
         if (!addFix(sentence, line, { latIndex: 3, timeIndex: 1, isVoid })) return;
@@ -48,7 +48,7 @@ export const RMC: SentenceType = {
 
 /** Course and speed over the ground. The oldest form has four numbers and no letters. */
 export const VTG: SentenceType = {
-    shape: defineShape([`(?:${TRUE_AND_MAGNETIC}${SPEED}|${NUMBER.repeat(4)}$)`], [SPEED, MODE]),
+    parseFields: defineShape([`(?:${TRUE_AND_MAGNETIC}${SPEED}|${NUMBER.repeat(4)}$)`], [SPEED, MODE]),
     decode(sentence, line) {
         if (sentence.fields[9] === 'N') {
             line.markUnavailable([id.COG, id.SOG]);
@@ -67,7 +67,7 @@ const ALTITUDE = matchQuantity('MF');
 
 /** Position. A quality of 0 is no fix. */
 export const GGA: SentenceType = {
-    shape: defineShape(
+    parseFields: defineShape(
         [NUMBER, POSITION, NUMBER],
         [NUMBER, NUMBER, ALTITUDE, ALTITUDE, NUMBER, TEXT],
     ),
@@ -77,7 +77,7 @@ export const GGA: SentenceType = {
 };
 
 export const GLL: SentenceType = {
-    shape: defineShape([POSITION], [NUMBER, STATUS, MODE]),
+    parseFields: defineShape([POSITION], [NUMBER, STATUS, MODE]),
     decode(sentence, line) {
         addFix(sentence, line, { latIndex: 1, timeIndex: 5, isVoid: sentence.isVoid(6, 7) });
     },

@@ -1,5 +1,6 @@
 import * as id from '@/channels/ids';
 import parseDecimal from '../../decimal';
+import normalizeFields from '../normalizeFields';
 import type { SentenceType } from '../types';
 import { convertToCelsius, convertToHectopascals } from './weather';
 
@@ -7,12 +8,6 @@ interface Transducer {
     channelId: number;
     /** Converts `value` to the channel's base unit. Null if `unit` does not fit the channel. */
     convert(value: number, unit: string): number | null;
-}
-
-interface Measurement {
-    transducer: Transducer;
-    valueText: string;
-    unit: string;
 }
 
 function convertToDegrees(value: number, unit: string): number | null {
@@ -50,43 +45,42 @@ const TRANSDUCERS_BY_NAME = new Map(TRANSDUCER_NAMES.flatMap(
 /** What a weather talker's type letter means when its transducer has no known name. */
 const WEATHER_TRANSDUCERS_BY_TYPE = new Map([['P', BARO], ['C', AIR_TEMP]]);
 
-/** A group is a type, a value, a unit and a name. */
-function findTransducer(fields: string[], valueIndex: number): Transducer | null {
-    const name = fields[valueIndex + 2] ?? '';
-    const isName = name.length > 2 && name >= 'A';
-    const named = isName ? TRANSDUCERS_BY_NAME.get(name.replace(/[^A-Z]/g, '')) : undefined;
-    if (named !== undefined) return named;
-
-    const isWeatherValue = fields[0].startsWith('WI') && parseDecimal(fields[valueIndex]) !== null;
-    return isWeatherValue ? WEATHER_TRANSDUCERS_BY_TYPE.get(fields[valueIndex - 1]) ?? null : null;
+/** Undefined for an unknown name. */
+function findNamedTransducer(name: string = ''): Transducer | null | undefined {
+    if (name.length <= 2 || name < 'A') return undefined;
+    return TRANSDUCERS_BY_NAME.get(name) ?? TRANSDUCERS_BY_NAME.get(name.replace(/[^A-Z]/g, ''));
 }
 
-/** Navico's doubled type letters break the groups of four, so every field is tried as a value. */
-function findMeasurements(fields: string[]): Measurement[] {
-    const measurements: Measurement[] = [];
-    for (let index = 2; index < fields.length - 1; index++) {
-        const transducer = findTransducer(fields, index);
-        if (!transducer) continue;
-        measurements.push({ transducer, valueText: fields[index], unit: fields[index + 1] });
-    }
-    return measurements;
+function findWeatherTransducer(typeLetter: string, valueText: string): Transducer | undefined {
+    const transducer = WEATHER_TRANSDUCERS_BY_TYPE.get(typeLetter);
+    return transducer && parseDecimal(valueText) !== null ? transducer : undefined;
 }
 
-/** Any number of named transducers. The first value of each channel is used. */
+/** Any number of groups of a type, a value, a unit and a name. The first value of each channel is used. */
 export const XDR: SentenceType = {
-    shape: /^[^$]*$/,
-    isValid: ({ fields }) => findMeasurements(fields).every(({ valueText }) => (
-        valueText === '' || parseDecimal(valueText) !== null
-    )),
-    decode({ fields }, line) {
-        const measurements = findMeasurements(fields);
-        for (const { transducer: { channelId, convert }, valueText, unit } of measurements) {
-            const value = parseDecimal(valueText);
-            if (value === null || line.getValue(channelId) !== null) continue;
-            line.addValue(channelId, convert(value, unit));
-        }
+    parseFields: (body) => (body.includes('$') ? null : normalizeFields(body).split(',')),
+    decode(sentence, line) {
+        const { fields } = sentence;
+        const isWeatherTalker = line.sentence.startsWith('WI');
+        let isSounder = false;
 
-        const isSounder = measurements.some(({ transducer }) => transducer === DEPTH);
+        // Navico's doubled type letters break the groups of four, so every field is tried as a value.
+        for (let index = 2; index < fields.length - 1; index++) {
+            const valueText = fields[index];
+            let transducer = findNamedTransducer(fields[index + 2]);
+            if (transducer === undefined && isWeatherTalker) {
+                transducer = findWeatherTransducer(fields[index - 1], valueText);
+            }
+            if (!transducer) continue;
+
+            isSounder ||= transducer === DEPTH;
+            const value = parseDecimal(valueText);
+            if (value === null) {
+                sentence.isMalformed ||= valueText !== '';
+            } else if (line.getValue(transducer.channelId) === null) {
+                line.addValue(transducer.channelId, transducer.convert(value, fields[index + 1]));
+            }
+        }
         if (isSounder && line.getValue(id.DEPTH) === null) line.markUnavailable([id.DEPTH]);
     },
 };

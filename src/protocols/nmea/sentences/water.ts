@@ -8,7 +8,7 @@ const MILES = matchQuantity('N');
 
 /** Heading and speed through the water. */
 export const VHW: SentenceType = {
-    shape: defineShape([TRUE_AND_MAGNETIC], [SPEED, SPEED]),
+    parseFields: defineShape([TRUE_AND_MAGNETIC], [SPEED, SPEED]),
     decode(sentence, line) {
         addBearingPair(line, id.HDG, sentence.getNumber(1), sentence.getNumber(3));
         line.addValue(id.BSP, sentence.getSpeed(5, 'N') ?? sentence.getSpeed(7, 'K'));
@@ -17,7 +17,7 @@ export const VHW: SentenceType = {
 
 /** Speed through the water, from a two-axis log. */
 export const VBW: SentenceType = {
-    shape: defineShape(
+    parseFields: defineShape(
         [NUMBER, NUMBER, STATUS],
         [NUMBER + NUMBER + STATUS, NUMBER + STATUS, NUMBER + STATUS],
     ),
@@ -28,7 +28,7 @@ export const VBW: SentenceType = {
 
 /** Total and trip distance through the water. */
 export const VLW: SentenceType = {
-    shape: defineShape([MILES], [MILES, MILES, MILES]),
+    parseFields: defineShape([MILES], [MILES, MILES, MILES]),
     decode(sentence, line) {
         line.addValue(id.LOG_BSP, sentence.getNumber(1, METRES_PER_MILE));
         line.addValue(id.TRIP_LOG, sentence.getNumber(3, METRES_PER_MILE));
@@ -37,7 +37,7 @@ export const VLW: SentenceType = {
 
 /** Speed made good to windward. */
 export const VPW: SentenceType = {
-    shape: defineShape([SPEED], [SPEED]),
+    parseFields: defineShape([SPEED], [SPEED]),
     decode(sentence, line) {
         line.addValue(id.VMG, sentence.getSpeed(1, 'N') ?? sentence.getSpeed(3, 'M'));
     },
@@ -45,7 +45,7 @@ export const VPW: SentenceType = {
 
 /** Set and drift. */
 export const VDR: SentenceType = {
-    shape: defineShape([TRUE_AND_MAGNETIC, SPEED]),
+    parseFields: defineShape([TRUE_AND_MAGNETIC, SPEED]),
     decode(sentence, line) {
         addBearingPair(line, id.SET, sentence.getNumber(1), sentence.getNumber(3));
         line.addValue(id.DRIFT, sentence.getSpeed(5, 'N'));

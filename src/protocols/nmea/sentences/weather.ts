@@ -37,23 +37,23 @@ function getPressure(sentence: Sentence): number | null {
 }
 
 export const MTW: SentenceType = {
-    shape: defineShape([TEMPERATURE]),
+    parseFields: defineShape([TEMPERATURE]),
     decode: (sentence, line) => line.addValue(id.SEA_TEMP, getTemperature(sentence, 1)),
 };
 
 export const MTA: SentenceType = {
-    shape: defineShape([TEMPERATURE]),
+    parseFields: defineShape([TEMPERATURE]),
     decode: (sentence, line) => line.addValue(id.AIR_TEMP, getTemperature(sentence, 1)),
 };
 
 export const MMB: SentenceType = {
-    shape: defineShape([INCHES], [BARS]),
+    parseFields: defineShape([INCHES], [BARS]),
     decode: (sentence, line) => line.addValue(id.BARO, getPressure(sentence)),
 };
 
 /** A weather station's summary. */
 export const MDA: SentenceType = {
-    shape: defineShape(
+    parseFields: defineShape(
         [INCHES, BARS],
         [TEMPERATURE, TEMPERATURE, NUMBER, NUMBER, TEMPERATURE, TRUE_AND_MAGNETIC, SPEED, SPEED],
     ),

@@ -7,7 +7,7 @@ import addBearingPair from './bearing';
 
 /** Wind angle and speed. R is apparent and T is true; both are measured from the bow. */
 export const MWV: SentenceType = {
-    shape: defineShape([matchQuantity('RT'), SPEED], [STATUS]),
+    parseFields: defineShape([matchQuantity('RT'), SPEED], [STATUS]),
     decode(sentence, line) {
         const reference = sentence.fields[2];
         if (reference === '' || sentence.fields[5] === 'V') return;
@@ -25,7 +25,7 @@ function getSidedAngle(sentence: Sentence): number | null {
 /** A sentence with a wind angle and its side, then the speed in up to three units. */
 function defineSidedWind(angleId: number, speedId: number): SentenceType {
     return {
-        shape: defineShape([LEFT_RIGHT, SPEED], [SPEED, SPEED]),
+        parseFields: defineShape([LEFT_RIGHT, SPEED], [SPEED, SPEED]),
         decode(sentence, line) {
             const knots = sentence.getSpeed(3, 'N')
                 ?? sentence.getSpeed(5, 'M')
@@ -46,6 +46,6 @@ export function addWindDirection(sentence: Sentence, line: DataLine, index: numb
 }
 
 export const MWD: SentenceType = {
-    shape: defineShape([TRUE_AND_MAGNETIC], [SPEED, SPEED]),
+    parseFields: defineShape([TRUE_AND_MAGNETIC], [SPEED, SPEED]),
     decode: (sentence, line) => addWindDirection(sentence, line, 1),
 };
