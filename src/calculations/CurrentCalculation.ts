@@ -1,4 +1,4 @@
-import { BSP, COG, COURSE, DRIFT, SET, SOG } from '@/channels/ids';
+import { BSP, COG, COURSE, DRIFT, SET, SOG, TWS } from '@/channels/ids';
 import { createVector, getDirection, getLength, subtractVectors } from '@/channels/vector';
 import { SILENT_AFTER_MS } from '@/live/freshness';
 import type { Boat } from './boat';
@@ -17,9 +17,23 @@ const MAX_HOLD_MS = 90_000;
 /** Below this drift in knots, the direction is noise. */
 const MIN_DRIFT_FOR_SET = 0.2;
 
-/** Set and drift: the mean of the ground track less the water track. It holds through a turn. */
+/** In less wind than this, in knots, a stopped boat moves with the water. */
+const MIN_TWS_FOR_WINDAGE = 4;
+
+// A boat has stalled when its BSP is below both of these.
+const STALL_FRACTION_OF_TWS = 0.25;
+const MAX_STALL_KNOTS = 2.5;
+
+/** A stalled boat is blown sideways or astern, which the log and the compass do not measure. */
+function isStalled(bsp: number, tws: number | null): boolean {
+    if (tws === null || tws < MIN_TWS_FOR_WINDAGE) return false;
+    return bsp < MAX_STALL_KNOTS && bsp < tws * STALL_FRACTION_OF_TWS;
+}
+
+/** Set and drift: the mean of the ground track less the water track. It holds through a turn or a stall. */
 export default class CurrentCalculation implements Calculation {
     readonly inputIds = [COG, SOG, COURSE, BSP];
+    readonly optionalInputIds = [TWS];
     readonly outputIds = [SET, DRIFT];
     readonly minIntervalMs = SLOW_INTERVAL_MS;
 
@@ -33,11 +47,13 @@ export default class CurrentCalculation implements Calculation {
         return speedSource === 'log';
     }
 
-    calculate([cog, sog, course, bsp]: readonly number[], { now }: CalculationContext): Results | null {
+    calculate([cog, sog, course, bsp]: readonly number[], context: CalculationContext): Results | null {
+        const { now, optionalInputs: [tws] } = context;
         const intervalMs = now - this.lastSampleAt;
         if (intervalMs > MAX_HOLD_MS) this.reset();
 
-        if (!this.turnDetector.detectTurn(course, now)) {
+        const isTurning = this.turnDetector.detectTurn(course, now);
+        if (!isTurning && !isStalled(bsp, tws)) {
             if (intervalMs <= SILENT_AFTER_MS) this.steadyMs += intervalMs;
             this.lastSampleAt = now;
             const sample = subtractVectors(createVector(cog, sog), createVector(course, bsp));

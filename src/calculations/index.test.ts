@@ -61,6 +61,32 @@ describe('the current', () => {
         expectValues(pipeline, { Set: 90, Drift: 1 }, 0.1);
     });
 
+    describe('of a boat that is blown astern', () => {
+        const STERNWAY = { Course: 0, BSP: 0.9, COG: 180, SOG: 1.2, TWS: 7 };
+
+        test('holds its last value', () => {
+            streamValues(20, { ...STARBOARD, TWS: 7 });
+            streamValues(60, STERNWAY);
+            expectValues(pipeline, { Set: 90, Drift: 1 }, 0.1);
+        });
+
+        test('is removed after 90 s', () => {
+            streamValues(20, { ...STARBOARD, TWS: 7 });
+            streamValues(92, STERNWAY);
+            expectValues(pipeline, { Set: null, Drift: null });
+        });
+    });
+
+    test('is the ground track of a becalmed boat', () => {
+        streamValues(15, { Course: 0, BSP: 0, COG: 200, SOG: 1.2, TWS: 2 });
+        expectValues(pipeline, { Set: 200, Drift: 1.2 });
+    });
+
+    test('is given at a modest speed in a gale', () => {
+        streamValues(15, { Course: 0, BSP: 3, COG: 0, SOG: 4, TWS: 35 });
+        expectValues(pipeline, { Drift: 1 });
+    });
+
     test('is removed after minutes of circling', () => {
         streamValues(20, STARBOARD);
         pipeline.streamLines(120, (second) => [createBody({ ...STARBOARD, Course: second * 20 % 360 })]);
