@@ -1,8 +1,11 @@
 import { movePosition } from '@/channels/geo';
 import { BELOW_LINE, PORT_END_LAT, TIME_TO_BURN, TIME_TO_GUN } from '@/channels/ids';
 import { changeSettings } from '@/store/settings';
-import { confirmLine, moveGun, setLineEnd, setTimer } from '@/store/start/actions';
+import {
+    confirmDownwindStart, confirmLine, moveGun, setLineEnd, setTimer, swapLineEnds,
+} from '@/store/start/actions';
 import { SUBSCRIBED } from '../../dev/scenes';
+import { nmea } from '../../test/lines';
 import runApp, { wait } from '../../test/runApp';
 import { createFixLines, PIN } from '../../test/start';
 
@@ -180,5 +183,40 @@ describe('the result', () => {
     test('is absent if the link dropped before the gun', async () => {
         await approach(3);
         expect(getResult()).toBeNull();
+    });
+});
+
+describe('a line that faces downwind', () => {
+    const SOUTHERLY = nmea('WIMWD,180,T,,M,12,N,,M');
+
+    async function sendFixes(count, windLine) {
+        for (let index = 0; index < count; index++) {
+            app.receivePacket(createFixLines({ x: 50, y: 100 }) + windLine);
+            await wait(1000);
+        }
+    }
+
+    beforeEach(async () => {
+        setLine();
+        await sendFixes(2, SOUTHERLY);
+    });
+
+    test('gives tiles no distance', () => {
+        expect(getValue(BELOW_LINE)).toBeNull();
+    });
+
+    test('still gives none after the wind sensor fails', async () => {
+        await sendFixes(30, '');
+        expect(getValue(BELOW_LINE)).toBeNull();
+    });
+
+    test('puts a boat to leeward below the line once the ends are swapped', () => {
+        app.dispatch(swapLineEnds());
+        expect(getValue(BELOW_LINE)).toBeCloseTo(50, 0);
+    });
+
+    test('puts a boat to leeward over the line once it is confirmed', () => {
+        app.dispatch(confirmDownwindStart());
+        expect(getValue(BELOW_LINE)).toBeCloseTo(-50, 0);
     });
 });

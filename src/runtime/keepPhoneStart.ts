@@ -1,3 +1,4 @@
+import ReversalDetector from '@/instruments/start/ReversalDetector';
 import type { PhoneStart } from '@/race/PhoneStartFeed';
 import { selectInstrumentSettings } from '@/store/settings/selectors';
 import { changeStart } from '@/store/start';
@@ -12,6 +13,8 @@ const MAX_ELAPSED_MS = 12 * 60 * 60_000;
 
 /** A larger difference between the two clocks means that the phone's clock has been set. */
 const MAX_CLOCK_DRIFT_MS = 200;
+
+const NO_ENDS: PhoneStart['ends'] = { port: null, starboard: null };
 
 function saveTimer({ store }: Runtime, timer: KeptStart['timer']): void {
     store.dispatch(changeStart({ owner: 'boat', changes: { timer } }));
@@ -40,18 +43,23 @@ function followClockChange(runtime: Runtime): void {
 /** Feeds the stored line and timer to the instruments. */
 export default function keepPhoneStart(runtime: Runtime): void {
     const { store, instruments, services } = runtime;
+    const reversalDetector = new ReversalDetector();
     let publishedEnds: PhoneStart['ends'] | null = null;
 
     const getUsableEnd = (ping: Ping | null): Ping | null => (
         ping && needsConfirmation(ping, services.clock.wall()) ? null : ping
     );
-    const getUsableEnds = (): PhoneStart['ends'] | null => {
+    // A reversed line would give every figure the wrong sign, so it is not used until the user confirms it.
+    const updateUsableEnds = (): PhoneStart['ends'] | null => {
         const start = selectKeptStart(store.getState());
-        return start && { port: getUsableEnd(start.port), starboard: getUsableEnd(start.starboard) };
+        const ends = start ? { port: getUsableEnd(start.port), starboard: getUsableEnd(start.starboard) } : NO_ENDS;
+        const isReversed = !start?.isDownwind && reversalDetector.isReversed(ends, instruments, services.clock.now());
+        runtime.isLineReversed.set(isReversed);
+        return start && (isReversed ? NO_ENDS : ends);
     };
     const publishStart = (): void => {
         const gunAt = selectKeptStart(store.getState())?.timer?.gunAt ?? null;
-        publishedEnds = getUsableEnds();
+        publishedEnds = updateUsableEnds();
         if (publishedEnds) instruments.setPhoneStart({ ends: publishedEnds, gunAt });
     };
 
@@ -61,7 +69,6 @@ export default function keepPhoneStart(runtime: Runtime): void {
     observeStore(store, selectInstrumentSettings, publishStart);
     instruments.ticks.subscribe(() => {
         followClockChange(runtime);
-        const hasDayChanged = !sameFields(getUsableEnds(), publishedEnds);
-        if (hasDayChanged) publishStart();
+        if (!sameFields(updateUsableEnds(), publishedEnds)) publishStart();
     });
 }

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { color } from '@/components/Colors';
 import useLive from '@/hooks/useLive';
+import useObservable from '@/hooks/useObservable';
+import useRuntime from '@/hooks/useRuntime';
 import type { Size } from '@/hooks/useSize';
 import { STAGE_QUERY } from '@/instruments/start/figures';
 import { useAppSelector } from '@/store';
@@ -10,7 +12,7 @@ import LinePanel from './components/LinePanel';
 import Panel from './components/Panel';
 import { BurnReadout, DistanceReadout, SpeedReadout, TimerReadout } from './components/readouts';
 import ResultPanel from './components/ResultPanel';
-import useIsLineReversed from './useIsLineReversed';
+import ReversedLinePanel from './components/ReversedLinePanel';
 
 /** Under this page height, the four buttons share one row. */
 const TWO_ROW_HEIGHT = 620;
@@ -26,7 +28,7 @@ const Group = styled.View<{ $weight: number; $isRow?: boolean }>`
 export default function StartPage({ width, height }: Size): ReactElement {
     const isPageLocked = useAppSelector((state) => state.settings.pageLock);
     const { isOver, isAfterGun, result } = useLive(STAGE_QUERY);
-    const isReversed = useIsLineReversed();
+    const isReversed = useObservable(useRuntime().isLineReversed);
     const isWide = width > height && width >= MIN_WIDE_WIDTH;
 
     // Which side of a reversed line is the course side is not known yet.
@@ -38,7 +40,7 @@ export default function StartPage({ width, height }: Size): ReactElement {
     );
     const resultPanel = result && <ResultPanel result={result} weight={3} />;
     const announcement = !isReversed && (isOver ? <DistanceReadout isOver weight={4} /> : resultPanel);
-    const line = <Panel $weight={announcement ? 4 : 5}><LinePanel isReversed={isReversed} /></Panel>;
+    const line = <Panel $weight={announcement ? 4 : 5}>{isReversed ? <ReversedLinePanel /> : <LinePanel />}</Panel>;
 
     return (
         <Group $weight={1} testID="start-page">

@@ -5,14 +5,14 @@ import useRuntime from '@/hooks/useRuntime';
 import createLineQuery from '@/instruments/start/createLineQuery';
 import { t } from '@/localisation';
 import { useAppSelector } from '@/store';
-import { clearLineEnds, confirmDownwindStart, confirmLine, swapLineEnds } from '@/store/start/actions';
+import { clearLineEnds, confirmLine } from '@/store/start/actions';
 import { needsConfirmation, selectKeptStart } from '@/store/start/selectors';
 import { useStartChange } from '../useStartActions';
 import LineDiagram from './LineDiagram';
 import LineMessage from './LineMessage';
 
 /** The line's picture, or what must be done before there is one. */
-export default function LinePanel({ isReversed }: { isReversed: boolean }): ReactElement {
+export default function LinePanel(): ReactElement {
     const { clock } = useRuntime().services;
     const view = useLive(useMemo(createLineQuery, []));
     const keptStart = useAppSelector(selectKeptStart);
@@ -33,14 +33,6 @@ export default function LinePanel({ isReversed }: { isReversed: boolean }): Reac
     if (view.state === 'incomplete') {
         if (view.missingEnds.length === 1) return <LineMessage message={t(`line-needs-${view.missingEnds[0]}`)} />;
         return <LineMessage message={t(keptStart ? 'line-none' : 'line-none-sent')} />;
-    }
-
-    if (isReversed) {
-        const actions = [
-            { title: t('bias-reversed'), onPress: () => applyChange(confirmDownwindStart()) },
-            { title: t('line-swap'), onPress: () => applyChange(swapLineEnds(), t('line-swapped')) },
-        ];
-        return <LineMessage tone="amber" message={t('line-reversed')} actions={actions} />;
     }
     return <LineDiagram scene={view} />;
 }
