@@ -106,6 +106,21 @@ test.each([
     expect(pipeline.statistics.dropCounts).toEqual({ malformed: 1 });
 });
 
+describe('an RMB without a closing speed', () => {
+    const WHOLE = 'GPRMB,A,0.10,R,001,002,5046.000,N,00119.000,W,1.3,52.5,4.9,V';
+    const WITHOUT_SPEED = 'GPRMB,A,0.10,R,001,002,5046.000,N,00119.000,W,1.3,13,,,A';
+
+    test.each([
+        ['is dropped as a splice after one that has it', [WHOLE, WITHOUT_SPEED], 52.5],
+        ['is read from a talker that never sends it', [WITHOUT_SPEED], 13],
+        ['is read once the talker has stopped sending it', [WHOLE, WITHOUT_SPEED, WITHOUT_SPEED], 13],
+    ])('%s', (_, bodies, expected) => {
+        const pipeline = createPipeline('nmea');
+        pipeline.streamLines(1, bodies);
+        expect(pipeline.getValue('Mark Brg')).toBe(expected);
+    });
+});
+
 test.each([
     ['Depth', 'SDDPT,5,0', 'SDDPT,,0'],
     ['Depth', 'SDXDR,D,5,M,XDHI', 'SDXDR,D,,M,XDHI'],

@@ -13,7 +13,7 @@ const MAX_HEADER_COUNT = 1024;
 
 export default class NmeaDecoder implements LineDecoder {
     private readonly headers = new Map<string, Header>();
-    private readonly state: SenderState = { depthOffset: { metres: 0, sentence: '' } };
+    private readonly state: SenderState = { depthOffset: { metres: 0, sentence: '' }, rmbWithClosingSpeed: null };
 
     decodeLine(line: string): DecodedLine {
         const startIndex = findStartIndex(line);

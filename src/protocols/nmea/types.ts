@@ -5,6 +5,8 @@ import type Sentence from './Sentence';
 export interface SenderState {
     /** The last offset that a DPT sentence gave, and that sentence's header. */
     depthOffset: { metres: number; sentence: string };
+    /** The header of the previous RMB sentence, if it had a closing speed. */
+    rmbWithClosingSpeed: string | null;
 }
 
 /** Returns the fields of the text between the start character and the checksum, or null for a wrong shape. */

@@ -6,7 +6,7 @@ import {
     defineShape, LEFT_RIGHT, matchLetter, matchQuantity, MODE, NUMBER, POSITION, STATUS, TEXT,
     TRUE_AND_MAGNETIC,
 } from '../shape';
-import type { SentenceType } from '../types';
+import type { SenderState, SentenceType } from '../types';
 import addBearingPair from './bearing';
 
 /** The letter is the direction to steer, so the error is positive to starboard of the track. */
@@ -25,13 +25,21 @@ function checkPosition(sentence: Sentence, latIndex: number): void {
     requirePossible(sentence, id.LON, sentence.getCoordinate(latIndex + 2, 'W'));
 }
 
+/** The end of an RMC fits the end of an RMB, except that it leaves the closing speed empty. */
+function checkClosingSpeed(sentence: Sentence, header: string, state: SenderState): void {
+    const hasSpeed = sentence.fields[12] !== '';
+    if (!hasSpeed && !sentence.isVoid(1, 14) && state.rmbWithClosingSpeed === header) sentence.isMalformed = true;
+    state.rmbWithClosingSpeed = hasSpeed ? header : null;
+}
+
 /** Cross-track error, and range, bearing and closing speed to the waypoint. */
 export const RMB: SentenceType = {
     parseFields: defineShape(
         [STATUS, LEFT_RIGHT, TEXT, TEXT, POSITION, NUMBER, NUMBER, NUMBER, STATUS],
         [MODE],
     ),
-    decode(sentence, line) {
+    decode(sentence, line, state) {
+        checkClosingSpeed(sentence, line.sentence, state);
         checkPosition(sentence, 6);
         const crossTrack = requirePossible(sentence, id.XTE, getCrossTrack(sentence, 2, METRES_PER_MILE));
         const range = requirePossible(sentence, id.MARK_RANGE, sentence.getNumber(10, METRES_PER_MILE));
