@@ -7,38 +7,37 @@ import type { Calculation } from './types';
 interface Entry {
     source: CalculationSource;
     minIntervalMs: number;
-    /** Whether an input has changed since `lastRunAt`. */
+    /** Whether an input has changed since its previous run. */
     isOutdated: boolean;
-    lastRunAt: number;
+    /** The earliest time of its next run. */
+    dueAt: number;
 }
 
-/** Runs the calculations whose inputs have changed, in order. */
+/** Runs the calculations whose inputs have changed, in order. It replaces any earlier runner of its readings. */
 export default class CalculationRunner {
     private readonly readings: Readings;
     private readonly entries: Entry[];
-    /** The enabled entries, by the id of each of their inputs. */
-    private dependents = new Map<number, Entry[]>();
+    /** The earliest `dueAt` of an outdated entry. */
     private nextRunAt = Infinity;
 
     constructor(calculations: Calculation[], readings: Readings, selector: SourceSelector) {
-        const host = { readings, selector, onOutputChange: this.markDependents };
         this.readings = readings;
         this.entries = calculations.map((calculation, index) => ({
-            source: new CalculationSource(calculation, index, host),
+            source: new CalculationSource(calculation, index, readings, selector),
             minIntervalMs: calculation.minIntervalMs ?? 0,
             isOutdated: false,
-            lastRunAt: -Infinity,
+            dueAt: -Infinity,
         }));
     }
 
     setBoat(boat: Boat): void {
-        this.dependents = new Map();
-        for (const entry of this.entries) {
-            const isEnabled = entry.source.setBoat(boat);
-            entry.isOutdated = false;
-            for (const channelId of isEnabled ? entry.source.calculation.inputIds : []) {
-                this.dependents.set(channelId, [...this.dependents.get(channelId) ?? [], entry]);
-            }
+        const { entries, readings } = this;
+        const enabledEntries = entries.filter(({ source }) => source.setBoat(boat));
+        for (const entry of entries) entry.isOutdated = false;
+        for (const channelId of new Set(entries.flatMap(({ source }) => source.calculation.inputIds))) {
+            readings.getState(channelId).dependents = enabledEntries.filter(({ source }) => (
+                source.calculation.inputIds.includes(channelId)
+            ));
         }
     }
 
@@ -47,27 +46,18 @@ export default class CalculationRunner {
      * the calculations that are waiting for their `minIntervalMs`.
      */
     run(now: number, isFlush: boolean = false): void {
-        for (const { channelId } of this.readings.getChangedStates()) this.markDependents(channelId);
-        if (now < this.nextRunAt && !isFlush) return;
+        if (now < this.nextRunAt && !isFlush && !this.readings.hasChanges()) return;
 
         let nextRunAt = Infinity;
         for (const entry of this.entries) {
             if (!entry.isOutdated) continue;
-            const dueAt = entry.lastRunAt + entry.minIntervalMs;
-            if (now < dueAt && !isFlush) {
-                nextRunAt = Math.min(nextRunAt, dueAt);
-                continue;
+            if (now >= entry.dueAt || isFlush) {
+                entry.isOutdated = false;
+                if (entry.source.update(now)) entry.dueAt = now + entry.minIntervalMs;
+            } else if (entry.dueAt < nextRunAt) {
+                nextRunAt = entry.dueAt;
             }
-            entry.isOutdated = false;
-            if (entry.source.update(now)) entry.lastRunAt = now;
         }
         this.nextRunAt = nextRunAt;
     }
-
-    private markDependents = (channelId: number): void => {
-        const entries = this.dependents.get(channelId);
-        if (!entries) return;
-        for (const entry of entries) entry.isOutdated = true;
-        this.nextRunAt = -Infinity;
-    };
 }

@@ -1,17 +1,21 @@
 import type { North } from '@/channels/types';
 import { SILENT_AFTER_MS } from '@/live/freshness';
+import type LinkClock from '@/live/LinkClock';
+import type Readings from '@/live/Readings';
+import type SourceSelector from '@/live/SourceSelector';
 import type { CalculationOrigin } from '@/live/types';
 import { type Boat, DEFAULT_BOAT } from './boat';
 import Inputs from './Inputs';
 import createCalculationOrigin from './origin';
-import Output, { type CalculationHost } from './Output';
+import Output from './Output';
 import type { Calculation } from './types';
 
 /** One calculation, whose results compete with the boat's own values as a source of its channels. */
 export default class CalculationSource {
     readonly calculation: Calculation;
 
-    private readonly host: CalculationHost;
+    private readonly readings: Readings;
+    private readonly clock: LinkClock;
     private readonly origin: CalculationOrigin;
     private readonly inputs: Inputs;
     private readonly outputs: Output[];
@@ -20,18 +24,19 @@ export default class CalculationSource {
     private north: North | null = null;
     private hasResults = false;
 
-    constructor(calculation: Calculation, index: number, host: CalculationHost) {
+    constructor(calculation: Calculation, index: number, readings: Readings, selector: SourceSelector) {
         this.calculation = calculation;
-        this.host = host;
+        this.readings = readings;
+        this.clock = selector.clock;
         this.origin = createCalculationOrigin(index, calculation);
-        this.inputs = new Inputs(calculation, host.readings, host.selector);
-        this.outputs = calculation.outputIds.map((channelId) => new Output(channelId, this.origin.id, host));
+        this.inputs = new Inputs(calculation, readings, selector);
+        this.outputs = calculation.outputIds.map((id) => new Output(id, this.origin.id, readings, selector));
     }
 
     /** Removes the results that no longer apply, and returns whether the calculation is enabled. */
     setBoat(boat: Boat): boolean {
         const isEnabled = this.calculation.isEnabled?.(boat) ?? true;
-        const hasInputs = this.calculation.inputIds.every((channelId) => this.host.readings.get(channelId));
+        const hasInputs = this.calculation.inputIds.every((channelId) => this.readings.get(channelId));
         this.boat = boat;
         if (!isEnabled || !hasInputs) this.removeOutputs();
         return isEnabled;
@@ -61,7 +66,7 @@ export default class CalculationSource {
 
     /** On a new link, the log or compass may not have sent its first sentence yet. */
     private isAwaitingSensors(): boolean {
-        return this.host.selector.clock.activeMs < SILENT_AFTER_MS && this.boat.speedSource === 'log';
+        return this.clock.activeMs < SILENT_AFTER_MS && this.boat.speedSource === 'log';
     }
 
     private updateOutputs(now: number): void {

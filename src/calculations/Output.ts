@@ -4,15 +4,10 @@ import { getChannel } from '@/channels/catalogue';
 import type { ChannelKind } from '@/channels/types';
 import type ChannelSources from '@/live/ChannelSources';
 import createReading, { type ReadingContext } from '@/live/createReading';
+import type LinkClock from '@/live/LinkClock';
 import type Readings from '@/live/Readings';
 import type SourceSelector from '@/live/SourceSelector';
 import type Inputs from './Inputs';
-
-export interface CalculationHost {
-    readings: Readings;
-    selector: SourceSelector;
-    onOutputChange(channelId: number): void;
-}
 
 /** The time in which a new link delivers its first sentences, any of which may replace a result. */
 const FIRST_CYCLE_MS = 2000;
@@ -24,21 +19,23 @@ export default class Output {
     private readonly channelId: number;
     private readonly kind: ChannelKind;
     private readonly originId: string;
-    private readonly host: CalculationHost;
+    private readonly readings: Readings;
+    private readonly clock: LinkClock;
 
-    constructor(channelId: number, originId: string, host: CalculationHost) {
-        this.sources = host.selector.getChannel(channelId);
+    constructor(channelId: number, originId: string, readings: Readings, selector: SourceSelector) {
+        this.sources = selector.getChannel(channelId);
         this.channelId = channelId;
         this.kind = getChannel(channelId).kind;
         this.originId = originId;
-        this.host = host;
+        this.readings = readings;
+        this.clock = selector.clock;
     }
 
     /** A null or impossible `result` empties the channel. */
     setResult(result: number | null, inputs: Inputs, context: ReadingContext): void {
         if (result === null) return this.remove();
 
-        const { channelId, kind, host } = this;
+        const { channelId, kind } = this;
         let value = result;
         if (kind === 'bearing') value = wrap360(result);
         if (kind === 'windAngle') value = wrap180(result);
@@ -46,21 +43,15 @@ export default class Output {
 
         const north = kind === 'bearing' ? inputs.north : null;
         const reading = createReading({ channelId, value, north, variation: null }, context);
-        if (!this.sources.selectSource(reading, inputs.longestIntervalMs)) return;
-
-        host.readings.set(reading, host.selector.clock.activeMs < FIRST_CYCLE_MS);
-        host.onOutputChange(channelId);
+        const isSelected = this.sources.selectSource(reading, inputs.longestIntervalMs);
+        if (isSelected) this.readings.set(reading, this.clock.activeMs < FIRST_CYCLE_MS);
     }
 
     invalidate(): void {
-        if (!this.sources.markUnavailable(this.originId)) return;
-        this.host.readings.invalidate(this.channelId);
-        this.host.onOutputChange(this.channelId);
+        if (this.sources.markUnavailable(this.originId)) this.readings.invalidate(this.channelId);
     }
 
     remove(): void {
-        if (!this.sources.markUnavailable(this.originId)) return;
-        this.host.readings.remove(this.channelId);
-        this.host.onOutputChange(this.channelId);
+        if (this.sources.markUnavailable(this.originId)) this.readings.remove(this.channelId);
     }
 }

@@ -43,7 +43,7 @@ export default class Readings {
         return reading && isFresh(reading, now, maxAgeMs) ? reading : undefined;
     }
 
-    getState(channelId: number): Readonly<ChannelState> {
+    getState(channelId: number): ChannelState {
         return this.states.get(channelId) ?? this.addState(channelId);
     }
 
@@ -64,13 +64,15 @@ export default class Readings {
         return this.presentIds.size < MAX_CHANNELS || this.presentIds.has(channelId);
     }
 
-    /** The channels that have changed since the previous commit. */
-    getChangedStates(): readonly Readonly<ChannelState>[] {
-        return this.pending.changedStates;
+    /** Whether any channel has changed since the previous commit. */
+    hasChanges(): boolean {
+        return this.pending.changedStates.length > 0;
     }
 
     subscribe(channelId: number, listener: () => void): Unsubscribe {
-        return this.getState(channelId).changes.subscribe(listener);
+        const state = this.getState(channelId);
+        state.changes ??= new Emitter();
+        return state.changes.subscribe(listener);
     }
 
     /** A provisional reading is shown, but is not published as a sample. */
@@ -95,7 +97,7 @@ export default class Readings {
 
     remove(channelId: number): void {
         if (!this.presentIds.delete(channelId)) return;
-        const state: ChannelState = this.getState(channelId);
+        const state = this.getState(channelId);
         state.reading = undefined;
         state.original = undefined;
         this.markChanged(state);
@@ -108,7 +110,7 @@ export default class Readings {
         for (const state of changedStates) state.isChanged = false;
 
         this.samples.emit(samples);
-        for (const state of changedStates) state.changes.emit();
+        for (const state of changedStates) state.changes?.emit();
         for (const channelId of addedIds) this.channelAdded.emit(channelId);
     }
 
@@ -149,5 +151,6 @@ export default class Readings {
     private markChanged(state: ChannelState): void {
         if (!state.isChanged) this.pending.changedStates.push(state);
         state.isChanged = true;
+        for (const dependent of state.dependents) dependent.isOutdated = true;
     }
 }

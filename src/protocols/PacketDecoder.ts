@@ -40,7 +40,8 @@ export default class PacketDecoder {
         const decodedLines: DecodedLine[] = [];
         if (hasLostLine) decodedLines.push({ kind: 'dropped', cause: 'noChecksum' });
         for (const line of lines) {
-            if (line.trim() !== '') decodedLines.push(this.decodeLine(line, sender.decoder));
+            const isBlank = line === '' || line.trim() === '';
+            if (!isBlank) decodedLines.push(this.decodeLine(line, sender.decoder));
         }
         return decodedLines;
     }

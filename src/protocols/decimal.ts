@@ -1,4 +1,4 @@
-export const DECIMAL_PATTERN = '[-+]?(?:\\d{1,30}(?:\\.\\d*)?|\\.\\d+)';
+export const DECIMAL_PATTERN = '[-+]?(?:\\d{1,30}(?:\\.\\d*|)|\\.\\d+)';
 
 // A trailing space is rejected, because it is one flipped bit away from a trailing zero.
 const PADDED_DECIMAL = new RegExp(`^ *${DECIMAL_PATTERN}$`);

@@ -9,7 +9,7 @@ export function matchLetter(letters: string): string {
     return `,[${letters}]?`;
 }
 
-export const NUMBER = `,(?:${DECIMAL_PATTERN})?`;
+export const NUMBER = `,(?:${DECIMAL_PATTERN}|)`;
 
 /** A number, then a field with its unit, reference or side. */
 export function matchQuantity(letters: string): string {
@@ -31,7 +31,7 @@ export const TRUE_AND_MAGNETIC = matchQuantity('T') + matchQuantity('M');
  * then any number of empty fields.
  */
 export function defineShape(required: string[], optional: string[] = []): FieldParser {
-    const optionalPattern = optional.reduceRight((rest, pattern) => `(?:${pattern}${rest})?`, '');
+    const optionalPattern = optional.reduceRight((rest, pattern) => `(?:${pattern}${rest}|)`, '');
     const shape = new RegExp(`^.{5}${required.join('')}${optionalPattern},*$`);
     return (body) => {
         if (shape.test(body)) return body.split(',');
