@@ -31,52 +31,62 @@ export default class Inputs {
     private readonly required: RequiredInput[];
     private readonly optional: Readonly<ChannelState>[];
     private readonly outputIds: readonly number[];
+    private readonly hasInverse: boolean;
 
     constructor(calculation: Calculation, readings: Readings, selector: SourceSelector) {
-        const { inputIds, optionalInputIds = [], outputIds } = calculation;
+        const { inputIds, optionalInputIds = [], outputIds, hasInverse = false } = calculation;
         this.readings = readings;
         this.required = inputIds.map((id) => ({ state: readings.getState(id), sources: selector.getChannel(id) }));
         this.optional = optionalInputIds.map((id) => readings.getState(id));
-        this.outputIds = calculation.hasInverse ? outputIds : [];
+        this.outputIds = outputIds;
+        this.hasInverse = hasInverse;
     }
 
     read(now: number): InputStatus {
-        const { required, optional } = this;
+        const { required, values } = this;
+        let oldestAt = now;
+        let longestIntervalMs = 0;
         this.north = null;
-        this.oldestAt = now;
-        this.longestIntervalMs = 0;
         this.hasEstimate = false;
         this.hasPresentSpeedTime = false;
 
         for (let index = 0; index < required.length; index++) {
-            const { state: { reading }, sources: { selected } } = required[index];
-            if (!reading) return 'empty';
+            const { state: { reading }, sources } = required[index];
+            if (reading === undefined) return 'empty';
             const { origin, at } = reading;
             const { kind } = origin;
-            if (kind === 'calculation' || kind === 'estimate') {
-                if (this.outputIds.length > 0 && this.isCircular(origin)) return 'unusable';
-                if (kind === 'estimate') this.hasEstimate = true;
-                if (origin.isAtPresentSpeed) this.hasPresentSpeedTime = true;
-            }
+            if (kind !== 'sensor' && kind !== 'phone' && !this.acceptResult(origin)) return 'unusable';
             if (reading.isInvalidated) return 'invalidated';
             if (now - at > SILENT_AFTER_MS) return 'unusable';
             const value = reading.north === null ? reading.value : this.readValue(reading);
             if (value === null) return 'unusable';
 
-            this.values[index] = value;
-            if (at < this.oldestAt) this.oldestAt = at;
-            if (selected && selected.intervalMs > this.longestIntervalMs) this.longestIntervalMs = selected.intervalMs;
+            values[index] = value;
+            // The phone's own line and timer are always up to date.
+            if (kind === 'phone') continue;
+            const intervalMs = sources.selected?.intervalMs ?? 0;
+            if (at < oldestAt) oldestAt = at;
+            if (intervalMs > longestIntervalMs) longestIntervalMs = intervalMs;
         }
-        for (let index = 0; index < optional.length; index++) {
-            const { reading } = optional[index];
-            const isUsable = reading && isFresh(reading, now, SILENT_AFTER_MS);
-            this.optionalValues[index] = isUsable ? this.readValue(reading) : null;
-        }
+        this.oldestAt = oldestAt;
+        this.longestIntervalMs = longestIntervalMs;
+        if (this.optional.length > 0) this.readOptional(now);
         return 'usable';
     }
 
-    private isCircular(origin: CalculationOrigin): boolean {
-        return this.outputIds.some((channelId) => origin.inputIds.includes(channelId));
+    private readOptional(now: number): void {
+        for (let index = 0; index < this.optional.length; index++) {
+            const { reading } = this.optional[index];
+            const isUsable = reading && isFresh(reading, now, SILENT_AFTER_MS);
+            this.optionalValues[index] = isUsable ? this.readValue(reading) : null;
+        }
+    }
+
+    /** Records what another calculation's result rests on. Returns false if that is one of our own outputs. */
+    private acceptResult({ kind, isAtPresentSpeed, inputIds }: CalculationOrigin): boolean {
+        if (kind === 'estimate') this.hasEstimate = true;
+        if (isAtPresentSpeed) this.hasPresentSpeedTime = true;
+        return !this.hasInverse || !this.outputIds.some((channelId) => inputIds.includes(channelId));
     }
 
     /**

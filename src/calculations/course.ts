@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE } from '@/channels/angles';
 import * as id from '@/channels/ids';
 import { signToLeeward } from './leeway';
 import getVmg from './polar/getVmg';
-import type { Calculation } from './types';
+import { type Calculation, MEDIUM_INTERVAL_MS } from './types';
 
 export const VMG: Calculation = {
     inputIds: [id.BSP, id.TWA],
@@ -33,5 +33,6 @@ export const COURSE_WITHOUT_LEEWAY: Calculation = {
 export const OPPOSITE_TRACK: Calculation = {
     inputIds: [id.COURSE, id.TWD],
     outputIds: [id.OPP_TRACK],
+    minIntervalMs: MEDIUM_INTERVAL_MS,
     calculate: ([course, twd]) => [2 * twd - course],
 };

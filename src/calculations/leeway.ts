@@ -1,6 +1,6 @@
 import { BSP, HEEL, LEEWAY, TWA } from '@/channels/ids';
 import clamp from '@/utility/clamp';
-import type { Calculation } from './types';
+import { type Calculation, MEDIUM_INTERVAL_MS } from './types';
 
 const MAX_LEEWAY_DEGREES = 10;
 
@@ -20,6 +20,7 @@ export function signToLeeward(degrees: number, twa: number): number {
 export const LEEWAY_FROM_HEEL: Calculation = {
     inputIds: [HEEL, BSP, TWA],
     outputIds: [LEEWAY],
+    minIntervalMs: MEDIUM_INTERVAL_MS,
     calculate([heel, bsp, twa], { boat }) {
         const sideForce = boat.leewayCoefficient * Math.abs(heel);
         const degrees = sideForce === 0 ? 0 : sideForce / bsp ** 2;
@@ -30,6 +31,7 @@ export const LEEWAY_FROM_HEEL: Calculation = {
 export const LEEWAY_FROM_WIND_ANGLE: Calculation = {
     inputIds: [TWA],
     outputIds: [LEEWAY],
+    minIntervalMs: MEDIUM_INTERVAL_MS,
     calculate([twa]) {
         const fraction = (ZERO_LEEWAY_TWA - Math.abs(twa)) / (ZERO_LEEWAY_TWA - FULL_LEEWAY_TWA);
         return [signToLeeward(ASSUMED_LEEWAY_DEGREES * clamp(fraction, 0, 1), twa)];

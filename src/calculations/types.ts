@@ -6,6 +6,9 @@ export type Results = readonly (number | null)[];
 /** The `minIntervalMs` of a result that is damped, or changes slowly. */
 export const SLOW_INTERVAL_MS = 500;
 
+/** The `minIntervalMs` of a result that must keep up with a manoeuvre, but is not steered by. */
+export const MEDIUM_INTERVAL_MS = 200;
+
 export interface CalculationContext {
     now: number;
     boat: Boat;

@@ -1,13 +1,14 @@
 import { BARO, BARO_TENDENCY, TOP_GUST, TWS } from '@/channels/ids';
 import clamp from '@/utility/clamp';
 import PressureLog, { TENDENCY_MS } from './PressureLog';
-import type { Calculation } from './types';
+import { type Calculation, SLOW_INTERVAL_MS } from './types';
 
 export function createBaroTendency(): Calculation {
     const log = new PressureLog();
     return {
         inputIds: [BARO],
         outputIds: [BARO_TENDENCY],
+        minIntervalMs: SLOW_INTERVAL_MS,
         calculate([pressure], { now }) {
             log.addSample(pressure, now);
             const pastPressure = log.getPastPressure(now);

@@ -27,8 +27,9 @@ const SHAPES: Record<ChannelKind, Shape> = {
     plain: { decimals: 1, digits: 2 },
 };
 
-function createChannel(row: Row): Channel {
-    return { ...SHAPES[row.kind], ...row };
+function createChannel({ id, label, name, unit, kind, decimals, digits, sentIn }: Row): Channel {
+    const shape = SHAPES[kind];
+    return { id, label, name, unit, kind, decimals: decimals ?? shape.decimals, digits: digits ?? shape.digits, sentIn };
 }
 
 /** Expedition's standard channels, in the order of their ids. */

@@ -33,12 +33,16 @@ export default class ChannelSources {
      * `intervalMs` overrides the source's measured interval.
      */
     selectSource(reading: Reading, intervalMs?: number): boolean {
-        const source = this.findSource(reading.origin.id) ?? this.addSource(reading);
+        const { selected } = this;
+        const originId = reading.origin.id;
+        if (selected !== undefined && selected.originId === originId) {
+            selected.update(reading, intervalMs);
+            return true;
+        }
+
+        const source = this.findSource(originId) ?? this.addSource(reading);
         if (!source) return false;
         source.update(reading, intervalMs);
-
-        const { selected } = this;
-        if (source === selected) return true;
         if (selected && !isBetter(source, selected, this.context.preferredIds[reading.channelId])) return false;
         this.selected = source;
         return true;

@@ -3,6 +3,7 @@ export const MAX_LINE_LENGTH = 16 * 1024;
 /** Text that arrives later than this does not continue a partial line. */
 const PARTIAL_LINE_TIMEOUT_MS = 5000;
 
+const TERMINATED_LINE = /([^\r\n\0]*)[\r\n\0]+/y;
 const CHECKSUM_SUFFIX = /\*X?[0-9A-F]{2}$/i;
 const START_CHARACTERS = '$!#';
 
@@ -20,9 +21,19 @@ export function startsNewLine(text: string): boolean {
     return START_CHARACTERS.includes(text[0]);
 }
 
-/** Hermes splits on a string many times faster than on a regular expression. */
+/** `split` with a regular expression is several times slower on Hermes. */
 function splitAtLineEnds(text: string): string[] {
-    return text.replaceAll('\r', '\n').replaceAll('\0', '\n').split('\n');
+    const lines: string[] = [];
+    let startIndex = 0;
+    while (startIndex < text.length) {
+        TERMINATED_LINE.lastIndex = startIndex;
+        const match = TERMINATED_LINE.exec(text);
+        if (!match) break;
+        lines.push(match[1]);
+        startIndex = TERMINATED_LINE.lastIndex;
+    }
+    lines.push(text.slice(startIndex));
+    return lines;
 }
 
 function isPartialLine(text: string): boolean {

@@ -40,8 +40,7 @@ export default class PacketDecoder {
         const decodedLines: DecodedLine[] = [];
         if (hasLostLine) decodedLines.push({ kind: 'dropped', cause: 'noChecksum' });
         for (const line of lines) {
-            const isBlank = line === '' || line.trim() === '';
-            if (!isBlank) decodedLines.push(this.decodeLine(line, sender.decoder));
+            if (line.trim() !== '') decodedLines.push(this.decodeLine(line, sender.decoder));
         }
         return decodedLines;
     }

@@ -10,25 +10,26 @@ export default class Sender {
     lastReceivedAt = 0;
 
     /** Two programs on one host can interleave partial lines, so each port has a framer. */
-    private streams: { port: number; framer: Framer }[] = [];
+    private readonly framers = new Map<number, Framer>();
 
     constructor(decoder: LineDecoder) {
         this.decoder = decoder;
     }
 
     splitLines({ port, text, at, startsStream }: Datagram): FramedText {
-        if (startsStream) this.streams = [];
+        if (startsStream) this.framers.clear();
         this.lastReceivedAt = at;
-        const stream = this.streams.find((candidate) => candidate.port === port);
-        const framer = stream?.framer ?? this.addStream(port, text);
+        const framer = this.framers.get(port) ?? this.addStream(port, text);
         return framer.splitLines(text, at);
     }
 
     /** A new port that starts in mid-line is the newest stream on a new socket. */
     private addStream(port: number, text: string): Framer {
-        const newestStream = this.streams.at(0);
-        const framer = newestStream && !startsNewLine(text) ? newestStream.framer : new Framer();
-        this.streams = [{ port, framer }, ...this.streams].slice(0, MAX_PORT_COUNT);
+        const newestFramer = [...this.framers.values()].at(-1);
+        const framer = newestFramer && !startsNewLine(text) ? newestFramer : new Framer();
+        const [oldestPort] = this.framers.keys();
+        if (this.framers.size === MAX_PORT_COUNT) this.framers.delete(oldestPort);
+        this.framers.set(port, framer);
         return framer;
     }
 }

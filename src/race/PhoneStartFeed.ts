@@ -2,6 +2,7 @@ import { END_CHANNEL_IDS, LINE_ENDS, type LineEnd } from '@/calculations/start/l
 import type { Position } from '@/channels/geo';
 import { TIME_TO_GUN } from '@/channels/ids';
 import createReading from '@/live/createReading';
+import { SILENT_AFTER_MS } from '@/live/freshness';
 import type Readings from '@/live/Readings';
 import type { PhoneOrigin } from '@/live/types';
 
@@ -16,8 +17,8 @@ const ORIGIN: PhoneOrigin = { kind: 'phone', id: 'phone', priority: 0 };
 
 const TIMER_INTERVAL_MS = 200;
 
-/** The ends are published again at this interval, so that they stay fresh. */
-const ENDS_INTERVAL_MS = 1000;
+/** The ends are published again at this interval, so that they stay fresh enough to be inputs. */
+const ENDS_INTERVAL_MS = SILENT_AFTER_MS - 1000;
 
 /** Publishes the phone's line and timer on the channels that Expedition uses for its own. */
 export default class PhoneStartFeed {

@@ -2,16 +2,13 @@ import * as id from '@/channels/ids';
 import { rotateVector, type Vector } from '@/channels/vector';
 import DampedValue from '../DampedValue';
 import { createCurrent, createVelocity } from '../tracks';
-import { type Calculation, type CalculationContext, SLOW_INTERVAL_MS } from '../types';
+import { type Calculation, type CalculationContext, MEDIUM_INTERVAL_MS, SLOW_INTERVAL_MS } from '../types';
 import { getBowDirection, getBowPosition, getLineBias, type StartLine, toLineCoordinates } from './line';
 import requireLine from './requireLine';
 import { getTimeToLine, isJustOver } from './timeToLine';
 import VelocityTable from './VelocityTable';
 
 const BOW_DIRECTION_IDS = [id.HDG, id.COG, id.SOG];
-
-/** Times are shown in whole seconds. */
-const TIME_INTERVAL_MS = 200;
 
 /** In metres a second. A slower approach is GPS noise. */
 const MIN_CLOSING_SPEED = 0.05;
@@ -46,7 +43,7 @@ function createTimeAtFullSpeed(): Calculation {
         inputIds: [id.LAT, id.LON, id.TWD, id.TWS],
         optionalInputIds: [...BOW_DIRECTION_IDS, id.SET, id.DRIFT],
         outputIds: [id.TIME_TO_LINE],
-        minIntervalMs: TIME_INTERVAL_MS,
+        minIntervalMs: MEDIUM_INTERVAL_MS,
         isEnabled: ({ polar }) => polar.hasTargets(),
         calculate(line, [lat, lon, twd, tws], context) {
             const { now, boat, optionalInputs } = context;
@@ -77,7 +74,7 @@ const TIME_AT_PRESENT_SPEED = requireLine({
 const TIME_TO_BURN: Calculation = {
     inputIds: [id.TIME_TO_GUN, id.TIME_TO_LINE],
     outputIds: [id.TIME_TO_BURN],
-    minIntervalMs: TIME_INTERVAL_MS,
+    minIntervalMs: MEDIUM_INTERVAL_MS,
     calculate: ([timeToGun, timeToLine]) => (timeToGun > 0 ? [timeToGun - timeToLine] : null),
 };
 
