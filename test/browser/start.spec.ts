@@ -141,3 +141,13 @@ test.describe('on a small phone in landscape', () => {
         await expect.poll(() => length.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
     });
 });
+
+for (const width of [320, 360]) {
+    test(`in Demo at ${width} dp, a toast's text stays clear of Undo`, async ({ app, page }) => {
+        await page.setViewportSize({ width, height: 640 });
+        await launchOnNmea(app, { settings: { demo: true } });
+        await app.tap('Sync');
+        const text = page.getByText('Timer synced.');
+        expect(await text.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+    });
+}

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ToastConfigParams } from 'react-native-toast-message';
 import styled from 'styled-components/native';
 import useIsLandscape from '@/hooks/useIsLandscape';
@@ -29,6 +29,10 @@ const BACK_BUTTON_WIDTH = 52;
 const BAR_ACTION_WIDTH = 94;
 const DEMO_BADGE_WIDTH = 66;
 const SIDE_RAIL_WIDTH = 90;
+
+/** A long word beside Undo. To keep this width, a toast extends over the Back button. */
+const MIN_WIDTH_WITH_UNDO = 148;
+const MIN_WIDTH_WITH_ICON = 210;
 
 /** Only Undo takes touches. Every other touch reaches the control under the toast. */
 export const touchStyles = StyleSheet.create({
@@ -61,8 +65,8 @@ const MessageText = styled(Label)<{ $isSmall: boolean }>`
     font-size: ${({ $isSmall }) => ($isSmall ? 14 : 16)}px;
 `;
 
-const UndoButton = styled(Button)`
-    min-width: 96px;
+const UndoButton = styled(Button)<{ $isNarrow: boolean }>`
+    min-width: ${({ $isNarrow }) => ($isNarrow ? 68 : 96)}px;
     min-height: 56px;
 `;
 
@@ -70,13 +74,16 @@ export default function Message(params: Props): ReactElement | null {
     const { type, position, text1, isVisible, hide, props: { onUndo } } = params;
     const isDemo = useAppSelector((state) => state.settings.demo);
     const isLandscape = useIsLandscape();
+    const { width } = useWindowDimensions();
     if (!text1) return null;
 
     const { glyph, tone } = KINDS[type as ToastKind];
     const isTop = position === 'top';
     const actionsWidth = BAR_ACTION_WIDTH + (isDemo ? DEMO_BADGE_WIDTH : 0) + (isLandscape ? SIDE_RAIL_WIDTH : 0);
+    const isNarrow = isTop && width - actionsWidth - BACK_BUTTON_WIDTH < MIN_WIDTH_WITH_ICON;
+    const spareWidth = width - actionsWidth - (onUndo ? MIN_WIDTH_WITH_UNDO : 0);
     const padding = isTop
-        ? { paddingLeft: BACK_BUTTON_WIDTH, paddingRight: actionsWidth }
+        ? { paddingLeft: Math.min(BACK_BUTTON_WIDTH, spareWidth), paddingRight: actionsWidth }
         : { paddingHorizontal: 8 };
 
     const handleUndo = (): void => {
@@ -94,13 +101,13 @@ export default function Message(params: Props): ReactElement | null {
                     aria-hidden={!isVisible}
                     style={touchStyles.ignored}
                 >
-                    {!(isTop && isDemo) && <Icon glyph={glyph} tone={tone} />}
+                    {!isNarrow && <Icon glyph={glyph} tone={tone} />}
                     <MessageText $isSmall={isTop} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
                         {text1}
                     </MessageText>
                 </Content>
                 {onUndo && isVisible && (
-                    <UndoButton variant="plain" title={t('undo')} onPress={handleUndo} />
+                    <UndoButton $isNarrow={isNarrow} variant="plain" title={t('undo')} onPress={handleUndo} />
                 )}
             </Bubble>
         </Container>
