@@ -1,9 +1,6 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Channel } from '@/channels/types';
 import { figureWidth } from '@/components/Figure';
-import { Lettering } from '@/components/Lettering';
-import Region from '@/components/Region';
 import useFigure from '@/hooks/useFigure';
 import Heading from '../../tiles/components/Heading';
 import MainFigure from '../../tiles/components/MainFigure';
@@ -11,6 +8,7 @@ import { SIDE_MARK_WIDTH } from '../../tiles/components/SideMark';
 import { LETTER_WIDTH, MIN_GUTTER } from '../../tiles/sizes';
 import { createFitCheck } from '../../tiles/useChannelFigure';
 import type { GraphLayout } from './layOutGraph';
+import TrendLabel from './TrendLabel';
 
 interface Props {
     channel: Channel;
@@ -19,8 +17,6 @@ interface Props {
     trend: string | null;
     layout: GraphLayout;
 }
-
-const styles = StyleSheet.create({ trend: { alignItems: 'flex-end', justifyContent: 'center' } });
 
 /** A graph's label and live figure, and its trend's value where that fits. */
 export default memo(function GraphHeading({ channel, sided, trend, layout }: Props): ReactElement {
@@ -49,11 +45,7 @@ export default memo(function GraphHeading({ channel, sided, trend, layout }: Pro
                 age={figure.age}
                 isEstimate={figure.isEstimate}
             />
-            {hasTrend && (
-                <Region box={heading.box} style={styles.trend}>
-                    <Lettering $size={trendSize} $tone="accent">{trend}</Lettering>
-                </Region>
-            )}
+            {hasTrend && <TrendLabel box={heading.box} fontSize={trendSize} text={trend} />}
             <MainFigure box={box} fontSize={figureSize} figure={figure} align={align} />
         </>
     );
