@@ -146,8 +146,10 @@ for (const width of [320, 360]) {
     test(`in Demo at ${width} dp, a toast's text stays clear of Undo`, async ({ app, page }) => {
         await page.setViewportSize({ width, height: 640 });
         await launchOnNmea(app, { settings: { demo: true } });
-        await app.tap('Sync');
-        const text = page.getByText('Timer synced.');
-        expect(await text.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+        await app.tap('Ping Stbd');
+        const textRight = await page.getByText('Starboard end set.').evaluate((element) => (
+            element.getBoundingClientRect().left + element.scrollWidth
+        ));
+        expect(textRight).toBeLessThanOrEqual((await app.button('Undo').boundingBox()).x);
     });
 }
