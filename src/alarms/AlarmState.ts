@@ -29,6 +29,9 @@ export default class AlarmState {
     }
 
     addValue(value: number, at: number): void {
+        const isIdle = this.raised === null && this.pending === null;
+        if (isIdle && this.getExcess(value) <= 0) return;
+
         if (this.raised?.cause === 'limit') this.updateRaised(this.raised, value, at);
         else this.updatePending(value, at);
         this.lastValueAt = at;
@@ -69,11 +72,9 @@ export default class AlarmState {
     private updatePending(value: number, at: number): void {
         const { rule, pending } = this;
         const excess = this.getExcess(value);
-        if (excess <= -rule.margin) return this.clear();
-
         const elapsedMs = pending ? Math.min(at - this.lastValueAt, this.maxElapsedMs) : 0;
         const heldMs = (pending?.heldMs ?? 0) + elapsedMs * (excess > 0 ? 1 : -HOLD_DECAY_RATE);
-        if (excess <= 0 && heldMs <= 0) return this.clear();
+        if (excess <= -rule.margin || (excess <= 0 && heldMs <= 0)) return this.clear();
 
         const worstValue = this.selectWorse(value, pending?.worstValue ?? value);
         this.pending = { heldMs, worstValue };

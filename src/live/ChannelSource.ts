@@ -30,6 +30,8 @@ export default class ChannelSource {
 
     private readonly clock: LinkClock;
     private lastActiveMs: number;
+    /** On the clock's timeline. */
+    private timeoutAtMs = -Infinity;
     private previousIntervalMs = Infinity;
     private meanIntervalMs = 0;
 
@@ -41,15 +43,20 @@ export default class ChannelSource {
         this.lastActiveMs = clock.activeMs;
     }
 
-    /** Without `intervalMs`, the interval is measured. */
-    update(reading: Reading, intervalMs?: number): void {
-        if (intervalMs === undefined) this.measureInterval(reading.arrivedAt);
-        else this.intervalMs = intervalMs;
-
-        this.isSlow = this.intervalMs > SLOW_INTERVAL_MS;
+    update(reading: Reading, intervalMs: number = this.measureInterval(reading)): void {
+        const { activeMs } = this.clock;
+        const isSlow = intervalMs > SLOW_INTERVAL_MS;
         this.reading = reading;
+        this.intervalMs = intervalMs;
+        this.isSlow = isSlow;
         this.isAvailable = true;
-        this.lastActiveMs = this.clock.activeMs;
+        this.lastActiveMs = activeMs;
+        this.timeoutAtMs = activeMs + (isSlow ? intervalMs * TIMEOUT_INTERVAL_COUNT : SILENT_AFTER_MS);
+    }
+
+    markUnavailable(): void {
+        this.isAvailable = false;
+        this.timeoutAtMs = -Infinity;
     }
 
     /** Readings a second, or null until measured. A calculation has the rate of its slowest input. */
@@ -60,8 +67,7 @@ export default class ChannelSource {
     }
 
     isActive(): boolean {
-        const timeoutMs = this.isSlow ? this.intervalMs * TIMEOUT_INTERVAL_COUNT : SILENT_AFTER_MS;
-        return this.isAvailable && this.getAbsentMs() <= timeoutMs;
+        return this.clock.activeMs <= this.timeoutAtMs;
     }
 
     /** The time for which packets have arrived without a reading from this source. */
@@ -76,15 +82,17 @@ export default class ChannelSource {
             && other.reading.origin.kind !== 'estimate';
     }
 
-    private measureInterval(arrivedAt: number): void {
-        const intervalMs = arrivedAt - this.reading.arrivedAt;
-        const spansOutage = this.reading.arrivedAt < this.clock.resumedAt;
-        if (intervalMs > BURST_MS && !spansOutage) {
-            // The shorter of two intervals, so that one lost line does not make a source slow.
-            this.intervalMs = Math.min(intervalMs, this.previousIntervalMs);
-            this.previousIntervalMs = intervalMs;
-        }
-        if (this.meanIntervalMs === 0) this.meanIntervalMs = intervalMs;
-        else if (!spansOutage) this.meanIntervalMs += (intervalMs - this.meanIntervalMs) * RATE_WEIGHT;
+    /** Records the interval before `reading`, and returns the usual one. */
+    private measureInterval({ arrivedAt }: Reading): number {
+        const { meanIntervalMs, previousIntervalMs, reading: { arrivedAt: previousAt } } = this;
+        const intervalMs = arrivedAt - previousAt;
+        const spansOutage = previousAt < this.clock.resumedAt;
+        if (meanIntervalMs === 0) this.meanIntervalMs = intervalMs;
+        else if (!spansOutage) this.meanIntervalMs = meanIntervalMs + (intervalMs - meanIntervalMs) * RATE_WEIGHT;
+        if (spansOutage || intervalMs <= BURST_MS) return this.intervalMs;
+
+        this.previousIntervalMs = intervalMs;
+        // The shorter of two intervals, so that one lost line does not make a source slow.
+        return intervalMs < previousIntervalMs ? intervalMs : previousIntervalMs;
     }
 }

@@ -52,7 +52,7 @@ export default class ChannelSources {
     markUnavailable(originId: string): boolean {
         const source = this.findSource(originId);
         if (!source) return false;
-        source.isAvailable = false;
+        source.markUnavailable();
         return source === this.selected;
     }
 

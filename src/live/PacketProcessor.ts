@@ -47,7 +47,7 @@ export default class PacketProcessor {
     }
 
     private processData(line: DataLine, { address, at }: Datagram): void {
-        const { readings, sourceSelector } = this;
+        const { readings, sourceSelector, isIgnored } = this;
         // Several NMEA senders are devices on one boat.
         const isExpedition = this.decoder.format.sourceType === 'navigation';
         if (isExpedition && !this.boatSelector.acceptData(address, at)) return;
@@ -56,11 +56,16 @@ export default class PacketProcessor {
         const context = { origin, at, arrivedAt: at };
         let isOverLimit = false;
         for (const value of line.values) {
-            if (this.isIgnored?.(value.channelId)) continue;
+            const { channelId } = value;
+            if (isIgnored !== null && isIgnored(channelId)) continue;
+            // Only Expedition can send any number of channels.
+            if (isExpedition && !readings.hasCapacityFor(channelId)) {
+                isOverLimit = true;
+                continue;
+            }
             const reading = createReading(value, context);
-            if (reading.variation !== null) this.bearingPairs.emit(reading);
-            if (!readings.hasCapacityFor(value.channelId)) isOverLimit = true;
-            else if (sourceSelector.getChannel(value.channelId).selectSource(reading)) readings.set(reading);
+            if (value.variation !== null) this.bearingPairs.emit(reading);
+            if (sourceSelector.getChannel(channelId).selectSource(reading)) readings.set(reading);
         }
         if (isOverLimit) this.decoder.statistics.countDrop('overLimit');
 

@@ -151,6 +151,7 @@ export default class Readings {
     private markChanged(state: ChannelState): void {
         if (!state.isChanged) this.pending.changedStates.push(state);
         state.isChanged = true;
-        for (const dependent of state.dependents) dependent.isOutdated = true;
+        const { dependents } = state;
+        for (let index = 0; index < dependents.length; index++) dependents[index].isOutdated = true;
     }
 }

@@ -39,7 +39,10 @@ export default class DataLine {
     }
 
     getValue(channelId: number): number | null {
-        return this.values.find((entry) => entry.channelId === channelId)?.value ?? null;
+        for (const entry of this.values) {
+            if (entry.channelId === channelId) return entry.value;
+        }
+        return null;
     }
 
     addValue(channelId: number, value: number | null): void {

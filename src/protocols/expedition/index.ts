@@ -21,7 +21,7 @@ function parsePairs(fields: string[]): Map<number, number> {
     const values = new Map<number, number>();
     for (let index = 2; index < fields.length; index += 2) {
         const value = parseFloat(fields[index]);
-        if (!Number.isNaN(value)) values.set(Number(fields[index - 1]), value);
+        if (!Number.isNaN(value)) values.set(parseInt(fields[index - 1], 10), value);
     }
     return values;
 }

@@ -9,7 +9,7 @@ export interface SenderState {
     rmbWithClosingSpeed: string | null;
 }
 
-/** Returns the fields of the text between the start character and the checksum, or null for a wrong shape. */
+/** `body` is the text between the start character and the checksum. Fields start at index 1. Null is a wrong shape. */
 export type FieldParser = (body: string) => string[] | null;
 
 export interface SentenceType {

@@ -4,7 +4,7 @@ import type DataLine from '../../DataLine';
 import { FIX_CHANNEL_IDS, isValidPosition } from '../../DataLine';
 import type Sentence from '../Sentence';
 import {
-    defineShape, EAST_WEST, matchQuantity, MODE, NUMBER, POSITION, SPEED, STATUS, TEXT,
+    defineShape, EAST_WEST, END, matchQuantity, MODE, NUMBER, POSITION, SPEED, STATUS, TEXT,
     TRUE_AND_MAGNETIC,
 } from '../shape';
 import type { SentenceType } from '../types';
@@ -46,9 +46,12 @@ export const RMC: SentenceType = {
     },
 };
 
+const parseVtg = defineShape([TRUE_AND_MAGNETIC, SPEED], [SPEED, MODE]);
+const parseOldestVtg = defineShape([NUMBER, NUMBER, NUMBER, NUMBER, END]);
+
 /** Course and speed over the ground. The oldest form has four numbers and no letters. */
 export const VTG: SentenceType = {
-    parseFields: defineShape([`(?:${TRUE_AND_MAGNETIC}${SPEED}|${NUMBER.repeat(4)}$)`], [SPEED, MODE]),
+    parseFields: (body) => parseVtg(body) ?? parseOldestVtg(body),
     decode(sentence, line) {
         if (sentence.fields[9] === 'N') {
             line.markUnavailable([id.COG, id.SOG]);
