@@ -41,3 +41,13 @@ test('a channel keeps at most 16 sources while its talker keeps changing', () =>
     expect(getDepth()).toBe(12);
     expect(pipeline.processor.sourceSelector.getSources(DEPTH).length).toBeLessThanOrEqual(16);
 });
+
+test('a channel keeps at most 16 sources when more talkers send at once', () => {
+    pipeline.streamLines(1, TALKERS.map((talker) => `${talker}DPT,12,0`));
+    expect(pipeline.processor.sourceSelector.getSources(DEPTH)).toHaveLength(16);
+});
+
+test.each([[80, 12], [81, null]])('%d fields without a checksum give depth %s', (fieldCount, expected) => {
+    pipeline.receiveText(`$SDDPT,12${','.repeat(fieldCount - 2)}\r\n`.repeat(3));
+    expect(getDepth()).toBe(expected);
+});

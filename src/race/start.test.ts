@@ -111,6 +111,16 @@ describe('the phone\'s line', () => {
         expect(getValue(BELOW_LINE)).toBeCloseTo(50, 0);
     });
 
+    test('gives a distance that is as new as each fix', async () => {
+        const ages = [];
+        for (let second = 0; second < 12; second++) {
+            await wait(1000);
+            app.receivePacket(createFixLines({ x: -50, y: 100 }));
+            ages.push(app.clock.now() - app.instruments.readings.get(BELOW_LINE).at);
+        }
+        expect(Math.max(...ages)).toBe(0);
+    });
+
     test('is not used on a later day', async () => {
         await reboot(24 * HOUR_MS);
         expect(getValue(PORT_END_LAT)).toBeNull();

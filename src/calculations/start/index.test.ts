@@ -54,6 +54,24 @@ describe('111 m below the middle of a 444 m line that faces north', () => {
         expectValues(pipeline, { 'Time to Line': expected });
     });
 
+    test('Time to Line follows a change of targets', () => {
+        const pipeline = approach({ ...LINE, extra: NORTH_WIND, boat: { targets: TARGETS } });
+        pipeline.setBoat(createBoat({ targets: [{ ...TARGETS[0], upwind: { twa: 45, bsp: 2 * 5.498 } }] }));
+        pipeline.streamLines(1, [`0${NORTH_WIND}`]);
+        expectValues(pipeline, { 'Time to Line': STEP_METRES / 4 });
+    });
+
+    test('Time to Line uses the lifted tack in a wind 15° from the right', () => {
+        const pipeline = approach({ ...LINE, extra: ',5,10,6,5', boat: { targets: TARGETS } });
+        expectValues(pipeline, { 'Time to Line': STEP_METRES / 2.449 });
+    });
+
+    test('Time to Line is a straight beat to an end that lies exactly upwind, against the tide', () => {
+        const extra = ',5,10,6,20,11,200,12,0.972';
+        const pipeline = approach({ ...LINE, position: [0.009, -0.00057735], extra, boat: { targets: TARGETS } });
+        expectValues(pipeline, { 'Time to Line': STEP_METRES / Math.cos(Math.PI / 6) / 1.5 });
+    });
+
     test('Time to Burn is positive when early', () => {
         const pipeline = approach({ ...LINE, extra: `${NORTH_WIND},204,600000000`, boat: { targets: TARGETS } });
         expectValues(pipeline, { 'Time to Burn': 60 - STEP_METRES / 2 });

@@ -28,6 +28,12 @@ test.each([0, 120])('one outlier after %d s of silence does not move an implied 
     expect(pipeline.getValue('Mag Var')).toBe(15);
 });
 
+test('an implied variation follows a lasting change within a minute', () => {
+    pipeline.streamLines(300, ['IIVHW,115,T,100,M,5,N,,K']);
+    pipeline.streamLines(35, ['IIVHW,112,T,100,M,5,N,,K']);
+    expect(pipeline.getValue('Mag Var')).toBe(12);
+});
+
 test('equal true and magnetic headings count as magnetic', () => {
     pipeline.streamLines(3, [POSITION, 'IIVHW,100,T,100,M,5,N,,K']);
     expectValues(pipeline, { HDG: 112.8 }, MODEL_TOLERANCE);

@@ -29,6 +29,11 @@ test('a wrong checksum shows that the sentence should have one', () => {
     expect(pipeline.getValue('Depth')).toBeNull();
 });
 
+test('a change of letter case does not excuse a missing checksum', () => {
+    pipeline.receiveText(nmea('SDDPT,5,0') + DEPTH_LINE.toLowerCase().repeat(3));
+    expect(pipeline.getValue('Depth')).toBe(5);
+});
+
 test('Expedition lines always need a checksum', () => {
     pipeline = createPipeline('navigation');
     pipeline.receiveText('#0,1,7.5\r\n'.repeat(5));

@@ -1,4 +1,3 @@
-import normalizeFields from './normalizeFields';
 import findSentenceType, { type RankedSentenceType } from './sentences';
 import { classifyUnusedHeader, type UnusedKind } from './unusedLines';
 
@@ -21,11 +20,11 @@ export default class Header {
     /** By field count, so that a truncated line does not pass as a whole one. */
     private readonly repeatCounts = new Map<number, number>();
 
-    constructor(text: string) {
-        this.name = normalizeFields(text);
-        this.type = findSentenceType(this.name);
-        this.unusedKind = classifyUnusedHeader(this.name);
-        this.requiresChecksum = !VALID_NAME.test(this.name);
+    constructor(name: string) {
+        this.name = name;
+        this.type = findSentenceType(name);
+        this.unusedKind = classifyUnusedHeader(name);
+        this.requiresChecksum = !VALID_NAME.test(name);
     }
 
     /** Counts a sentence without a checksum if it is well formed, and returns whether it may be read. */

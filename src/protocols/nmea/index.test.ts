@@ -97,6 +97,7 @@ test.each([
     'GPRMC,120000,A,5045.00,N,00118.00,W,5,90,N,,K',
     'GPGLL,5045.00,N,00118.00,W,120000,05.2,204',
     'SDDPT,4.2,0.5,C',
+    'GPVTG,90,,88,,',
     'IIHDT,100,T,5.2,N',
     'IIMWV,30,R,1',
     'IIXDR,A,1.5,D,PTCH,$IIXDR,A,2,D,ROLL',
@@ -113,6 +114,7 @@ describe('an RMB without a closing speed', () => {
     test.each([
         ['is dropped as a splice after one that has it', [WHOLE, WITHOUT_SPEED], 52.5],
         ['is read from a talker that never sends it', [WITHOUT_SPEED], 13],
+        ['is read if it says that the boat has not arrived', [WHOLE, WITHOUT_SPEED.replace(',,,A', ',,V,A')], 13],
         ['is read once the talker has stopped sending it', [WHOLE, WITHOUT_SPEED, WITHOUT_SPEED], 13],
     ])('%s', (_, bodies, expected) => {
         const pipeline = createPipeline('nmea');

@@ -3,6 +3,7 @@ import DataLine from '../DataLine';
 import type { DecodedLine, LineDecoder } from '../types';
 import findStartIndex from './findStartIndex';
 import Header from './Header';
+import normalizeFields from './normalizeFields';
 import Sentence from './Sentence';
 import type { SenderState } from './types';
 
@@ -49,12 +50,12 @@ export default class NmeaDecoder implements LineDecoder {
     private getHeader(body: string): Header {
         const commaIndex = body.indexOf(',');
         const text = commaIndex > 0 && commaIndex <= MAX_HEADER_LENGTH ? body.slice(0, commaIndex) : '';
-        return this.headers.get(text) ?? this.addHeader(text);
+        return this.headers.get(text) ?? this.resolveHeader(normalizeFields(text));
     }
 
-    private addHeader(text: string): Header {
-        const header = new Header(text);
-        if (this.headers.size < MAX_HEADER_COUNT) this.headers.set(text, header);
+    private resolveHeader(name: string): Header {
+        const header = this.headers.get(name) ?? new Header(name);
+        if (this.headers.size < MAX_HEADER_COUNT) this.headers.set(name, header);
         return header;
     }
 }

@@ -25,10 +25,11 @@ function checkPosition(sentence: Sentence, latIndex: number): void {
     requirePossible(sentence, id.LON, sentence.getCoordinate(latIndex + 2, 'W'));
 }
 
-/** The end of an RMC fits the end of an RMB, except that it leaves the closing speed empty. */
+/** The end of an RMC, ",,,A", fits the end of an RMB. It leaves no closing speed, and no V for "not arrived". */
 function checkClosingSpeed(sentence: Sentence, header: string, state: SenderState): void {
     const hasSpeed = sentence.fields[12] !== '';
-    if (!hasSpeed && !sentence.isVoid(1, 14) && state.rmbWithClosingSpeed === header) sentence.isMalformed = true;
+    const endsLikeRmc = !hasSpeed && sentence.fields[13] !== 'V' && !sentence.isVoid(1, 14);
+    if (endsLikeRmc && state.rmbWithClosingSpeed === header) sentence.isMalformed = true;
     state.rmbWithClosingSpeed = hasSpeed ? header : null;
 }
 
