@@ -32,8 +32,10 @@ export default class CalculationRunner {
 
     setBoat(boat: Boat): void {
         const { entries, readings } = this;
-        const enabledEntries = entries.filter(({ source }) => source.setBoat(boat));
+        entries.forEach(({ source }) => source.setBoat(boat));
         for (const entry of entries) entry.isOutdated = false;
+
+        const enabledEntries = entries.filter(({ source }) => source.isEnabled());
         for (const channelId of new Set(entries.flatMap(({ source }) => source.calculation.inputIds))) {
             readings.getState(channelId).dependents = enabledEntries.filter(({ source }) => (
                 source.calculation.inputIds.includes(channelId)

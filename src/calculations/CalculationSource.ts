@@ -33,13 +33,15 @@ export default class CalculationSource {
         this.outputs = calculation.outputIds.map((id) => new Output(id, this.origin.id, readings, selector));
     }
 
-    /** Removes the results that no longer apply, and returns whether the calculation is enabled. */
-    setBoat(boat: Boat): boolean {
-        const isEnabled = this.calculation.isEnabled?.(boat) ?? true;
+    isEnabled(): boolean {
+        return this.calculation.isEnabled?.(this.boat) ?? true;
+    }
+
+    /** Removes the results that no longer apply. */
+    setBoat(boat: Boat): void {
         const hasInputs = this.calculation.inputIds.every((channelId) => this.readings.get(channelId));
         this.boat = boat;
-        if (!isEnabled || !hasInputs) this.removeOutputs();
-        return isEnabled;
+        if (!this.isEnabled() || !hasInputs) this.removeOutputs();
     }
 
     /** Returns whether the calculation ran. */

@@ -36,13 +36,25 @@ export default class Inputs {
     constructor(calculation: Calculation, readings: Readings, selector: SourceSelector) {
         const { inputIds, optionalInputIds = [], outputIds, hasInverse = false } = calculation;
         this.readings = readings;
-        this.required = inputIds.map((id) => ({ state: readings.getState(id), sources: selector.getChannel(id) }));
+        this.required = inputIds.map((id) => ({
+            state: readings.getState(id),
+            sources: selector.getChannelSources(id),
+        }));
         this.optional = optionalInputIds.map((id) => readings.getState(id));
         this.outputIds = outputIds;
         this.hasInverse = hasInverse;
     }
 
+    /** An empty input outranks any other fault, so that a result does not outlast it. */
     read(now: number): InputStatus {
+        const status = this.readRequired(now);
+        if (status === 'usable' && this.optional.length > 0) this.readOptional(now);
+        if (status === 'usable' || status === 'empty') return status;
+        return this.required.some(({ state }) => !state.reading) ? 'empty' : status;
+    }
+
+    /** Stops at the first fault. */
+    private readRequired(now: number): InputStatus {
         const { required, values } = this;
         let oldestAt = now;
         let longestIntervalMs = 0;
@@ -70,7 +82,6 @@ export default class Inputs {
         }
         this.oldestAt = oldestAt;
         this.longestIntervalMs = longestIntervalMs;
-        if (this.optional.length > 0) this.readOptional(now);
         return 'usable';
     }
 

@@ -23,7 +23,7 @@ export default class Output {
     private readonly clock: LinkClock;
 
     constructor(channelId: number, originId: string, readings: Readings, selector: SourceSelector) {
-        this.sources = selector.getChannel(channelId);
+        this.sources = selector.getChannelSources(channelId);
         this.channelId = channelId;
         this.kind = getChannel(channelId).kind;
         this.originId = originId;

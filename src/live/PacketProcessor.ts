@@ -65,12 +65,13 @@ export default class PacketProcessor {
             }
             const reading = createReading(value, context);
             if (value.variation !== null) this.bearingPairs.emit(reading);
-            if (sourceSelector.getChannel(channelId).selectSource(reading)) readings.set(reading);
+            if (sourceSelector.getChannelSources(channelId).selectSource(reading)) readings.set(reading);
         }
         if (isOverLimit) this.decoder.statistics.countDrop('overLimit');
 
         for (const channelId of line.unavailableIds) {
-            if (sourceSelector.getChannel(channelId).markUnavailable(origin.id)) readings.invalidate(channelId);
+            const wasSelected = sourceSelector.getChannelSources(channelId).markUnavailable(origin.id);
+            if (wasSelected) readings.invalidate(channelId);
         }
     }
 

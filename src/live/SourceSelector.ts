@@ -10,21 +10,21 @@ export default class SourceSelector implements SelectionContext {
     private readonly channels = new Map<number, ChannelSources>();
 
     /** The result is never replaced, so a calculation can hold it instead of looking it up. */
-    getChannel(channelId: number): ChannelSources {
+    getChannelSources(channelId: number): ChannelSources {
         return this.channels.get(channelId) ?? this.addChannel(channelId);
     }
 
     getSelected(channelId: number): ChannelSource | undefined {
-        return this.getChannel(channelId).selected;
+        return this.getChannelSources(channelId).selected;
     }
 
     getSources(channelId: number): readonly ChannelSource[] {
-        return this.getChannel(channelId).all;
+        return this.getChannelSources(channelId).all;
     }
 
     /** Discards the sources of `channelIds`. */
     clear(channelIds: readonly number[] = [...this.channels.keys()]): void {
-        channelIds.forEach((channelId) => this.getChannel(channelId).clear());
+        channelIds.forEach((channelId) => this.getChannelSources(channelId).clear());
     }
 
     private addChannel(channelId: number): ChannelSources {

@@ -35,7 +35,7 @@ export type Origin = SensorOrigin | CalculationOrigin | PhoneOrigin;
 export interface Reading extends ChannelValue {
     /** A sail's name; null for numbers. */
     readonly text: string | null;
-    /** When it was measured. A calculated value is as old as its oldest input. */
+    /** When it was measured. A calculated value is as old as its oldest input from the boat. */
     readonly at: number;
     /** When the packet that produced it arrived. */
     readonly arrivedAt: number;

@@ -41,7 +41,7 @@ export default class StartRecorder {
         return now >= gunAt && now < gunAt + RESULT_DURATION_MS ? result : null;
     }
 
-    /** A calculated reading has the time of its oldest input, which may be an end. Its distance is that of the fix. */
+    /** A calculated reading has the time of its oldest input, which may be one of Expedition's ends instead of the fix. */
     private readSample(): Sample | undefined {
         const reading = this.readings.get(BELOW_LINE);
         const fix = getLastFix(this.readings);

@@ -2,7 +2,7 @@ import { movePosition } from '@/channels/geo';
 import { BELOW_LINE, PORT_END_LAT, TIME_TO_BURN, TIME_TO_GUN } from '@/channels/ids';
 import { changeSettings } from '@/store/settings';
 import {
-    confirmDownwindStart, confirmLine, moveGun, setLineEnd, setTimer, swapLineEnds,
+    clearLineEnds, confirmDownwindStart, confirmLine, moveGun, setLineEnd, setTimer, swapLineEnds,
 } from '@/store/start/actions';
 import { SUBSCRIBED } from '../../dev/scenes';
 import { nmea } from '../../test/lines';
@@ -121,6 +121,13 @@ describe('the phone\'s line', () => {
         expect(Math.max(...ages)).toBe(0);
     });
 
+    test('takes its distance with it when it is cleared during a dropout', async () => {
+        app.receivePacket(createFixLines({ x: -50, y: 100 }));
+        await wait(6000);
+        app.dispatch(clearLineEnds(['port']));
+        expect(getValue(BELOW_LINE)).toBeNull();
+    });
+
     test('is not used on a later day', async () => {
         await reboot(24 * HOUR_MS);
         expect(getValue(PORT_END_LAT)).toBeNull();
@@ -217,6 +224,32 @@ describe('a line that faces downwind', () => {
 
     test('still gives none after the wind sensor fails', async () => {
         await sendFixes(30, '');
+        expect(getValue(BELOW_LINE)).toBeNull();
+    });
+
+    test('still gives none after a restart without wind', async () => {
+        await reboot(60_000);
+        await sendFixes(2, '');
+        expect(getValue(BELOW_LINE)).toBeNull();
+    });
+
+    test('still gives none after Demo, without wind', async () => {
+        app.dispatch(changeSettings({ demo: true }));
+        await wait(2000);
+        app.dispatch(changeSettings({ demo: false }));
+        await sendFixes(2, '');
+        expect(getValue(BELOW_LINE)).toBeNull();
+    });
+
+    test('gives none again when a swap is undone without wind', async () => {
+        const undoAction = app.dispatch(swapLineEnds());
+        await sendFixes(15, '');
+        app.dispatch(undoAction);
+        expect(getValue(BELOW_LINE)).toBeNull();
+    });
+
+    test('gives none at the moment that an end is pinged again', () => {
+        app.dispatch(setLineEnd('port', movePosition(PIN, { x: 1, y: 0 })));
         expect(getValue(BELOW_LINE)).toBeNull();
     });
 

@@ -28,7 +28,6 @@ export default function createRuntime(services: Services): Runtime {
         frameScheduler: new FrameScheduler(),
         isVisible: new ObservableValue(true),
         watchState: new ObservableValue<WatchState>('normal'),
-        isLineReversed: new ObservableValue(false),
     };
     services.system.onForegroundChange((inForeground) => runtime.isVisible.set(inForeground));
     return runtime;

@@ -1,8 +1,7 @@
-import ReversalDetector from '@/instruments/start/ReversalDetector';
 import type { PhoneStart } from '@/race/PhoneStartFeed';
 import { selectInstrumentSettings } from '@/store/settings/selectors';
 import { changeStart } from '@/store/start';
-import { needsConfirmation, selectKeptStart } from '@/store/start/selectors';
+import { needsConfirmation, selectKeptStart, selectMayHaveSwappedEnds } from '@/store/start/selectors';
 import type { KeptStart, Ping } from '@/store/start/types';
 import sameFields from '@/utility/sameFields';
 import observeStore from './observeStore';
@@ -13,8 +12,6 @@ const MAX_ELAPSED_MS = 12 * 60 * 60_000;
 
 /** A larger difference between the two clocks means that the phone's clock has been set. */
 const MAX_CLOCK_DRIFT_MS = 200;
-
-const NO_ENDS: PhoneStart['ends'] = { port: null, starboard: null };
 
 function saveTimer({ store }: Runtime, timer: KeptStart['timer']): void {
     store.dispatch(changeStart({ owner: 'boat', changes: { timer } }));
@@ -43,23 +40,20 @@ function followClockChange(runtime: Runtime): void {
 /** Feeds the stored line and timer to the instruments. */
 export default function keepPhoneStart(runtime: Runtime): void {
     const { store, instruments, services } = runtime;
-    const reversalDetector = new ReversalDetector();
     let publishedEnds: PhoneStart['ends'] | null = null;
 
     const getUsableEnd = (ping: Ping | null): Ping | null => (
         ping && needsConfirmation(ping, services.clock.wall()) ? null : ping
     );
-    // A reversed line would give every figure the wrong sign, so it is not used until the user confirms it.
-    const updateUsableEnds = (): PhoneStart['ends'] | null => {
+    const getUsableEnds = (): PhoneStart['ends'] | null => {
+        // Swapped ends would give every figure the wrong sign.
+        if (selectMayHaveSwappedEnds(store.getState())) return { port: null, starboard: null };
         const start = selectKeptStart(store.getState());
-        const ends = start ? { port: getUsableEnd(start.port), starboard: getUsableEnd(start.starboard) } : NO_ENDS;
-        const isReversed = !start?.isDownwind && reversalDetector.isReversed(ends, instruments, services.clock.now());
-        runtime.isLineReversed.set(isReversed);
-        return start && (isReversed ? NO_ENDS : ends);
+        return start && { port: getUsableEnd(start.port), starboard: getUsableEnd(start.starboard) };
     };
     const publishStart = (): void => {
         const gunAt = selectKeptStart(store.getState())?.timer?.gunAt ?? null;
-        publishedEnds = updateUsableEnds();
+        publishedEnds = getUsableEnds();
         if (publishedEnds) instruments.setPhoneStart({ ends: publishedEnds, gunAt });
     };
 
@@ -69,6 +63,7 @@ export default function keepPhoneStart(runtime: Runtime): void {
     observeStore(store, selectInstrumentSettings, publishStart);
     instruments.ticks.subscribe(() => {
         followClockChange(runtime);
-        if (!sameFields(updateUsableEnds(), publishedEnds)) publishStart();
+        const hasDayChanged = !sameFields(getUsableEnds(), publishedEnds);
+        if (hasDayChanged) publishStart();
     });
 }

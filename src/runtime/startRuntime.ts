@@ -3,6 +3,7 @@ import { setEntitlement } from '@/store/entitlement';
 import { selectHasFeature, selectRecordedChannels } from '@/store/entitlement/selectors';
 import { setFreeMode } from '@/store/pages';
 import { selectCommandSettings, selectInstrumentSettings } from '@/store/settings/selectors';
+import detectReversedLine from './detectReversedLine';
 import keepPhoneStart from './keepPhoneStart';
 import observeStore from './observeStore';
 import playStartSignals from './playStartSignals';
@@ -52,6 +53,7 @@ export default function startRuntime(runtime: Runtime): void {
     observeStore(store, selectInstrumentSettings, (settings) => instruments.configure(settings));
     // These feed the pipeline that `configure` has just created, so they must observe after it.
     seedDemoStart(runtime);
+    detectReversedLine(runtime);
     keepPhoneStart(runtime);
     playStartSignals(runtime);
     watchAlarms(runtime);

@@ -19,6 +19,4 @@ export interface Runtime extends ThunkContext {
     /** False while React Native is paused. Packets are processed in either state. */
     isVisible: ObservableValue<boolean>;
     watchState: ObservableValue<WatchState>;
-    /** Whether the phone's line faces downwind, and the user has not confirmed that it should. */
-    isLineReversed: ObservableValue<boolean>;
 }

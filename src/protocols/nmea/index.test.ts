@@ -113,6 +113,7 @@ describe('an RMB without a closing speed', () => {
 
     test.each([
         ['is dropped as a splice after one that has it', [WHOLE, WITHOUT_SPEED], 52.5],
+        ['is dropped although another talker came between', [WHOLE, WHOLE.replace('GP', 'EC'), WITHOUT_SPEED], 52.5],
         ['is read from a talker that never sends it', [WITHOUT_SPEED], 13],
         ['is read if it says that the boat has not arrived', [WHOLE, WITHOUT_SPEED.replace(',,,A', ',,V,A')], 13],
         ['is read once the talker has stopped sending it', [WHOLE, WITHOUT_SPEED, WITHOUT_SPEED], 13],

@@ -14,7 +14,10 @@ const MAX_HEADER_COUNT = 1024;
 
 export default class NmeaDecoder implements LineDecoder {
     private readonly headers = new Map<string, Header>();
-    private readonly state: SenderState = { depthOffset: { metres: 0, sentence: '' }, rmbWithClosingSpeed: null };
+    private readonly state: SenderState = {
+        depthOffset: { metres: 0, sentence: '' },
+        headersWithClosingSpeed: new Set(),
+    };
 
     decodeLine(line: string): DecodedLine {
         const startIndex = findStartIndex(line);

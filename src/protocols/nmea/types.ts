@@ -5,8 +5,8 @@ import type Sentence from './Sentence';
 export interface SenderState {
     /** The last offset that a DPT sentence gave, and that sentence's header. */
     depthOffset: { metres: number; sentence: string };
-    /** The header of the previous RMB sentence, if it had a closing speed. */
-    rmbWithClosingSpeed: string | null;
+    /** The headers whose previous RMB sentence had a closing speed. */
+    headersWithClosingSpeed: Set<string>;
 }
 
 /** `body` is the text between the start character and the checksum. Fields start at index 1. Null is a wrong shape. */

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { color } from '@/components/Colors';
 import useLive from '@/hooks/useLive';
-import useObservable from '@/hooks/useObservable';
-import useRuntime from '@/hooks/useRuntime';
 import type { Size } from '@/hooks/useSize';
 import { STAGE_QUERY } from '@/instruments/start/figures';
 import { useAppSelector } from '@/store';
+import { selectMayHaveSwappedEnds } from '@/store/start/selectors';
 import Controls from './components/Controls';
 import LinePanel from './components/LinePanel';
 import Panel from './components/Panel';
@@ -28,7 +27,7 @@ const Group = styled.View<{ $weight: number; $isRow?: boolean }>`
 export default function StartPage({ width, height }: Size): ReactElement {
     const isPageLocked = useAppSelector((state) => state.settings.pageLock);
     const { isOver, isAfterGun, result } = useLive(STAGE_QUERY);
-    const isReversed = useObservable(useRuntime().isLineReversed);
+    const isReversed = useAppSelector(selectMayHaveSwappedEnds);
     const isWide = width > height && width >= MIN_WIDE_WIDTH;
 
     // Which side of a reversed line is the course side is not known yet.

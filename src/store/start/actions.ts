@@ -30,6 +30,7 @@ function updateStart(getChanges: (start: KeptStart, times: Times) => Partial<Kep
 export function setLineEnd(end: LineEnd, { lat, lon }: Position): StartThunk {
     return updateStart((_, { timestamp }) => ({
         [end]: { lat, lon, timestamp, confirmedTimestamp: timestamp },
+        isReversed: false,
         isDownwind: false,
     }));
 }
@@ -42,11 +43,11 @@ export function confirmLine(): StartThunk {
 }
 
 export function clearLineEnds(ends: readonly LineEnd[]): StartThunk {
-    return updateStart(() => Object.fromEntries(ends.map((end) => [end, null])));
+    return updateStart(() => ({ ...Object.fromEntries(ends.map((end) => [end, null])), isReversed: false }));
 }
 
 export function swapLineEnds(): StartThunk {
-    return updateStart(({ port, starboard }) => ({ port: starboard, starboard: port }));
+    return updateStart(({ port, starboard }) => ({ port: starboard, starboard: port, isReversed: false }));
 }
 
 export function confirmDownwindStart(): StartThunk {

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { KeptStart, StartOptions, StartOwner, StartState } from './types';
 
-const EMPTY_START: KeptStart = { port: null, starboard: null, timer: null, isDownwind: false };
+const EMPTY_START: KeptStart = { port: null, starboard: null, timer: null, isReversed: false, isDownwind: false };
 
 const initialState: StartState = {
     boat: EMPTY_START,

@@ -18,6 +18,12 @@ export function selectKeptStart(state: AppState): KeptStart | null {
     return owner && state.start[owner];
 }
 
+/** Whether the phone's line faces downwind, and the user has not confirmed that it should. */
+export function selectMayHaveSwappedEnds(state: AppState): boolean {
+    const start = selectKeptStart(state);
+    return start !== null && start.isReversed && !start.isDownwind;
+}
+
 /** An end from an earlier day is not used until it is confirmed. */
 export function needsConfirmation({ confirmedTimestamp }: Ping, timestamp: number): boolean {
     const isRecent = Math.abs(timestamp - confirmedTimestamp) < MIDNIGHT_GRACE_MS;

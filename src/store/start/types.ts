@@ -23,6 +23,8 @@ const KeptStartSchema = v.object({
     port: v.nullable(PingSchema),
     starboard: v.nullable(PingSchema),
     timer: v.nullable(TimerSchema),
+    /** Whether the last known wind was from behind the line. */
+    isReversed: v.optional(v.boolean(), false),
     /** Whether the user has confirmed that the ends are not swapped. */
     isDownwind: v.boolean(),
 });

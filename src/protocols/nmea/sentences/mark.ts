@@ -14,23 +14,24 @@ function getCrossTrack(sentence: Sentence, index: number, metresPerUnit: number)
     return sentence.getSigned(index, 'R', metresPerUnit);
 }
 
-/** Free-text waypoint names let a spliced sentence match its shape, so any impossible value rejects it. */
-function requirePossible(sentence: Sentence, channelId: number, value: number | null): number | null {
+/** Returns `value`, and marks `sentence` as malformed if it is impossible: free-text names let a splice match its shape. */
+function checkValue(sentence: Sentence, channelId: number, value: number | null): number | null {
     if (value !== null && !isPossibleValue(channelId, value)) sentence.isMalformed = true;
     return value;
 }
 
 function checkPosition(sentence: Sentence, latIndex: number): void {
-    requirePossible(sentence, id.LAT, sentence.getCoordinate(latIndex, 'S'));
-    requirePossible(sentence, id.LON, sentence.getCoordinate(latIndex + 2, 'W'));
+    checkValue(sentence, id.LAT, sentence.getCoordinate(latIndex, 'S'));
+    checkValue(sentence, id.LON, sentence.getCoordinate(latIndex + 2, 'W'));
 }
 
 /** The end of an RMC, ",,,A", fits the end of an RMB. It leaves no closing speed, and no V for "not arrived". */
 function checkClosingSpeed(sentence: Sentence, header: string, state: SenderState): void {
     const hasSpeed = sentence.fields[12] !== '';
     const endsLikeRmc = !hasSpeed && sentence.fields[13] !== 'V' && !sentence.isVoid(1, 14);
-    if (endsLikeRmc && state.rmbWithClosingSpeed === header) sentence.isMalformed = true;
-    state.rmbWithClosingSpeed = hasSpeed ? header : null;
+    if (endsLikeRmc && state.headersWithClosingSpeed.has(header)) sentence.isMalformed = true;
+    if (hasSpeed) state.headersWithClosingSpeed.add(header);
+    else state.headersWithClosingSpeed.delete(header);
 }
 
 /** Cross-track error, and range, bearing and closing speed to the waypoint. */
@@ -42,10 +43,10 @@ export const RMB: SentenceType = {
     decode(sentence, line, state) {
         checkClosingSpeed(sentence, line.sentence, state);
         checkPosition(sentence, 6);
-        const crossTrack = requirePossible(sentence, id.XTE, getCrossTrack(sentence, 2, METRES_PER_MILE));
-        const range = requirePossible(sentence, id.MARK_RANGE, sentence.getNumber(10, METRES_PER_MILE));
-        const bearing = requirePossible(sentence, id.MARK_BRG, sentence.getNumber(11));
-        const closingSpeed = requirePossible(sentence, id.VMC, sentence.getNumber(12));
+        const crossTrack = checkValue(sentence, id.XTE, getCrossTrack(sentence, 2, METRES_PER_MILE));
+        const range = checkValue(sentence, id.MARK_RANGE, sentence.getNumber(10, METRES_PER_MILE));
+        const bearing = checkValue(sentence, id.MARK_BRG, sentence.getNumber(11));
+        const closingSpeed = checkValue(sentence, id.VMC, sentence.getNumber(12));
         if (sentence.isVoid(1, 14)) return;
 
         line.addValue(id.XTE, crossTrack);
@@ -59,11 +60,11 @@ export const RMB: SentenceType = {
 export const BWC: SentenceType = {
     parseFields: defineShape([NUMBER, POSITION, TRUE_AND_MAGNETIC, matchQuantity('N')], [TEXT, MODE]),
     decode(sentence, line) {
-        requirePossible(sentence, id.GPS_TIME, sentence.getTime(1));
+        checkValue(sentence, id.GPS_TIME, sentence.getTime(1));
         checkPosition(sentence, 2);
-        const trueBearing = requirePossible(sentence, id.MARK_BRG, sentence.getNumber(6));
-        const magneticBearing = requirePossible(sentence, id.MARK_BRG, sentence.getNumber(8));
-        const range = requirePossible(sentence, id.MARK_RANGE, sentence.getNumber(10, METRES_PER_MILE));
+        const trueBearing = checkValue(sentence, id.MARK_BRG, sentence.getNumber(6));
+        const magneticBearing = checkValue(sentence, id.MARK_BRG, sentence.getNumber(8));
+        const range = checkValue(sentence, id.MARK_RANGE, sentence.getNumber(10, METRES_PER_MILE));
         if (sentence.fields[13] === 'N') return;
 
         addBearingPair(line, id.MARK_BRG, trueBearing, magneticBearing);
