@@ -118,6 +118,12 @@ test.each(['Ping Port', 'Swap ends'])('page lock removes the %s button', async (
     expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen();
 });
 
+test('a line from an earlier day is questioned for its age before its direction', async () => {
+    jest.setSystemTime(Date.now() + 48 * 3_600_000);
+    await sendFix({ twd: 180 });
+    expect(screen.getByRole('button', { name: 'Use it' })).toBeOnTheScreen();
+});
+
 describe('the timer dialog', () => {
     const getGunTimestamp = () => app.runtime.store.getState().start.boat.timer?.gunTimestamp;
 

@@ -11,7 +11,6 @@ import LinePanel from './components/LinePanel';
 import Panel from './components/Panel';
 import { BurnReadout, DistanceReadout, SpeedReadout, TimerReadout } from './components/readouts';
 import ResultPanel from './components/ResultPanel';
-import ReversedLinePanel from './components/ReversedLinePanel';
 
 /** Under this page height, the four buttons share one row. */
 const TWO_ROW_HEIGHT = 620;
@@ -39,7 +38,7 @@ export default function StartPage({ width, height }: Size): ReactElement {
     );
     const resultPanel = result && <ResultPanel result={result} weight={3} />;
     const announcement = !isReversed && (isOver ? <DistanceReadout isOver weight={4} /> : resultPanel);
-    const line = <Panel $weight={announcement ? 4 : 5}>{isReversed ? <ReversedLinePanel /> : <LinePanel />}</Panel>;
+    const line = <Panel $weight={announcement ? 4 : 5}><LinePanel isReversed={isReversed} /></Panel>;
 
     return (
         <Group $weight={1} testID="start-page">

@@ -5,16 +5,27 @@ import useRuntime from '@/hooks/useRuntime';
 import createLineQuery from '@/instruments/start/createLineQuery';
 import { t } from '@/localisation';
 import { useAppSelector } from '@/store';
-import { clearLineEnds, confirmLine } from '@/store/start/actions';
+import { clearLineEnds, confirmDownwindStart, confirmLine, swapLineEnds } from '@/store/start/actions';
 import { needsConfirmation, selectKeptStart } from '@/store/start/selectors';
 import { useStartChange } from '../useStartActions';
 import LineDiagram from './LineDiagram';
 import LineMessage from './LineMessage';
 
-/** The line's picture, or what must be done before there is one. */
-export default function LinePanel(): ReactElement {
-    const { clock } = useRuntime().services;
+function ConfirmedLine({ isKeptByPhone }: { isKeptByPhone: boolean }): ReactElement {
     const view = useLive(useMemo(createLineQuery, []));
+    if (view.state === 'tooShort') {
+        return <LineMessage tone="amber" message={t('line-too-short', { metres: MIN_LINE_METRES })} />;
+    }
+    if (view.state === 'incomplete') {
+        if (view.missingEnds.length === 1) return <LineMessage message={t(`line-needs-${view.missingEnds[0]}`)} />;
+        return <LineMessage message={t(isKeptByPhone ? 'line-none' : 'line-none-sent')} />;
+    }
+    return <LineDiagram scene={view} />;
+}
+
+/** The line's picture, or what must be done before there is one. */
+export default function LinePanel({ isReversed }: { isReversed: boolean }): ReactElement {
+    const { clock } = useRuntime().services;
     const keptStart = useAppSelector(selectKeptStart);
     const applyChange = useStartChange();
 
@@ -27,12 +38,12 @@ export default function LinePanel(): ReactElement {
         return <LineMessage tone="amber" message={t('line-old', { count: oldEnds.length })} actions={actions} />;
     }
 
-    if (view.state === 'tooShort') {
-        return <LineMessage tone="amber" message={t('line-too-short', { metres: MIN_LINE_METRES })} />;
+    if (isReversed) {
+        const actions = [
+            { title: t('bias-reversed'), onPress: () => applyChange(confirmDownwindStart()) },
+            { title: t('line-swap'), onPress: () => applyChange(swapLineEnds(), t('line-swapped')) },
+        ];
+        return <LineMessage tone="amber" message={t('line-reversed')} actions={actions} />;
     }
-    if (view.state === 'incomplete') {
-        if (view.missingEnds.length === 1) return <LineMessage message={t(`line-needs-${view.missingEnds[0]}`)} />;
-        return <LineMessage message={t(keptStart ? 'line-none' : 'line-none-sent')} />;
-    }
-    return <LineDiagram scene={view} />;
+    return <ConfirmedLine isKeptByPhone={keptStart !== null} />;
 }
