@@ -5,7 +5,7 @@ import type { Tone } from './Colors';
 import { fonts } from './Typography';
 
 interface Props {
-    text: string;
+    text: ReactNode;
     size: number;
     tone?: Tone;
     /** Inline content rendered before `text`, on the same baseline. */

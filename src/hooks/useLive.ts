@@ -1,15 +1,16 @@
 import { useMemo } from 'react';
 import type { LiveQuery } from '@/instruments/types';
 import { combine, type Unsubscribe } from '@/utility/Emitter';
+import type { Observable } from '@/utility/ObservableValue';
 import { after } from '@/utility/timers';
+import useObservable from './useObservable';
 import useRuntime from './useRuntime';
-import useView, { type ViewSource } from './useView';
+import { useObservableView, type ViewSource } from './useView';
 
-/** A view of live data that renders only when one of its fields changes. Memoize `query`. */
-export default function useLive<View extends object | null>(query: LiveQuery<View>): View {
+export function useObservableLive<View extends object | null>(query: LiveQuery<View>): Observable<View> {
     const { instruments, frameScheduler } = useRuntime();
 
-    return useView(useMemo((): ViewSource<View> => ({
+    return useObservableView(useMemo((): ViewSource<View> => ({
         read: () => query.read(instruments, instruments.clock.now()),
         subscribe(refresh) {
             const { intervalMs } = query;
@@ -30,4 +31,9 @@ export default function useLive<View extends object | null>(query: LiveQuery<Vie
             ]);
         },
     }), [query, instruments, frameScheduler]));
+}
+
+/** A view of live data that renders only when one of its fields changes. Memoize `query`. */
+export default function useLive<View extends object | null>(query: LiveQuery<View>): View {
+    return useObservable(useObservableLive(query));
 }

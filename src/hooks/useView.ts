@@ -15,12 +15,18 @@ export interface ViewSource<View> {
  * The latest result of `source.read`, which keeps its identity while its fields are equal.
  * React calls `read`, so an exception reaches an error boundary instead of freezing the view.
  */
-export default function useView<View extends object | null>(source: ViewSource<View>): View {
+export function useObservableView<View extends object | null>(source: ViewSource<View>): Observable<View> {
     const isRendering = useIsRendering();
 
-    return useObservable(useMemo((): Observable<View> => {
+    return useMemo((): Observable<View> => {
+        const listeners = new Set<() => void>();
+        let unsubscribe: Unsubscribe | undefined;
         let view = source.read();
         let isOutdated = false;
+        const refresh = (): void => {
+            isOutdated = true;
+            listeners.forEach((listener) => listener());
+        };
         return {
             get() {
                 if (!isOutdated) return view;
@@ -30,12 +36,18 @@ export default function useView<View extends object | null>(source: ViewSource<V
                 return view;
             },
             subscribe(listener) {
-                if (!isRendering) return () => {};
-                return source.subscribe(() => {
-                    isOutdated = true;
-                    listener();
-                });
+                if (isRendering && listeners.size === 0) unsubscribe = source.subscribe(refresh);
+                listeners.add(listener);
+                return () => {
+                    listeners.delete(listener);
+                    if (listeners.size === 0) unsubscribe?.();
+                };
             },
         };
-    }, [source, isRendering]));
+    }, [source, isRendering]);
+}
+
+/** Renders whenever a field of the view changes. */
+export default function useView<View extends object | null>(source: ViewSource<View>): View {
+    return useObservable(useObservableView(source));
 }

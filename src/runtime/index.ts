@@ -25,7 +25,7 @@ export default function createRuntime(services: Services): Runtime {
         persistor: persistStore(store, null, () => startRuntime(runtime)),
         alarms: new Alarms(instruments),
         raceFollower: new RaceFollower(store, instruments.race.phase),
-        frameScheduler: new FrameScheduler(),
+        frameScheduler: new FrameScheduler(() => services.clock.now()),
         isVisible: new ObservableValue(true),
         watchState: new ObservableValue<WatchState>('normal'),
     };

@@ -1,7 +1,7 @@
 import FrameScheduler from './FrameScheduler';
 
 test('a task that is scheduled every millisecond runs once a frame', async () => {
-    const scheduler = new FrameScheduler();
+    const scheduler = new FrameScheduler(Date.now);
     const startedAt = Date.now();
     const runTimes = [];
     const recordRun = () => runTimes.push(Date.now() - startedAt);

@@ -16,6 +16,8 @@ export interface FigureOptions {
     throttled?: boolean;
     /** A number that fails this check loses decimal places until it passes. */
     canFit?(text: string): boolean;
+    /** Applied to a sail's name. */
+    shortenName?(name: string): string;
 }
 
 export interface FigureView extends Comparison {
@@ -49,6 +51,7 @@ export default function createFigureQuery(
     options: FigureOptions = {},
 ): LiveQuery<FigureView> {
     const { decimals = channel.decimals, dampingSec = 0, sided, compared, throttled } = options;
+    const { shortenName = (name: string): string => name } = options;
     const isCountdown = channel.id === TIME_TO_GUN;
     const isSlow = channel.kind === 'duration' && !isCountdown && channel.id !== TIME_TO_BURN;
     const isSided = sided && channel.kind === 'windAngle';
@@ -75,7 +78,7 @@ export default function createFigureQuery(
             const sidedValue = isSided ? formatSided(value) : null;
             const comparison = isStale ? null : compare?.(value, live, now);
             return {
-                text: reading.text ?? sidedValue?.text ?? format(value),
+                text: reading.text === null ? sidedValue?.text ?? format(value) : shortenName(reading.text),
                 side: sidedValue?.side ?? null,
                 unit,
                 isStale,

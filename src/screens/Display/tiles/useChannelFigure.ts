@@ -3,9 +3,8 @@ import { formatValue } from '@/channels/format';
 import type { Channel, UnitChoices } from '@/channels/types';
 import { unitFactor } from '@/channels/units';
 import { figureWidth } from '@/components/Figure';
-import useFigure from '@/hooks/useFigure';
 import type { Size } from '@/hooks/useSize';
-import type { FigureView } from '@/instruments/figure';
+import type { FigureOptions } from '@/instruments/figure';
 import { useAppSelector } from '@/store';
 import { selectChannel } from '@/store/channels/selectors';
 import type { ChannelTile } from '@/store/pages/tiles';
@@ -13,10 +12,11 @@ import { selectUnits } from '@/store/settings/selectors';
 import { SIDE_MARK_WIDTH } from './components/SideMark';
 import layOutFigure, { type FigureLayout } from './layOutFigure';
 import { getMinFigureSize, MIN_FIGURE_SIZE, MIN_GUTTER } from './sizes';
+import useTileFigure, { type TileFigure } from './useTileFigure';
 
 interface ChannelFigure {
     label: string;
-    figure: FigureView;
+    figure: TileFigure;
     layout: FigureLayout;
 }
 
@@ -45,19 +45,18 @@ export default function useChannelFigure(tile: ChannelTile, size: Size): Channel
     const hasBar = tile.kind === 'target';
     const compared = hasBar || (tile.kind === 'number' && tile.compared);
 
-    const liveFigure = useFigure(channel, useMemo(
-        () => ({ ...tile, compared, canFit: createFitCheck(size.width) }),
-        [tile, compared, size],
-    ));
-    const figure = channel.kind === 'text'
-        ? { ...liveFigure, text: shortenName(liveFigure.text, size.width, getMinFigureSize(channel)) }
-        : liveFigure;
+    const figure = useTileFigure(channel, useMemo((): FigureOptions => ({
+        ...tile,
+        compared,
+        canFit: createFitCheck(size.width),
+        shortenName: (name) => shortenName(name, size.width, getMinFigureSize(channel)),
+    }), [tile, compared, size, channel]));
     const usual = useMemo(() => ({
         text: figureWidth(getUsualText(channel, tile.decimals, units)),
         difference: figureWidth(channel.kind === 'speed' ? `+${(0).toFixed(tile.decimals)}` : '+00'),
     }), [channel, tile.decimals, units]);
 
-    const textWidth = Math.max(usual.text, figureWidth(figure.text));
+    const textWidth = Math.max(usual.text, figure.textWidth);
     const differenceWidth = compared ? Math.max(usual.difference, figureWidth(figure.difference)) : 0;
     const sideWidth = tile.sided && channel.kind === 'windAngle' ? SIDE_MARK_WIDTH : 0;
     const layout = useMemo(() => layOutFigure(size, {

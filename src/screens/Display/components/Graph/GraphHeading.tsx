@@ -1,12 +1,11 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import type { Channel } from '@/channels/types';
-import { figureWidth } from '@/components/Figure';
-import useFigure from '@/hooks/useFigure';
 import Heading from '../../tiles/components/Heading';
 import MainFigure from '../../tiles/components/MainFigure';
 import { SIDE_MARK_WIDTH } from '../../tiles/components/SideMark';
 import { LETTER_WIDTH, MIN_GUTTER } from '../../tiles/sizes';
 import { createFitCheck } from '../../tiles/useChannelFigure';
+import useTileFigure from '../../tiles/useTileFigure';
 import type { GraphLayout } from './layOutGraph';
 import TrendLabel from './TrendLabel';
 
@@ -21,11 +20,11 @@ interface Props {
 /** A graph's label and live figure, and its trend's value where that fits. */
 export default memo(function GraphHeading({ channel, sided, trend, layout }: Props): ReactElement {
     const { heading, figure: { box, fontSize }, align } = layout;
-    const figure = useFigure(channel, useMemo(
+    const figure = useTileFigure(channel, useMemo(
         () => ({ sided, throttled: true, canFit: createFitCheck(box.width + 2 * MIN_GUTTER) }),
         [sided, box],
     ));
-    const textWidth = figureWidth(figure.text) + (figure.side ? SIDE_MARK_WIDTH : 0);
+    const textWidth = figure.textWidth + (figure.side ? SIDE_MARK_WIDTH : 0);
     const figureSize = Math.min(fontSize, Math.floor((box.width - 1) / textWidth));
 
     const trendSize = Math.max(12, Math.round(heading.fontSize * 0.8));

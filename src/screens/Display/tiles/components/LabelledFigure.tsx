@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '@/components/Colors';
-import type { FigureView } from '@/instruments/figure';
 import type { FigureLayout } from '../layOutFigure';
+import type { TileFigure } from '../useTileFigure';
 import Footer from './Footer';
 import Heading from './Heading';
 import MainFigure from './MainFigure';
 
 interface Props {
     label: string;
-    figure: FigureView;
+    figure: TileFigure;
     layout: FigureLayout;
     tone?: Tone;
     /** Null omits the footer. */

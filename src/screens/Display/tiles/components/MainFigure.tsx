@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { TextStyle } from 'react-native';
 import type { Tone } from '@/components/Colors';
 import Figure from '@/components/Figure';
@@ -8,7 +8,7 @@ import { WIDTH_ALLOWANCE } from '../sizes';
 import SideMark from './SideMark';
 
 interface Props extends TextBox {
-    figure: Pick<FigureView, 'text' | 'side' | 'isStale'>;
+    figure: Pick<FigureView, 'side' | 'isStale'> & { text: ReactNode };
     tone?: Tone;
     align?: keyof typeof ANCHORS;
 }
