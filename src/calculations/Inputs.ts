@@ -16,7 +16,7 @@ interface RequiredInput {
     sources: ChannelSources;
 }
 
-/** The inputs of one calculation. The public fields describe the latest `read` that was usable. */
+/** The inputs of one calculation. The public fields are valid only after `read` returns `usable`. */
 export default class Inputs {
     readonly values: number[] = [];
     readonly optionalValues: (number | null)[] = [];
@@ -31,10 +31,9 @@ export default class Inputs {
     private readonly required: RequiredInput[];
     private readonly optional: Readonly<ChannelState>[];
     private readonly outputIds: readonly number[];
-    private readonly hasInverse: boolean;
 
     constructor(calculation: Calculation, readings: Readings, selector: SourceSelector) {
-        const { inputIds, optionalInputIds = [], outputIds, hasInverse = false } = calculation;
+        const { inputIds, optionalInputIds = [], outputIds } = calculation;
         this.readings = readings;
         this.required = inputIds.map((id) => ({
             state: readings.getState(id),
@@ -42,13 +41,12 @@ export default class Inputs {
         }));
         this.optional = optionalInputIds.map((id) => readings.getState(id));
         this.outputIds = outputIds;
-        this.hasInverse = hasInverse;
     }
 
     /** An empty input outranks any other fault, so that a result does not outlast it. */
     read(now: number): InputStatus {
         const status = this.readRequired(now);
-        if (status === 'usable' && this.optional.length > 0) this.readOptional(now);
+        if (status === 'usable') this.readOptional(now);
         if (status === 'usable' || status === 'empty') return status;
         return this.required.some(({ state }) => !state.reading) ? 'empty' : status;
     }
@@ -69,8 +67,8 @@ export default class Inputs {
             const { kind } = origin;
             if (kind !== 'sensor' && kind !== 'phone' && !this.acceptResult(origin)) return 'unusable';
             if (reading.isInvalidated) return 'invalidated';
-            if (now - at > SILENT_AFTER_MS) return 'unusable';
-            const value = reading.north === null ? reading.value : this.readValue(reading);
+            if (!isFresh(reading, now, SILENT_AFTER_MS)) return 'unusable';
+            const value = this.readValue(reading);
             if (value === null) return 'unusable';
 
             values[index] = value;
@@ -93,11 +91,14 @@ export default class Inputs {
         }
     }
 
-    /** Records what another calculation's result rests on. Returns false if that is one of our own outputs. */
+    /** Records the flags of a calculated input. Returns false if it derives from an output, as TWA may from TWD. */
     private acceptResult({ kind, isAtPresentSpeed, inputIds }: CalculationOrigin): boolean {
         if (kind === 'estimate') this.hasEstimate = true;
         if (isAtPresentSpeed) this.hasPresentSpeedTime = true;
-        return !this.hasInverse || !this.outputIds.some((channelId) => inputIds.includes(channelId));
+        for (const channelId of this.outputIds) {
+            if (inputIds.includes(channelId)) return false;
+        }
+        return true;
     }
 
     /**

@@ -26,21 +26,18 @@ export const TRUE_WIND_FROM_SOG: Calculation = {
 export const TWA_FROM_TWD: Calculation = {
     inputIds: [TWD, HDG],
     outputIds: [TWA],
-    hasInverse: true,
     calculate: ([twd, heading]) => [twd - heading],
 };
 
 export const TWD_FROM_HDG: Calculation = {
     inputIds: [TWA, HDG],
     outputIds: [TWD],
-    hasInverse: true,
     calculate: ([twa, heading]) => [heading + twa],
 };
 
 export const TWD_FROM_COG: Calculation = {
     inputIds: [TWA, COG, SOG],
     outputIds: [TWD],
-    hasInverse: true,
     isEstimate: true,
     calculate: ([twa, cog, sog]) => [sog > MIN_SOG_FOR_HEADING ? cog + twa : null],
 };

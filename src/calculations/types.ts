@@ -23,8 +23,6 @@ export interface Calculation {
     readonly outputIds: readonly number[];
     /** Limits how often it runs, however often its inputs change. */
     readonly minIntervalMs?: number;
-    /** Whether another calculation derives an input from the output, which must then not be used. */
-    readonly hasInverse?: boolean;
     /** Whether GPS replaces a missing log or compass. */
     readonly isEstimate?: boolean;
     /** Whether a time assumes the present speed, for lack of a polar. */

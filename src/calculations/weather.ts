@@ -1,5 +1,4 @@
 import { BARO, BARO_TENDENCY, TOP_GUST, TWS } from '@/channels/ids';
-import clamp from '@/utility/clamp';
 import PressureLog, { TENDENCY_MS } from './PressureLog';
 import { type Calculation, SLOW_INTERVAL_MS } from './types';
 
@@ -17,24 +16,18 @@ export function createBaroTendency(): Calculation {
     };
 }
 
-function getMedianOfThree(first: number, second: number, third: number): number {
-    return clamp(third, Math.min(first, second), Math.max(first, second));
-}
-
 /** The highest TWS of the last three hours. */
 export function createTopGust(): Calculation {
     /** The samples that no later one has reached, and so in descending order of speed. */
     const peaks: { at: number; tws: number }[] = [];
-    let previousTws: number | undefined;
-    let earlierTws = 0;
+    let recentSpeeds: number[] = [];
     return {
         inputIds: [TWS],
         outputIds: [TOP_GUST],
         calculate([latestTws], { now }) {
             // The median of three samples ignores a single bad one.
-            const tws = getMedianOfThree(earlierTws, previousTws ?? latestTws, latestTws);
-            earlierTws = previousTws ?? 0;
-            previousTws = latestTws;
+            recentSpeeds = [...recentSpeeds.slice(-2), latestTws];
+            const tws = [...recentSpeeds].sort((a, b) => a - b)[Math.floor((recentSpeeds.length - 1) / 2)];
 
             while (peaks.length > 0 && peaks[peaks.length - 1].tws <= tws) peaks.pop();
             peaks.push({ at: now, tws });

@@ -27,6 +27,7 @@ const SHAPES: Record<ChannelKind, Shape> = {
     plain: { decimals: 1, digits: 2 },
 };
 
+/** Every channel gets the same fields in the same order, which Hermes reads faster. */
 function createChannel({ id, label, name, unit, kind, decimals, digits, sentIn }: Row): Channel {
     const shape = SHAPES[kind];
     return { id, label, name, unit, kind, decimals: decimals ?? shape.decimals, digits: digits ?? shape.digits, sentIn };

@@ -34,7 +34,7 @@ export default function describeSources(
         const isStale = !source.isAvailable || !isFresh(reading, clock.now());
         return {
             origin: reading.origin,
-            rate: isStale && !source.isSlow ? null : source.getRate(),
+            rate: isStale && !source.isSlow() ? null : source.getRate(),
             text: formatValue(channel, reading.value, units),
             isStale,
         };

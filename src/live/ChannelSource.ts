@@ -24,14 +24,11 @@ export default class ChannelSource {
     reading: Reading;
     /** The usual time between its readings; 0 until measured. */
     intervalMs = 0;
-    isSlow = false;
     /** False after it reports no bottom, no fix or no result. */
     isAvailable = true;
 
     private readonly clock: LinkClock;
     private lastActiveMs: number;
-    /** On the clock's timeline. */
-    private timeoutAtMs = -Infinity;
     private previousIntervalMs = Infinity;
     private meanIntervalMs = 0;
 
@@ -43,20 +40,14 @@ export default class ChannelSource {
         this.lastActiveMs = clock.activeMs;
     }
 
-    update(reading: Reading, intervalMs: number = this.measureInterval(reading)): void {
-        const { activeMs } = this.clock;
-        const isSlow = intervalMs > SLOW_INTERVAL_MS;
-        this.reading = reading;
-        this.intervalMs = intervalMs;
-        this.isSlow = isSlow;
-        this.isAvailable = true;
-        this.lastActiveMs = activeMs;
-        this.timeoutAtMs = activeMs + (isSlow ? intervalMs * TIMEOUT_INTERVAL_COUNT : SILENT_AFTER_MS);
-    }
+    /** Without `intervalMs`, the interval is measured. */
+    update(reading: Reading, intervalMs?: number): void {
+        if (intervalMs === undefined) this.measureInterval(reading.arrivedAt);
+        else this.intervalMs = intervalMs;
 
-    markUnavailable(): void {
-        this.isAvailable = false;
-        this.timeoutAtMs = -Infinity;
+        this.reading = reading;
+        this.isAvailable = true;
+        this.lastActiveMs = this.clock.activeMs;
     }
 
     /** Readings a second, or null until measured. A calculation has the rate of its slowest input. */
@@ -67,7 +58,8 @@ export default class ChannelSource {
     }
 
     isActive(): boolean {
-        return this.clock.activeMs <= this.timeoutAtMs;
+        const timeoutMs = this.isSlow() ? this.intervalMs * TIMEOUT_INTERVAL_COUNT : SILENT_AFTER_MS;
+        return this.isAvailable && this.getAbsentMs() <= timeoutMs;
     }
 
     /** The time for which packets have arrived without a reading from this source. */
@@ -75,24 +67,26 @@ export default class ChannelSource {
         return this.clock.activeMs - this.lastActiveMs;
     }
 
+    isSlow(): boolean {
+        return this.intervalMs > SLOW_INTERVAL_MS;
+    }
+
     /** A slow source yields to a faster one, unless that is an estimate. */
     yieldsTo(other: ChannelSource): boolean {
-        return this.isSlow
+        return this.isSlow()
             && other.intervalMs * MIN_RATE_RATIO < this.intervalMs
             && other.reading.origin.kind !== 'estimate';
     }
 
-    /** Records the interval before `reading`, and returns the usual one. */
-    private measureInterval({ arrivedAt }: Reading): number {
-        const { meanIntervalMs, previousIntervalMs, reading: { arrivedAt: previousAt } } = this;
-        const intervalMs = arrivedAt - previousAt;
-        const spansOutage = previousAt < this.clock.resumedAt;
-        if (meanIntervalMs === 0) this.meanIntervalMs = intervalMs;
-        else if (!spansOutage) this.meanIntervalMs = meanIntervalMs + (intervalMs - meanIntervalMs) * RATE_WEIGHT;
-        if (spansOutage || intervalMs <= BURST_MS) return this.intervalMs;
-
-        this.previousIntervalMs = intervalMs;
-        // The shorter of two intervals, so that one lost line does not make a source slow.
-        return intervalMs < previousIntervalMs ? intervalMs : previousIntervalMs;
+    private measureInterval(arrivedAt: number): void {
+        const intervalMs = arrivedAt - this.reading.arrivedAt;
+        const spansOutage = this.reading.arrivedAt < this.clock.resumedAt;
+        if (intervalMs > BURST_MS && !spansOutage) {
+            // The shorter of two intervals, so that one lost line does not make a source slow.
+            this.intervalMs = Math.min(intervalMs, this.previousIntervalMs);
+            this.previousIntervalMs = intervalMs;
+        }
+        if (this.meanIntervalMs === 0) this.meanIntervalMs = intervalMs;
+        else if (!spansOutage) this.meanIntervalMs += (intervalMs - this.meanIntervalMs) * RATE_WEIGHT;
     }
 }

@@ -52,14 +52,14 @@ export default class ChannelSources {
     markUnavailable(originId: string): boolean {
         const source = this.findSource(originId);
         if (!source) return false;
-        source.markUnavailable();
+        source.isAvailable = false;
         return source === this.selected;
     }
 
     /** Whether a source with `priority` could become or stay the selected one. */
     canSelect(priority: number): boolean {
         const { selected } = this;
-        return !selected || priority <= selected.priority || selected.isSlow || !selected.isActive();
+        return !selected || priority <= selected.priority || selected.isSlow() || !selected.isActive();
     }
 
     clear(): void {

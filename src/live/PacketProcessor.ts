@@ -47,7 +47,7 @@ export default class PacketProcessor {
     }
 
     private processData(line: DataLine, { address, at }: Datagram): void {
-        const { readings, sourceSelector, isIgnored } = this;
+        const { readings, sourceSelector } = this;
         // Several NMEA senders are devices on one boat.
         const isExpedition = this.decoder.format.sourceType === 'navigation';
         if (isExpedition && !this.boatSelector.acceptData(address, at)) return;
@@ -57,15 +57,11 @@ export default class PacketProcessor {
         let isOverLimit = false;
         for (const value of line.values) {
             const { channelId } = value;
-            if (isIgnored !== null && isIgnored(channelId)) continue;
-            // Only Expedition can send any number of channels.
-            if (isExpedition && !readings.hasCapacityFor(channelId)) {
-                isOverLimit = true;
-                continue;
-            }
+            if (this.isIgnored?.(channelId)) continue;
             const reading = createReading(value, context);
-            if (value.variation !== null) this.bearingPairs.emit(reading);
-            if (sourceSelector.getChannelSources(channelId).selectSource(reading)) readings.set(reading);
+            if (reading.variation !== null) this.bearingPairs.emit(reading);
+            if (!readings.hasCapacityFor(channelId)) isOverLimit = true;
+            else if (sourceSelector.getChannelSources(channelId).selectSource(reading)) readings.set(reading);
         }
         if (isOverLimit) this.decoder.statistics.countDrop('overLimit');
 

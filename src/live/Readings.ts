@@ -141,9 +141,8 @@ export default class Readings {
     }
 
     private store(state: ChannelState, original: Reading): Reading {
-        const needsConversion = original.north !== null && original.north !== this.north;
         state.original = original;
-        state.reading = needsConversion ? convertNorth(original, this.north, this.getVariation()) : original;
+        state.reading = original.north === null ? original : convertNorth(original, this.north, this.getVariation());
         this.markChanged(state);
         return state.reading;
     }
@@ -151,7 +150,6 @@ export default class Readings {
     private markChanged(state: ChannelState): void {
         if (!state.isChanged) this.pending.changedStates.push(state);
         state.isChanged = true;
-        const { dependents } = state;
-        for (let index = 0; index < dependents.length; index++) dependents[index].isOutdated = true;
+        for (const dependent of state.dependents) dependent.isOutdated = true;
     }
 }

@@ -39,10 +39,7 @@ export default class DataLine {
     }
 
     getValue(channelId: number): number | null {
-        for (const entry of this.values) {
-            if (entry.channelId === channelId) return entry.value;
-        }
-        return null;
+        return this.values.find((entry) => entry.channelId === channelId)?.value ?? null;
     }
 
     addValue(channelId: number, value: number | null): void {

@@ -1,3 +1,4 @@
+// `(?:x|)` equals `(?:x)?`, and is faster on Hermes.
 export const DECIMAL_PATTERN = '[-+]?(?:\\d{1,30}(?:\\.\\d*|)|\\.\\d+)';
 
 // A trailing space is rejected, because it is one flipped bit away from a trailing zero.

@@ -35,15 +35,15 @@ function findBestVelocity(velocities: readonly Vector[], direction: Vector): Vec
 
 /** The boat alternates between the two neighbouring tracks that `displacement` lies between. */
 function getTimeToPoint(displacement: Vector, velocities: readonly Vector[], current: Vector): number {
-    const { x, y } = displacement;
     const currentToRight = getCrossProduct(displacement, current);
     let shortestTime = Infinity;
     let previous = velocities[velocities.length - 1];
     let previousToRight = getCrossProduct(displacement, previous) + currentToRight;
 
     for (const velocity of velocities) {
-        const toRight = x * velocity.y - y * velocity.x + currentToRight;
-        if (toRight * previousToRight <= 0) {
+        const toRight = getCrossProduct(displacement, velocity) + currentToRight;
+        const hasChangedSide = toRight * previousToRight <= 0;
+        if (hasChangedSide) {
             const tracks = { starboard: addVectors(previous, current), port: addVectors(velocity, current) };
             const { starboard, port } = splitAlongTracks(displacement, tracks);
             if (starboard >= 0 && port >= 0) shortestTime = Math.min(shortestTime, starboard + port);

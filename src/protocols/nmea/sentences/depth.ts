@@ -7,7 +7,7 @@ import type { SentenceType } from '../types';
 const MAX_OFFSET_METRES = 30;
 
 /** Feet, metres and fathoms. */
-const SOUNDING_SHAPE = defineShape([matchQuantity('F')], [matchQuantity('M'), matchQuantity('F')]);
+const parseSounding = defineShape([matchQuantity('F')], [matchQuantity('M'), matchQuantity('F')]);
 
 function getSounding(sentence: Sentence): number | null {
     return sentence.getNumber(3)
@@ -34,7 +34,7 @@ export const DPT: SentenceType = {
 
 /** Depth below the transducer. The last DPT offset applies, so that a failover keeps the datum. */
 export const DBT: SentenceType = {
-    parseFields: SOUNDING_SHAPE,
+    parseFields: parseSounding,
     decode(sentence, line, state) {
         line.addDepth(addOffset(getSounding(sentence), state.depthOffset.metres));
     },
@@ -42,7 +42,7 @@ export const DBT: SentenceType = {
 
 /** Depth below the keel. */
 export const DBK: SentenceType = {
-    parseFields: SOUNDING_SHAPE,
+    parseFields: parseSounding,
     decode: (sentence, line) => line.addDepth(getSounding(sentence)),
 };
 
